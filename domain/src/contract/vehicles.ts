@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { normalizePlate } from '../vehicles/plate';
+import { queryBoolean, optionalText, text, normalizeInput, wholeNumber } from './fields';
+import { pageQuery, defineRecordRoutes } from './records';
+
+const vehicleInput = z.object({
+  plate: normalizeInput(normalizePlate, text(30)),
+  model: optionalText(60),
+  odometerKm: normalizeInput((input) => input.trim() || 0, wholeNumber(0, 9_999_999)).default(0),
+});
+
+const vehicle = z.object({
+  id: z.string(),
+  plate: z.string(),
+  model: z.string(),
+  odometerKm: z.number(),
+  archivedAt: z.string().nullable(),
+});
+
+export type Vehicle = z.output<typeof vehicle>;
+
+const routes = defineRecordRoutes({
+  path: '/vehicles',
+  read: 'member',
+  write: 'admin',
+  input: vehicleInput,
+  record: vehicle,
+  listQuery: pageQuery.extend({ search: optionalText(100), archived: queryBoolean.default(false) }),
+});
+
+export const vehicleRoutes = {
+  ...routes,
+  restore: { method: 'POST', path: `${routes.get.path}/restore`, access: 'admin', reply: vehicle },
+} as const;

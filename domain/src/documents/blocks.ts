@@ -1,0 +1,33 @@
+export type Align = 'left' | 'center' | 'right';
+
+export type Cell =
+  | string
+  | { text: string; bold?: boolean; span?: number; align?: Align; tone?: 'shaded' | 'alert' | 'struck' };
+
+export interface Column {
+  /** A table whose columns all have empty labels has no header row. */
+  label: string;
+  /** A share of the table's width. */
+  width: number;
+  align?: Align;
+}
+
+/** Every string is drawn as it is: no block takes markup. */
+export type Block =
+  | { type: 'title'; text: string }
+  | { type: 'heading'; text: string }
+  | { type: 'text'; text: string; size?: 'small' | 'large'; bold?: boolean; align?: Align }
+  | { type: 'amount'; label: string; value: string }
+  | { type: 'pairs'; rows: [label: string, value: string][] }
+  | { type: 'table'; columns: Column[]; rows: Cell[][]; dense?: boolean }
+  /** Side by side, and never split over two pages. */
+  | { type: 'columns'; columns: { width: number; blocks: Block[] }[] }
+  | { type: 'pageBreak' };
+
+/** An A4 document, described once for every renderer. */
+export interface PrintedDocument {
+  /** Also printed at the foot of each page. */
+  title: string;
+  landscape?: boolean;
+  blocks: Block[];
+}

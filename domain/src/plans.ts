@@ -1,0 +1,31 @@
+import type { Instant } from './dates';
+
+export const PLANS = ['free', 'personal', 'team', 'business'] as const;
+export type Plan = (typeof PLANS)[number];
+
+const PAID_FEATURES = ['assistant_writes', 'receipt_recognition', 'tax_filing', 'import'] as const;
+export type Feature = (typeof PAID_FEATURES)[number] | 'drivers';
+
+/** Whatever is not named here is open to every plan. */
+export const PLAN_TABLE: Record<Plan, { features: readonly Feature[]; driverSeats: number }> = {
+  free: { features: [], driverSeats: 0 },
+  personal: { features: PAID_FEATURES, driverSeats: 0 },
+  team: { features: [...PAID_FEATURES, 'drivers'], driverSeats: 5 },
+  business: { features: [...PAID_FEATURES, 'drivers'], driverSeats: 30 },
+};
+
+export function isFeatureInPlan(plan: Plan, feature: Feature): boolean {
+  return PLAN_TABLE[plan].features.includes(feature);
+}
+
+interface StoredPlan {
+  plan: Plan;
+  planExpiresAt: Instant | null;
+  trialEndsAt: Instant | null;
+}
+
+/** A lapsed trial or subscription is the free plan from that moment, with no job needed to say so. */
+export function getEffectivePlan({ plan, planExpiresAt, trialEndsAt }: StoredPlan, now: Date): Plan {
+  const end = planExpiresAt ?? trialEndsAt;
+  return end !== null && end <= now.toISOString() ? 'free' : plan;
+}

@@ -1,0 +1,248 @@
+CREATE TABLE "mailed_codes" (
+	"purpose" text NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"display_name" text,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "mailed_codes_purpose_email_pk" PRIMARY KEY("purpose","email")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"invoice_reg_no" text,
+	"address" text DEFAULT '' NOT NULL,
+	"phone" text DEFAULT '' NOT NULL,
+	"bank_info" text DEFAULT '' NOT NULL,
+	"plan" text DEFAULT 'free' NOT NULL,
+	"plan_expires_at" timestamp with time zone,
+	"trial_ends_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"removed_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "memberships_business_id_user_id_pk" PRIMARY KEY("business_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "clients" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"name" text NOT NULL,
+	"honorific" text DEFAULT 'onchu' NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"email" text,
+	"closing_day" smallint DEFAULT 31 NOT NULL,
+	"payment_months" smallint DEFAULT 1 NOT NULL,
+	"payment_day" smallint DEFAULT 31 NOT NULL,
+	"archived_at" timestamp with time zone,
+	CONSTRAINT "clients_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"date" date NOT NULL,
+	"vendor" text NOT NULL,
+	"amount" integer NOT NULL,
+	"category" text NOT NULL,
+	"tax" integer NOT NULL,
+	"tax_rate" smallint NOT NULL,
+	"reduced_amount" integer,
+	"untaxed_amount" integer,
+	"supplier_registered" boolean DEFAULT true NOT NULL,
+	"supplier_reg_no" text,
+	"vehicle_id" uuid,
+	"is_asset" boolean DEFAULT false NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"source" text DEFAULT 'manual' NOT NULL,
+	"receipt_path" text,
+	CONSTRAINT "expenses_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "record_history" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"record_type" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"action" text NOT NULL,
+	"before" jsonb NOT NULL,
+	"after" jsonb,
+	"reason" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"user_name" text NOT NULL,
+	CONSTRAINT "record_history_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "incomes" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"payer" text NOT NULL,
+	"client_id" uuid,
+	"gross" integer NOT NULL,
+	"tax_rate" smallint NOT NULL,
+	"deductions" jsonb NOT NULL,
+	"work_date" date NOT NULL,
+	"paid_date" date,
+	"note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "incomes_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_counters" (
+	"business_id" uuid NOT NULL,
+	"year" integer NOT NULL,
+	"next_number" integer NOT NULL,
+	CONSTRAINT "invoice_counters_business_id_year_pk" PRIMARY KEY("business_id","year")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"client_id" uuid,
+	"client_name" text DEFAULT '' NOT NULL,
+	"number" text,
+	"honorific" text NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"issue_date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"tax_included" boolean DEFAULT false NOT NULL,
+	"subtotal" integer NOT NULL,
+	"total" integer NOT NULL,
+	"paid_amount" integer DEFAULT 0 NOT NULL,
+	"tax_by_rate" jsonb NOT NULL,
+	"lines" jsonb NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"pdf_path" text,
+	"mail_id" uuid,
+	"mailed_at" timestamp with time zone,
+	CONSTRAINT "invoices_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "invoices_businessId_number_unique" UNIQUE("business_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"invoice_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount" integer NOT NULL,
+	"fee" integer DEFAULT 0 NOT NULL,
+	"reversed_at" timestamp with time zone,
+	"receipt_path" text,
+	"receipt_honorific" text,
+	CONSTRAINT "payments_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"business_id" uuid NOT NULL,
+	"source_type" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"document_date" date NOT NULL,
+	"work_date" date NOT NULL,
+	"debit" text NOT NULL,
+	"credit" text NOT NULL,
+	"measure" text,
+	"amount" integer NOT NULL,
+	"tax_rate" smallint NOT NULL,
+	"supplier_registered" boolean,
+	"counterparty" text NOT NULL,
+	"memo" text NOT NULL,
+	"client_id" uuid,
+	"vehicle_id" uuid,
+	"driver_user_id" uuid,
+	CONSTRAINT "ledger_entries_pk" PRIMARY KEY("business_id","source_type","source_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_months" (
+	"business_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"measure" text NOT NULL,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "ledger_months_business_id_month_measure_pk" PRIMARY KEY("business_id","month","measure")
+);
+--> statement-breakpoint
+CREATE TABLE "vehicles" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"plate" text NOT NULL,
+	"model" text DEFAULT '' NOT NULL,
+	"odometer_km" integer DEFAULT 0 NOT NULL,
+	"archived_at" timestamp with time zone,
+	CONSTRAINT "vehicles_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clients" ADD CONSTRAINT "clients_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_history" ADD CONSTRAINT "record_history_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_history" ADD CONSTRAINT "record_history.user_id" FOREIGN KEY ("business_id","user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incomes" ADD CONSTRAINT "incomes_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incomes" ADD CONSTRAINT "incomes.client_id" FOREIGN KEY ("business_id","client_id") REFERENCES "public"."clients"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices.client_id" FOREIGN KEY ("business_id","client_id") REFERENCES "public"."clients"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments.invoice_id" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.client_id" FOREIGN KEY ("business_id","client_id") REFERENCES "public"."clients"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_months" ADD CONSTRAINT "ledger_months_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "clients_business_id_name_id_index" ON "clients" USING btree ("business_id","name","id");--> statement-breakpoint
+CREATE INDEX "expenses_business_id_date_created_at_id_index" ON "expenses" USING btree ("business_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "record_history_business_id_created_at_id_index" ON "record_history" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "record_history_business_id_record_type_record_id_index" ON "record_history" USING btree ("business_id","record_type","record_id");--> statement-breakpoint
+CREATE INDEX "incomes_business_id_work_date_created_at_id_index" ON "incomes" USING btree ("business_id","work_date","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_issue_date_created_at_id_index" ON "invoices" USING btree ("business_id","issue_date","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_status_index" ON "invoices" USING btree ("business_id","status");--> statement-breakpoint
+CREATE INDEX "invoices_status_due_date_index" ON "invoices" USING btree ("status","due_date");--> statement-breakpoint
+CREATE INDEX "payments_business_id_invoice_id_index" ON "payments" USING btree ("business_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_business_id_document_date_index" ON "ledger_entries" USING btree ("business_id","document_date");--> statement-breakpoint
+CREATE INDEX "ledger_entries_business_id_work_date_index" ON "ledger_entries" USING btree ("business_id","work_date");

@@ -1,0 +1,16 @@
+import { expenses } from '../models/expenses';
+import { atLeast, atMost, contains, equals } from './filters';
+import { createRecordRepository } from './records';
+
+export const expenseRepository = createRecordRepository(expenses, {
+  orderBy: [expenses.date, expenses.createdAt],
+  direction: 'desc',
+  filters: {
+    search: contains(expenses.vendor, expenses.note, expenses.amount),
+    category: equals(expenses.category),
+    from: atLeast(expenses.date),
+    to: atMost(expenses.date),
+    minAmount: atLeast(expenses.amount),
+    maxAmount: atMost(expenses.amount),
+  },
+});

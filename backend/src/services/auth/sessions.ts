@@ -1,0 +1,42 @@
+import { DAY_MS, addMilliseconds } from '@hakobicho/domain/dates';
+import type { Services, UserContext } from '../../core/context';
+import { AppError } from '../../core/errors';
+import { generateToken, computeSha256 } from '../../core/secrets';
+import { deleteExpiredCodes } from '../../repositories/mailedCodes';
+import {
+  type Caller,
+  deleteSession,
+  deleteSessionsUnusedSince,
+  findCaller,
+  insertSession,
+  touchSession,
+} from '../../repositories/sessions';
+
+const MAX_IDLE_MS = 90 * DAY_MS;
+
+export async function startSession({ db, now }: Services, userId: string): Promise<string> {
+  const token = generateToken();
+  await insertSession(db, { tokenHash: computeSha256(token), userId, lastUsedAt: now().toISOString() });
+  return token;
+}
+
+export async function resumeSession(
+  { db, now }: Services,
+  tokenHash: string,
+  businessId: string | null,
+): Promise<Caller> {
+  const caller = await findCaller(db, tokenHash, businessId);
+  const idleMs = caller ? now().getTime() - Date.parse(caller.lastUsedAt) : Infinity;
+  if (!caller || idleMs > MAX_IDLE_MS)
+    throw new AppError('unauthorized', 'Bearer token is missing, unknown or expired');
+  // Once a day is often enough, and keeps reads from writing.
+  if (idleMs > DAY_MS) await touchSession(db, tokenHash, now().toISOString());
+  return caller;
+}
+
+export const endSession = ({ db, tokenHash }: UserContext): Promise<void> => deleteSession(db, tokenHash);
+
+export async function deleteExpiredSecrets({ db, now }: Services): Promise<void> {
+  await deleteSessionsUnusedSince(db, addMilliseconds(now(), -MAX_IDLE_MS));
+  await deleteExpiredCodes(db, now().toISOString());
+}

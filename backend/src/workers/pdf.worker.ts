@@ -1,0 +1,23 @@
+import { readFileSync } from 'node:fs';
+import type { PrintedDocument } from '@hakobicho/domain/documents/blocks';
+import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
+import workerpool from 'workerpool';
+import { resolveBackendPath, resolvePackagePath } from '../core/paths';
+
+const template = readFileSync(resolveBackendPath('assets', 'document.typ'), 'utf8');
+const fontPaths = ['400Regular', '700Bold'].map((weight) =>
+  resolvePackagePath('@expo-google-fonts/noto-sans-jp', weight),
+);
+const compiler = NodeCompiler.create({ workspace: resolveBackendPath('assets'), fontArgs: [{ fontPaths }] });
+
+function run(document: PrintedDocument): Uint8Array {
+  const source = { mainFileContent: template, inputs: { document: JSON.stringify(document) } };
+  try {
+    // Tags make a long table fifteen times larger.
+    return compiler.pdf(source, { pdfTags: false });
+  } finally {
+    compiler.evictCache(2);
+  }
+}
+
+workerpool.worker({ run });

@@ -1,0 +1,47 @@
+import { type Envelope, ERROR_STATUS } from '@hakobicho/domain/contract/errors';
+import type { FileReply } from '@hakobicho/domain/contract/route';
+import { onlineManager } from '@tanstack/react-query';
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { ApiError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  validateStatus: null,
+  transitional: { clarifyTimeoutError: true },
+});
+
+function sendRequest<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
+  return httpClient.request<Data>(config).catch((error: AxiosError) => {
+    if (!onlineManager.isOnline()) throw new ApiError('offline');
+    throw new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+  });
+}
+
+const getContentType = (response: AxiosResponse): string => String(response.headers['content-type']);
+
+function parseEnvelope<Data>(response: AxiosResponse, text: string): Data {
+  // A non-JSON response comes from a proxy or a captive portal, not from the API.
+  if (!getContentType(response).startsWith('application/json')) throw new ApiError('unreachable');
+  const envelope = JSON.parse(text) as Envelope<Data>;
+  if (envelope.success) return envelope.data;
+  const { code, details } = envelope.error;
+  throw new ApiError(code in ERROR_STATUS ? code : 'internal', details);
+}
+
+export async function requestJson<Data>(config: AxiosRequestConfig): Promise<Data> {
+  const response = await sendRequest<string>({ ...config, responseType: 'text' });
+  return parseEnvelope(response, response.data);
+}
+
+export async function requestFile(config: AxiosRequestConfig): Promise<FileReply> {
+  const response = await sendRequest<ArrayBuffer>({ ...config, responseType: 'arraybuffer' });
+  const encodedName = response.headers['x-file-name'] as string | undefined;
+  if (!encodedName) return parseEnvelope<never>(response, new TextDecoder().decode(response.data));
+  return {
+    name: decodeURIComponent(encodedName),
+    contentType: getContentType(response),
+    bytes: new Uint8Array(response.data),
+  };
+}

@@ -1,0 +1,39 @@
+import { useRef, useState } from 'react';
+import { type FieldPath, type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { ApiError, getErrorMessage } from '../../api/errors';
+import { tError } from '../../i18n/errors';
+
+interface FormSubmit {
+  submitForm: () => Promise<void>;
+  isSubmitting: boolean;
+  errorMessage: string | undefined;
+}
+
+/** Validates and submits `form`. Field problems returned by the API are shown beside their fields. */
+export function useFormSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  onSubmit: (values: Output) => Promise<unknown>,
+): FormSubmit {
+  const { isSubmitting, errors } = useFormState({ control: form.control });
+  const [submitMessage, setSubmitMessage] = useState<string>();
+  // A second tap can arrive before `isSubmitting` has disabled the button.
+  const isInFlight = useRef(false);
+
+  async function submitForm(): Promise<void> {
+    if (isInFlight.current) return;
+    isInFlight.current = true;
+    setSubmitMessage(undefined);
+    try {
+      await form.handleSubmit((values) => onSubmit(values))();
+    } catch (error) {
+      setSubmitMessage(getErrorMessage(error));
+      const problems = error instanceof ApiError ? error.details : [];
+      for (const { field, problem } of problems)
+        form.setError(field as FieldPath<Values>, { message: problem });
+    }
+    isInFlight.current = false;
+  }
+
+  const validationMessage = Object.keys(errors).length > 0 ? tError('validation_failed') : undefined;
+  return { submitForm, isSubmitting, errorMessage: submitMessage ?? validationMessage };
+}

@@ -1,0 +1,76 @@
+import { businessRoutes } from '@hakobicho/domain/contract/businesses';
+import { type Invoice, invoiceRoutes } from '@hakobicho/domain/contract/invoices';
+import { validateForIssue } from '@hakobicho/domain/invoicing/status';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { mutateApi, useAction } from '../../api/mutations';
+import { useApiQuery } from '../../api/queries';
+import { Button } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { DeleteButton } from '../../components/form/DeleteButton';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { translateProblem } from '../../i18n/errors';
+import { tCommon } from '../../i18n/messages/common';
+import { t } from '../../i18n/messages/invoices';
+import { requestConfirmation } from '../../store/confirmation';
+import { showToast } from '../../store/toast';
+import { InvoiceOverview } from './InvoiceOverview';
+import { LinesCard } from './LinesCard';
+
+export function DraftInvoiceView({ invoice }: { invoice: Invoice }): ReactNode {
+  const navigation = useNavigation();
+  const params = { id: invoice.id };
+  const business = useApiQuery(businessRoutes.get, {}).data;
+  const problems = validateForIssue(invoice);
+  const editAction = { label: tCommon('edit'), onPress: () => navigation.navigate('InvoiceForm', params) };
+  const issuing = useAction(async () => {
+    await mutateApi(invoiceRoutes.issue, { params });
+    showToast(t('issued'));
+  });
+
+  function confirmIssue(): void {
+    requestConfirmation({
+      title: t('issueTitle'),
+      message: t('issueMessage'),
+      confirmLabel: t('issue'),
+      onConfirm: () => issuing.mutate(),
+    });
+  }
+
+  return (
+    <Screen
+      title={t('invoice')}
+      headerRight={<IconButton icon="create-outline" color="accent" {...editAction} />}
+      footer={
+        <Button
+          label={t('issue')}
+          disabled={problems.length > 0}
+          isLoading={issuing.isPending}
+          onPress={confirmIssue}
+        />
+      }
+    >
+      {problems.map(({ problem }) => (
+        <Notice key={problem} tone="caution" message={translateProblem(problem)} action={editAction} />
+      ))}
+      {business?.invoiceRegNo === null && (
+        <Notice
+          tone="caution"
+          message={t('missingRegistrationNumber')}
+          action={{ label: t('openIssuer'), onPress: () => navigation.navigate('Issuer') }}
+        />
+      )}
+      <InvoiceOverview invoice={invoice} />
+      <Section title={t('lines')}>
+        <LinesCard {...invoice} />
+      </Section>
+      <DeleteButton
+        message={t('deleteDraft')}
+        deleteRecord={() => mutateApi(invoiceRoutes.remove, { params })}
+        onDeleted={navigation.goBack}
+      />
+    </Screen>
+  );
+}

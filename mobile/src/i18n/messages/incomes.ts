@@ -1,0 +1,24 @@
+import { defineMessages } from '../defineMessages';
+
+export const t = defineMessages('incomes', {
+  title: ['請求書のない売上', 'Income without an invoice'],
+  add: ['売上を入力', 'Add income'],
+  edit: ['売上を編集', 'Edit income'],
+  searchPlaceholder: ['支払元や金額で検索', 'Search by payer or amount'],
+  emptyTitle: ['売上がまだありません', 'No income yet'],
+  emptyHint: [
+    '配送アプリや元請けの支払通知で受け取る報酬を入力します。',
+    'Enter pay from delivery platforms and carriers that you do not invoice.',
+  ],
+  payer: ['支払元', 'Payer'],
+  gross: ['総額（税込・差引前）', 'Gross amount with tax'],
+  workDate: ['稼働日・締め日', 'Day of the work'],
+  paidDate: ['入金日', 'Day paid'],
+  deductions: ['差し引かれた金額', 'Deductions'],
+  deductionAmount: ['差引額', 'Amount'],
+  addDeduction: ['手数料やリース料を追加', 'Add a fee or lease'],
+  removeDeduction: ['この差引額を削除', 'Remove this deduction'],
+  net: ['振込額', 'Net received'],
+  paidOn: ['{{day}} 入金', 'Paid {{day}}'],
+  unpaid: ['入金日は未入力', 'No payment date'],
+});

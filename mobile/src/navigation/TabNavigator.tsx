@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { useLanguage } from '../i18n/defineMessages';
+import { tCommon } from '../i18n/messages/common';
+import { useMembership } from '../store/session';
+import { useTheme } from '../theme/useTheme';
+import type { TabName } from '../types/navigation';
+import { ScreenLayout } from './ScreenLayout';
+import { TABS } from './tabs';
+
+const TAB_BAR_HEIGHT = 60;
+
+const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
+
+export function TabNavigator(): ReactNode {
+  const role = useMembership()?.role;
+  const { colors, toStyle } = useTheme();
+  const insets = useSafeAreaInsets();
+  // Subscribes so that the labels follow a language change.
+  useLanguage();
+  if (!role) return null;
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: toStyle('w-20 max-w-20 text-[10.5px] font-bold leading-4'),
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.filter((tab) => tab.role === role).map(({ name, component, labelKey, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: tCommon(labelKey),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                color={focused ? 'accent' : 'muted'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

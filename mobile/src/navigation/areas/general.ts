@@ -1,0 +1,47 @@
+import { t as tHelp } from '../../i18n/messages/help';
+import { t as tHistory } from '../../i18n/messages/history';
+import { t as tSettings } from '../../i18n/messages/settings';
+import { HistoryScreen } from '../../screens/admin/HistoryScreen';
+import { HomeScreen } from '../../screens/admin/HomeScreen';
+import { HelpScreen } from '../../screens/common/HelpScreen';
+import { MenuScreen } from '../../screens/common/MenuScreen';
+import { ProfileScreen } from '../../screens/common/ProfileScreen';
+import { SettingsScreen } from '../../screens/common/SettingsScreen';
+import type { Area } from '../area';
+
+declare module '../../types/navigation' {
+  interface ScreenParams {
+    /** The menu for users who have no Menu tab. */
+    AccountMenu: undefined;
+    History: undefined;
+    Profile: undefined;
+    Settings: undefined;
+    Help: undefined;
+  }
+}
+
+export const generalArea: Area = {
+  tabs: { Home: HomeScreen, Menu: MenuScreen },
+  screens: {
+    AccountMenu: { component: MenuScreen, path: 'account-menu', audience: 'user' },
+    History: {
+      component: HistoryScreen,
+      path: 'history',
+      audience: 'admin',
+      menu: { group: 'business', icon: 'time-outline', getLabel: () => tHistory('title') },
+    },
+    Profile: { component: ProfileScreen, path: 'profile', audience: 'user' },
+    Settings: {
+      component: SettingsScreen,
+      path: 'settings',
+      audience: 'everyone',
+      menu: { group: 'account', icon: 'color-palette-outline', getLabel: () => tSettings('title') },
+    },
+    Help: {
+      component: HelpScreen,
+      path: 'help',
+      audience: 'everyone',
+      menu: { group: 'support', icon: 'help-circle-outline', getLabel: () => tHelp('title') },
+    },
+  },
+};

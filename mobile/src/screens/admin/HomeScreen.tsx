@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../../components/Screen';
+import { DashboardView } from '../../features/home/DashboardView';
+import { FirstStepsCard } from '../../features/home/FirstStepsCard';
+import { Greeting } from '../../features/home/Greeting';
+import { QuickAdd } from '../../features/home/QuickAdd';
+import { ReceivablesCard } from '../../features/home/ReceivablesCard';
+import { tCommon } from '../../i18n/messages/common';
+
+export function HomeScreen(): ReactNode {
+  return (
+    <Screen title={tCommon('tabHome')} isRefreshable>
+      <Greeting />
+      <FirstStepsCard isHiddenWhenDone />
+      <DashboardView />
+      <QuickAdd />
+      <ReceivablesCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../../components/Screen';
+import { QuickAdd } from '../../features/home/QuickAdd';
+import { ReceivablesCard } from '../../features/home/ReceivablesCard';
+import { ScreenMenu } from '../../features/menu/ScreenMenu';
+import { tCommon } from '../../i18n/messages/common';
+
+export function MoneyScreen(): ReactNode {
+  return (
+    <Screen title={tCommon('tabMoney')} isRefreshable>
+      <QuickAdd />
+      <ReceivablesCard />
+      <ScreenMenu group="sales" />
+      <ScreenMenu group="costs" />
+      <ScreenMenu group="books" />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Feature } from '@hakobicho/domain/plans';
+import { create } from 'zustand';
+
+/** The gated feature for which the upgrade card is shown. */
+export const useUpgradePrompt = create<{ feature: Feature | null }>(() => ({ feature: null }));

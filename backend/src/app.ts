@@ -26,7 +26,11 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
   app.setValidatorCompiler(validatorCompiler);
   // Parsing strips the fields that the contract does not name.
-  app.setSerializerCompiler<ZodType>(({ schema }) => (data) => JSON.stringify(schema.parse(data)));
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
 

@@ -1,3 +1,4 @@
+import { PendingLinkOpener } from '../../features/auth/PendingLinkOpener';
 import { SessionMonitor } from '../../features/auth/SessionMonitor';
 import { BusinessSetupScreen } from '../../screens/auth/BusinessSetupScreen';
 import { CodeScreen } from '../../screens/auth/CodeScreen';
@@ -24,5 +25,5 @@ export const authArea: Area = {
     Code: { component: CodeScreen, path: 'code/:email', audience: 'guest' },
     BusinessSetup: { component: BusinessSetupScreen, path: 'setup', audience: 'user' },
   },
-  sessionComponents: [SessionMonitor],
+  sessionComponents: [SessionMonitor, PendingLinkOpener],
 };

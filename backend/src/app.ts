@@ -6,6 +6,8 @@ import { sql } from 'drizzle-orm';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
+import { registerContractPages } from './api/pages/contracts';
+import { registerInvitationPages } from './api/pages/invitations';
 import { registerEndpoints } from './api/register';
 import { endpoints } from './api/v1';
 import type { Services } from './core/context';
@@ -56,5 +58,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   registerEndpoints(app, createAuthorizer(services), endpoints);
+  await registerInvitationPages(app, services);
+  await registerContractPages(app, services);
   return app;
 }

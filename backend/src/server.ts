@@ -2,6 +2,10 @@ import type { AddressInfo } from 'node:net';
 import { createDiskFileStore } from './adapters/files';
 import { createSmtpMailer } from './adapters/mail';
 import { createPdfRenderer } from './adapters/pdf';
+import { createStoreVerifier } from './adapters/stores/verifier';
+import { createReceiptRecognizer } from './adapters/recognition/recognizer';
+import { createTranscriber } from './adapters/speech/transcriber';
+import { createLanguageModelClient } from './adapters/languageModel';
 import { buildApp } from './app';
 import type { Services } from './core/context';
 import { createLogger } from './core/log';
@@ -26,7 +30,11 @@ export async function startServer(
 
   const log = overrides.log ?? createLogger(settings.LOG_LEVEL);
   const pool = openPool(settings, log);
-  const workers = { pdf: createPdfRenderer() };
+  const workers = {
+    pdf: createPdfRenderer(),
+    receiptRecognizer: createReceiptRecognizer(environment),
+    transcriber: createTranscriber(environment),
+  };
   const services: Services = {
     settings,
     log,
@@ -35,6 +43,8 @@ export async function startServer(
     rateLimits: createRateLimits(pool),
     mailer: createSmtpMailer(settings),
     files: createDiskFileStore(settings.FILES_DIR),
+    stores: createStoreVerifier(environment),
+    languageModel: createLanguageModelClient(environment),
     ...workers,
     ...overrides,
   };

@@ -6,6 +6,10 @@ import type { Logger } from 'pino';
 import type { FileStore } from '../adapters/files';
 import type { Mailer } from '../adapters/mail';
 import type { PdfRenderer } from '../adapters/pdf';
+import type { StoreVerifier } from '../adapters/stores/verifier';
+import type { ReceiptRecognizer } from '../adapters/recognition/recognizer';
+import type { Transcriber } from '../adapters/speech/transcriber';
+import type { LanguageModelClient } from '../adapters/languageModel';
 import type { Db } from '../database/connection';
 import type { RateLimits } from '../database/rateLimits';
 import type { Settings } from './settings';
@@ -20,7 +24,14 @@ export interface Services {
   mailer: Mailer;
   files: FileStore;
   pdf: PdfRenderer;
+  stores: StoreVerifier;
+  receiptRecognizer: ReceiptRecognizer;
+  transcriber: Transcriber;
+  languageModel: LanguageModelClient;
 }
+
+/** Every API instance runs each job once a minute, so jobs must be idempotent. */
+export type PeriodicJob = (services: Services) => Promise<unknown>;
 
 export interface PublicContext extends Services {
   ip: string;

@@ -12,6 +12,8 @@ const settings = z.object({
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   TRUSTED_PROXIES: z.string().default('loopback'),
+  /** Receives reports of job posts. Defaults to MAIL_FROM. */
+  REPORT_EMAIL: z.email().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 

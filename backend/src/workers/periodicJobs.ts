@@ -1,10 +1,23 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@hakobicho/domain/dates';
-import type { Services } from '../core/context';
+import type { PeriodicJob, Services } from '../core/context';
 import { deleteExpiredSecrets } from '../services/auth/sessions';
+import { assistantPeriodicJobs } from '../services/assistant/periodicJobs';
+import { billingPeriodicJobs } from '../services/billing/periodicJobs';
+import { jobBoardPeriodicJobs } from '../services/jobs/periodicJobs';
+import { notificationPeriodicJobs } from '../services/notifications/periodicJobs';
+import { receiptPeriodicJobs } from '../services/receipts/periodicJobs';
+import { safetyPeriodicJobs } from '../services/safety/periodicJobs';
 
-/** Every API instance runs each job once a minute, so jobs must be idempotent. */
-const PERIODIC_JOBS: ((services: Services) => Promise<unknown>)[] = [deleteExpiredSecrets];
+const PERIODIC_JOBS: PeriodicJob[] = [
+  deleteExpiredSecrets,
+  ...safetyPeriodicJobs,
+  ...billingPeriodicJobs,
+  ...notificationPeriodicJobs,
+  ...receiptPeriodicJobs,
+  ...assistantPeriodicJobs,
+  ...jobBoardPeriodicJobs,
+];
 
 /** Returns a function that stops the loop after the current iteration. */
 export function startPeriodicJobs(services: Services): () => Promise<void> {

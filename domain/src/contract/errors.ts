@@ -1,3 +1,14 @@
+import { ASSISTANT_ERROR_STATUS } from './assistant';
+import { BILLING_ERROR_STATUS } from './billing';
+import { CONTRACT_ERROR_STATUS } from './contracts';
+import { IMPORT_ERROR_STATUS } from './imports';
+import { JOB_ERROR_STATUS } from './jobs';
+import { MONTH_END_ERROR_STATUS } from './monthEnd';
+import { NOTIFICATION_ERROR_STATUS } from './notifications';
+import { RECEIPT_ERROR_STATUS } from './receipts';
+import { SAFETY_ERROR_STATUS } from './safety';
+import { TAX_ERROR_STATUS } from './tax';
+import { TEAM_ERROR_STATUS } from './team';
 import type { FieldProblem } from './problems';
 
 /** Each error code with its HTTP status. The app chooses its wording from the code. */
@@ -18,6 +29,17 @@ export const ERROR_STATUS = {
   business_limit: 409,
   invoice_locked: 409,
   invoice_has_payments: 409,
+  ...SAFETY_ERROR_STATUS,
+  ...TEAM_ERROR_STATUS,
+  ...BILLING_ERROR_STATUS,
+  ...NOTIFICATION_ERROR_STATUS,
+  ...RECEIPT_ERROR_STATUS,
+  ...IMPORT_ERROR_STATUS,
+  ...MONTH_END_ERROR_STATUS,
+  ...ASSISTANT_ERROR_STATUS,
+  ...TAX_ERROR_STATUS,
+  ...CONTRACT_ERROR_STATUS,
+  ...JOB_ERROR_STATUS,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -7,10 +7,21 @@ import { historyRoutes } from './history';
 import { incomeRoutes } from './incomes';
 import { invoiceRoutes } from './invoices';
 import { memberRoutes } from './members';
-import type { Route } from './route';
+import { assistantRouteGroups } from './assistant';
+import { billingRouteGroups } from './billing';
+import { contractRouteGroups } from './contracts';
+import { importRouteGroups } from './imports';
+import { jobRouteGroups } from './jobs';
+import { monthEndRouteGroups } from './monthEnd';
+import { notificationRouteGroups } from './notifications';
+import { receiptRouteGroups } from './receipts';
+import { safetyRouteGroups } from './safety';
+import { taxRouteGroups } from './tax';
+import { teamRouteGroups } from './team';
+import type { Route, RouteGroup } from './route';
 import { vehicleRoutes } from './vehicles';
 
-const groups: Record<string, Route>[] = [
+const groups: RouteGroup[] = [
   authRoutes,
   businessRoutes,
   memberRoutes,
@@ -21,6 +32,17 @@ const groups: Record<string, Route>[] = [
   incomeRoutes,
   dashboardRoutes,
   historyRoutes,
+  ...safetyRouteGroups,
+  ...teamRouteGroups,
+  ...billingRouteGroups,
+  ...notificationRouteGroups,
+  ...receiptRouteGroups,
+  ...importRouteGroups,
+  ...monthEndRouteGroups,
+  ...assistantRouteGroups,
+  ...taxRouteGroups,
+  ...contractRouteGroups,
+  ...jobRouteGroups,
 ];
 
 /** Every route. The API serves exactly these, and the generated tests walk them. */

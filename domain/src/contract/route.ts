@@ -25,6 +25,8 @@ export interface Route {
   reply: z.ZodType;
 }
 
+export type RouteGroup = Record<string, Route>;
+
 export interface FileReply {
   name: string;
   contentType: string;

@@ -1,0 +1,4 @@
+import type { FastifyInstance } from 'fastify';
+import type { Services } from '../../core/context';
+
+export async function registerContractPages(_app: FastifyInstance, _services: Services): Promise<void> {}

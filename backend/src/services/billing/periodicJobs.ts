@@ -1,0 +1,3 @@
+import type { PeriodicJob } from '../../core/context';
+
+export const billingPeriodicJobs: PeriodicJob[] = [];

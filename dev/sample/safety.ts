@@ -1,0 +1,3 @@
+import type { Sample } from './business';
+
+export async function seedSafety(_sample: Sample): Promise<void> {}

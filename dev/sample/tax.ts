@@ -1,0 +1,3 @@
+import type { Sample } from './business';
+
+export async function seedTax(_sample: Sample): Promise<void> {}

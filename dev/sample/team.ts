@@ -1,0 +1,3 @@
+import type { Sample } from './business';
+
+export async function seedTeam(_sample: Sample): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Messages } from '../defineMessages';
+
+export const importErrorMessages = {} satisfies Messages;

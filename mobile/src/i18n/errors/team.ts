@@ -1,0 +1,3 @@
+import type { Messages } from '../defineMessages';
+
+export const teamErrorMessages = {} satisfies Messages;

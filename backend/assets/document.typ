@@ -56,6 +56,18 @@
   )
 }
 
+// Reads only the numbers of the path's M and L commands. The size is SIGNATURE_BOX.
+#let draw-signature(item) = {
+  let unit = 0.25pt
+  let segments = item.path.matches(regex("([ML])([0-9]+) ([0-9]+)")).map(match => {
+    let (command, x, y) = match.captures
+    let point = (int(x) * unit, int(y) * unit)
+    if command == "M" { curve.move(point) } else { curve.line(point) }
+  })
+  block(width: 600 * unit, height: 300 * unit, stroke: rule, radius: 4pt, clip: true, breakable: false,
+    place(curve(stroke: (thickness: 5 * unit, cap: "round", join: "round"), ..segments)))
+}
+
 #let draw(item) = if item.type == "title" {
   block(width: 100%, below: 22pt, inset: (bottom: 12pt), stroke: (bottom: 1.5pt + accent),
     align(center, text(size: 19pt, weight: "bold", tracking: 3pt, item.text)))
@@ -78,6 +90,8 @@
     column-gutter: 28pt,
     ..item.columns.map(column => [#column.blocks.map(draw).join()]),
   ))
+} else if item.type == "signature" {
+  draw-signature(item)
 } else if item.type == "pageBreak" {
   pagebreak(weak: true)
 }

@@ -22,6 +22,8 @@ export type Block =
   | { type: 'table'; columns: Column[]; rows: Cell[][]; dense?: boolean }
   /** Side by side, and never split over two pages. */
   | { type: 'columns'; columns: { width: number; blocks: Block[] }[] }
+  /** A framed signature. `path` is SVG path data in `SIGNATURE_BOX`; an empty one draws the frame alone. */
+  | { type: 'signature'; path: string }
   | { type: 'pageBreak' };
 
 /** An A4 document, described once for every renderer. */

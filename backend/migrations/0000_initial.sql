@@ -200,6 +200,21 @@ CREATE TABLE "ledger_months" (
 	CONSTRAINT "ledger_months_business_id_month_measure_pk" PRIMARY KEY("business_id","month","measure")
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"target_route" text NOT NULL,
+	"target_id" text,
+	"deduplication_key" text,
+	"read_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "notifications_deduplication" UNIQUE("business_id","deduplication_key","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"business_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -232,6 +247,8 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.client_id" FOREIGN K
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_months" ADD CONSTRAINT "ledger_months_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
@@ -245,4 +262,6 @@ CREATE INDEX "invoices_business_id_status_index" ON "invoices" USING btree ("bus
 CREATE INDEX "invoices_status_due_date_index" ON "invoices" USING btree ("status","due_date");--> statement-breakpoint
 CREATE INDEX "payments_business_id_invoice_id_index" ON "payments" USING btree ("business_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_business_id_document_date_index" ON "ledger_entries" USING btree ("business_id","document_date");--> statement-breakpoint
-CREATE INDEX "ledger_entries_business_id_work_date_index" ON "ledger_entries" USING btree ("business_id","work_date");
+CREATE INDEX "ledger_entries_business_id_work_date_index" ON "ledger_entries" USING btree ("business_id","work_date");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE read_at is null;

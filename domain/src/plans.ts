@@ -1,6 +1,9 @@
 import type { Instant } from './dates';
 
-export const PLANS = ['free', 'personal', 'team', 'business'] as const;
+/** In ascending order. */
+export const PAID_PLANS = ['personal', 'team', 'business'] as const;
+export type PaidPlan = (typeof PAID_PLANS)[number];
+export const PLANS = ['free', ...PAID_PLANS] as const;
 export type Plan = (typeof PLANS)[number];
 
 const PAID_FEATURES = ['assistant_writes', 'receipt_recognition', 'tax_filing', 'import'] as const;
@@ -16,6 +19,10 @@ export const PLAN_TABLE: Record<Plan, { features: readonly Feature[]; driverSeat
 
 export function isFeatureInPlan(plan: Plan, feature: Feature): boolean {
   return PLAN_TABLE[plan].features.includes(feature);
+}
+
+export function getLowestPlanWith(feature: Feature): PaidPlan {
+  return PAID_PLANS.find((plan) => isFeatureInPlan(plan, feature)) ?? 'business';
 }
 
 interface StoredPlan {

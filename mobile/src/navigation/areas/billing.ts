@@ -1,3 +1,11 @@
+import { UpgradePrompt } from '../../features/billing/UpgradePrompt';
 import type { Area } from '../area';
 
-export const billingArea: Area = { screens: {} };
+declare module '../../types/navigation' {
+  interface ScreenParams {
+    /** `feature` preselects the lowest plan that includes it. */
+    Plan: { feature?: string } | undefined;
+  }
+}
+
+export const billingArea: Area = { screens: {}, sessionComponents: [UpgradePrompt] };

@@ -14,6 +14,10 @@ export const t = defineMessages('auth', {
     'パスワードは不要です。メールで届く6桁のコードで本人確認をします。',
     'No password is needed. We mail you a six-digit code.',
   ],
+  consent: [
+    '登録すると、利用規約とプライバシーポリシーに同意したことになります。',
+    'By registering, you agree to the terms of use and the privacy policy.',
+  ],
   signIn: ['ログイン', 'Sign in'],
   signInIntro: [
     '登録したメールアドレスに6桁のコードをお送りします。',

@@ -1,12 +1,16 @@
 import { t as tHelp } from '../../i18n/messages/help';
 import { t as tHistory } from '../../i18n/messages/history';
+import { t as tPrivacy } from '../../i18n/messages/privacy';
 import { t as tSettings } from '../../i18n/messages/settings';
+import { t as tTerms } from '../../i18n/messages/terms';
 import { HistoryScreen } from '../../screens/admin/HistoryScreen';
 import { HomeScreen } from '../../screens/admin/HomeScreen';
 import { HelpScreen } from '../../screens/common/HelpScreen';
 import { MenuScreen } from '../../screens/common/MenuScreen';
+import { PrivacyScreen } from '../../screens/common/PrivacyScreen';
 import { ProfileScreen } from '../../screens/common/ProfileScreen';
 import { SettingsScreen } from '../../screens/common/SettingsScreen';
+import { TermsScreen } from '../../screens/common/TermsScreen';
 import type { Area } from '../area';
 
 declare module '../../types/navigation' {
@@ -17,6 +21,8 @@ declare module '../../types/navigation' {
     Profile: undefined;
     Settings: undefined;
     Help: undefined;
+    Terms: undefined;
+    Privacy: undefined;
   }
 }
 
@@ -42,6 +48,18 @@ export const generalArea: Area = {
       path: 'help',
       audience: 'everyone',
       menu: { group: 'support', icon: 'help-circle-outline', getLabel: () => tHelp('title') },
+    },
+    Terms: {
+      component: TermsScreen,
+      path: 'terms',
+      audience: 'everyone',
+      menu: { group: 'support', icon: 'reader-outline', getLabel: () => tTerms('title') },
+    },
+    Privacy: {
+      component: PrivacyScreen,
+      path: 'privacy',
+      audience: 'everyone',
+      menu: { group: 'support', icon: 'lock-closed-outline', getLabel: () => tPrivacy('title') },
     },
   },
 };

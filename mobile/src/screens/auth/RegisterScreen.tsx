@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { useFormSubmit } from '../../components/form/useFormSubmit';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { Text } from '../../components/Text';
+import { LegalLinks } from '../../features/account/LegalLinks';
 import { AuthForm } from '../../features/auth/AuthForm';
 import { requestCode } from '../../features/auth/requestCode';
 import { t } from '../../i18n/messages/auth';
@@ -36,6 +38,8 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactNo
         keyboard="email"
         autoComplete="email"
       />
+      <Text variant="caption">{t('consent')}</Text>
+      <LegalLinks />
     </AuthForm>
   );
 }

@@ -27,18 +27,23 @@ interface RecordRules<Input, Row, Values> {
     input: Input,
     before?: Row,
   ) => NoInfer<Values> | Promise<NoInfer<Values>>;
+  /** Throws when the caller may not read the record. Runs on get, update, remove and a repeated create. */
+  assertVisible?: (context: BusinessContext, row: NoInfer<Row>) => void;
   /** Throws when the record may no longer be changed or deleted. */
   assertChangeable?: (context: BusinessContext, row: Row) => void | Promise<void>;
   /** Given for money records, which post in the same transaction. */
   buildEntries?: (row: Row) => LedgerEntry[];
   /** Given for records that the law says to keep: edits and deletions go to the history under this label. */
   getHistoryLabel?: (row: Row) => string;
+  /** Runs in the transaction that deletes the record. */
+  afterRemove?: (context: BusinessContext, row: Row) => Promise<void>;
 }
 
 export function createRecordService<Input, Row extends { id: string; deletedAt: Instant | null }, Values>(
   rules: RecordRules<Input, Row, Values>,
 ): RecordService<Input, Row> {
-  const { type, repository, toValues, assertChangeable, buildEntries, getHistoryLabel } = rules;
+  const { type, repository, toValues, assertVisible, assertChangeable, buildEntries, getHistoryLabel } =
+    rules;
 
   async function recordChange(
     context: BusinessContext,
@@ -61,11 +66,18 @@ export function createRecordService<Input, Row extends { id: string; deletedAt: 
 
   return {
     list: repository.list,
-    get: repository.get,
+    async get(context, id) {
+      const row = await repository.get(context, id);
+      assertVisible?.(context, row);
+      return row;
+    },
     create: (outerContext, input) =>
       withBusinessLock(outerContext, async (context) => {
         const existing = input.id && (await repository.find(context, input.id));
-        if (existing) return existing;
+        if (existing) {
+          assertVisible?.(context, existing);
+          return existing;
+        }
         const row = await repository.insert(context, { ...(await toValues(context, input)), id: input.id });
         if (buildEntries) await postEntries(context, type, [{ id: row.id, entries: buildEntries(row) }]);
         return row;
@@ -73,6 +85,7 @@ export function createRecordService<Input, Row extends { id: string; deletedAt: 
     update: (outerContext, id, input, reason = '') =>
       withBusinessLock(outerContext, async (context) => {
         const before = await repository.get(context, id);
+        assertVisible?.(context, before);
         await assertChangeable?.(context, before);
         const after = await repository.update(context, id, await toValues(context, input, before));
         if (!isDeepStrictEqual(before, after)) await recordChange(context, reason, before, after);
@@ -81,10 +94,12 @@ export function createRecordService<Input, Row extends { id: string; deletedAt: 
     remove: (outerContext, id, reason = '') =>
       withBusinessLock(outerContext, async (context) => {
         const before = requireFound(await repository.find(context, id));
+        assertVisible?.(context, before);
         if (before.deletedAt) return;
         await assertChangeable?.(context, before);
         await repository.softDelete(context, id, context.now());
         await recordChange(context, reason, before);
+        await rules.afterRemove?.(context, before);
       }),
   };
 }

@@ -1,5 +1,6 @@
 import type { RouteGroup } from '../route';
+import { workRecordRoutes } from './workRecords';
 
-export const monthEndRouteGroups: RouteGroup[] = [];
+export const monthEndRouteGroups: RouteGroup[] = [workRecordRoutes];
 
-export const MONTH_END_ERROR_STATUS = {} as const;
+export const MONTH_END_ERROR_STATUS = { work_locked: 409 } as const;

@@ -1,0 +1,13 @@
+import type { BusinessContext } from '../../core/context';
+import { createNotFoundError } from '../../core/errors';
+import type { ListQuery } from '../../repositories/records';
+
+/** Throws `not_found` when the caller is a driver and the record is another driver's. */
+export function assertOwnRecord({ role, user }: BusinessContext, record: { driverUserId: string }): void {
+  if (role !== 'admin' && record.driverUserId !== user.id) throw createNotFoundError();
+}
+
+/** Overrides the `driverUserId` filter when the caller is a driver. */
+export function restrictToOwnRecords({ role, user }: BusinessContext, query: ListQuery): ListQuery {
+  return role === 'admin' ? query : { ...query, driverUserId: user.id };
+}

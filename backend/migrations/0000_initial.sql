@@ -41,6 +41,20 @@ CREATE TABLE "assignments" (
 	CONSTRAINT "assignments_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "audit_export_jobs" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"user_id" uuid NOT NULL,
+	"status" text DEFAULT 'running' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"record_count" integer NOT NULL,
+	"file" jsonb,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "audit_export_jobs_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "businesses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -78,6 +92,98 @@ CREATE TABLE "clients" (
 	"payment_day" smallint DEFAULT 31 NOT NULL,
 	"archived_at" timestamp with time zone,
 	CONSTRAINT "clients_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "inspections" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"driver_user_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"driver_name" text NOT NULL,
+	"plate" text NOT NULL,
+	"date" date NOT NULL,
+	"entered_at" timestamp with time zone NOT NULL,
+	"is_late_entry" boolean DEFAULT false NOT NULL,
+	"corrected_at" timestamp with time zone,
+	"inspected_at" timestamp with time zone,
+	"items" jsonb NOT NULL,
+	"repair_note" text DEFAULT '' NOT NULL,
+	"passed" boolean NOT NULL,
+	CONSTRAINT "inspections_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "roll_calls" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"driver_user_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"driver_name" text NOT NULL,
+	"plate" text NOT NULL,
+	"date" date NOT NULL,
+	"entered_at" timestamp with time zone NOT NULL,
+	"is_late_entry" boolean DEFAULT false NOT NULL,
+	"corrected_at" timestamp with time zone,
+	"kind" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"method" text NOT NULL,
+	"method_detail" text DEFAULT '' NOT NULL,
+	"alcohol_mg_l" numeric(4, 3) NOT NULL,
+	"detector_used" boolean NOT NULL,
+	"alcohol_signs" boolean DEFAULT false NOT NULL,
+	"health" text DEFAULT '' NOT NULL,
+	"illness" boolean DEFAULT false NOT NULL,
+	"fatigue" boolean DEFAULT false NOT NULL,
+	"sleep_shortage" boolean DEFAULT false NOT NULL,
+	"inspection_status" text,
+	"instructions" text DEFAULT '' NOT NULL,
+	"vehicle_road_status" text DEFAULT '' NOT NULL,
+	"handover_notice" text DEFAULT '' NOT NULL,
+	"other_notes" text DEFAULT '' NOT NULL,
+	"conductor_user_id" uuid,
+	"conductor_name" text NOT NULL,
+	"flagged" boolean NOT NULL,
+	"passed" boolean NOT NULL,
+	CONSTRAINT "roll_calls_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_operations" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "sync_operations_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"driver_user_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"driver_name" text NOT NULL,
+	"plate" text NOT NULL,
+	"date" date NOT NULL,
+	"entered_at" timestamp with time zone NOT NULL,
+	"is_late_entry" boolean DEFAULT false NOT NULL,
+	"corrected_at" timestamp with time zone,
+	"start_at" timestamp with time zone NOT NULL,
+	"start_km" integer NOT NULL,
+	"start_place" text DEFAULT '' NOT NULL,
+	"end_at" timestamp with time zone,
+	"end_km" integer,
+	"end_place" text DEFAULT '' NOT NULL,
+	"stops" text[] DEFAULT '{}' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"rests" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"handovers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"site_work" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"incident_summary" text DEFAULT '' NOT NULL,
+	"incident_cause" text DEFAULT '' NOT NULL,
+	CONSTRAINT "trips_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "expenses" (
@@ -228,6 +334,64 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_deduplication" UNIQUE("business_id","deduplication_key","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "accidents" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"driver_name" text NOT NULL,
+	"plate" text NOT NULL,
+	"date" date NOT NULL,
+	"occurred_at" timestamp with time zone NOT NULL,
+	"place" text NOT NULL,
+	"other_parties" text NOT NULL,
+	"summary" text NOT NULL,
+	"cause" text NOT NULL,
+	"prevention" text NOT NULL,
+	"death_count" smallint NOT NULL,
+	"serious_injury_count" smallint NOT NULL,
+	"minor_injury_count" smallint NOT NULL,
+	"triggers" jsonb NOT NULL,
+	"flash_reported_at" timestamp with time zone,
+	"reported_on" date,
+	CONSTRAINT "accidents_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "driver_registers" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"number" integer NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"birth_date" date,
+	"first_duty_on" date,
+	"guidance" jsonb NOT NULL,
+	"aptitude_tests" jsonb NOT NULL,
+	"left_on" date,
+	"left_reason" text NOT NULL,
+	CONSTRAINT "driver_registers_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "driver_registers_businessId_number_unique" UNIQUE("business_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "safety_managers" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"name" text NOT NULL,
+	"birth_date" date,
+	"office_name" text DEFAULT '' NOT NULL,
+	"course_completed_on" date,
+	"appointed_on" date NOT NULL,
+	"filed_on" date,
+	"refreshers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"is_operations_manager" boolean DEFAULT false NOT NULL,
+	"dismissed_on" date,
+	CONSTRAINT "safety_managers_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"business_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -236,6 +400,8 @@ CREATE TABLE "vehicles" (
 	"plate" text NOT NULL,
 	"model" text DEFAULT '' NOT NULL,
 	"odometer_km" integer DEFAULT 0 NOT NULL,
+	"shaken_expires_on" date,
+	"insurance_expires_on" date,
 	"archived_at" timestamp with time zone,
 	CONSTRAINT "vehicles_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
@@ -265,9 +431,22 @@ CREATE TABLE "work_records" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments.client_id" FOREIGN KEY ("business_id","client_id") REFERENCES "public"."clients"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_export_jobs" ADD CONSTRAINT "audit_export_jobs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_export_jobs" ADD CONSTRAINT "audit_export_jobs.user_id" FOREIGN KEY ("business_id","user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls.conductor_user_id" FOREIGN KEY ("business_id","conductor_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_operations" ADD CONSTRAINT "sync_operations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_history" ADD CONSTRAINT "record_history_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -286,6 +465,9 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.driver_user_id" FORE
 ALTER TABLE "ledger_months" ADD CONSTRAINT "ledger_months_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accidents" ADD CONSTRAINT "accidents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "driver_registers" ADD CONSTRAINT "driver_registers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "safety_managers" ADD CONSTRAINT "safety_managers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -295,6 +477,15 @@ ALTER TABLE "work_records" ADD CONSTRAINT "work_records.income_id" FOREIGN KEY (
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "clients_business_id_name_id_index" ON "clients" USING btree ("business_id","name","id");--> statement-breakpoint
+CREATE INDEX "inspections_business_id_date_index" ON "inspections" USING btree ("business_id","date");--> statement-breakpoint
+CREATE INDEX "inspections_business_id_driver_user_id_date_index" ON "inspections" USING btree ("business_id","driver_user_id","date");--> statement-breakpoint
+CREATE INDEX "inspections_business_id_vehicle_id_date_index" ON "inspections" USING btree ("business_id","vehicle_id","date");--> statement-breakpoint
+CREATE INDEX "roll_calls_business_id_date_index" ON "roll_calls" USING btree ("business_id","date");--> statement-breakpoint
+CREATE INDEX "roll_calls_business_id_driver_user_id_date_index" ON "roll_calls" USING btree ("business_id","driver_user_id","date");--> statement-breakpoint
+CREATE INDEX "roll_calls_business_id_vehicle_id_date_index" ON "roll_calls" USING btree ("business_id","vehicle_id","date");--> statement-breakpoint
+CREATE INDEX "trips_business_id_date_index" ON "trips" USING btree ("business_id","date");--> statement-breakpoint
+CREATE INDEX "trips_business_id_driver_user_id_date_index" ON "trips" USING btree ("business_id","driver_user_id","date");--> statement-breakpoint
+CREATE INDEX "trips_business_id_vehicle_id_date_index" ON "trips" USING btree ("business_id","vehicle_id","date");--> statement-breakpoint
 CREATE INDEX "expenses_business_id_date_created_at_id_index" ON "expenses" USING btree ("business_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "record_history_business_id_created_at_id_index" ON "record_history" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "record_history_business_id_record_type_record_id_index" ON "record_history" USING btree ("business_id","record_type","record_id");--> statement-breakpoint

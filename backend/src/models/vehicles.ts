@@ -1,4 +1,4 @@
-import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { date, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { recordColumns, recordPrimaryKey } from './records';
 
@@ -9,6 +9,8 @@ export const vehicles = pgTable(
     plate: text().notNull(),
     model: text().notNull().default(''),
     odometerKm: integer().notNull().default(0),
+    shakenExpiresOn: date(),
+    insuranceExpiresOn: date(),
     archivedAt: instant(),
   },
   (table) => [recordPrimaryKey(table)],

@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import { normalizePlate } from '../vehicles/plate';
-import { queryBoolean, optionalText, text, normalizeInput, wholeNumber } from './fields';
+import { allowBlank, day, queryBoolean, optionalText, text, normalizeInput, wholeNumber } from './fields';
 import { pageQuery, defineRecordRoutes } from './records';
+
+export const MAX_ODOMETER_KM = 9_999_999;
 
 const vehicleInput = z.object({
   plate: normalizeInput(normalizePlate, text(30)),
   model: optionalText(60),
-  odometerKm: normalizeInput((input) => input.trim() || 0, wholeNumber(0, 9_999_999)).default(0),
+  odometerKm: normalizeInput((input) => input.trim() || 0, wholeNumber(0, MAX_ODOMETER_KM)).default(0),
+  /** The expiry of the 車検. */
+  shakenExpiresOn: allowBlank(day),
+  insuranceExpiresOn: allowBlank(day),
 });
 
 const vehicle = z.object({
@@ -14,6 +19,8 @@ const vehicle = z.object({
   plate: z.string(),
   model: z.string(),
   odometerKm: z.number(),
+  shakenExpiresOn: z.string().nullable(),
+  insuranceExpiresOn: z.string().nullable(),
   archivedAt: z.string().nullable(),
 });
 

@@ -242,6 +242,35 @@ CREATE TABLE "incomes" (
 	CONSTRAINT "incomes_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "inquiries" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"driver_user_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"messages" jsonb NOT NULL,
+	"last_message" jsonb NOT NULL,
+	"last_message_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "inquiries_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"email" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"mailed_at" timestamp with time zone,
+	"accepted_at" timestamp with time zone,
+	CONSTRAINT "invitations_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "invitations_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "invoice_counters" (
 	"business_id" uuid NOT NULL,
 	"year" integer NOT NULL,
@@ -392,6 +421,21 @@ CREATE TABLE "safety_managers" (
 	CONSTRAINT "safety_managers_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "shifts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"driver_user_id" uuid NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"series_id" uuid,
+	"declined_at" timestamp with time zone,
+	"decline_reason" text DEFAULT '' NOT NULL,
+	CONSTRAINT "shifts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"business_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -453,6 +497,9 @@ ALTER TABLE "record_history" ADD CONSTRAINT "record_history_business_id_business
 ALTER TABLE "record_history" ADD CONSTRAINT "record_history.user_id" FOREIGN KEY ("business_id","user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incomes" ADD CONSTRAINT "incomes_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incomes" ADD CONSTRAINT "incomes.client_id" FOREIGN KEY ("business_id","client_id") REFERENCES "public"."clients"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inquiries" ADD CONSTRAINT "inquiries_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inquiries" ADD CONSTRAINT "inquiries.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices.client_id" FOREIGN KEY ("business_id","client_id") REFERENCES "public"."clients"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -468,6 +515,8 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "accidents" ADD CONSTRAINT "accidents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_registers" ADD CONSTRAINT "driver_registers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safety_managers" ADD CONSTRAINT "safety_managers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -490,6 +539,8 @@ CREATE INDEX "expenses_business_id_date_created_at_id_index" ON "expenses" USING
 CREATE INDEX "record_history_business_id_created_at_id_index" ON "record_history" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "record_history_business_id_record_type_record_id_index" ON "record_history" USING btree ("business_id","record_type","record_id");--> statement-breakpoint
 CREATE INDEX "incomes_business_id_work_date_created_at_id_index" ON "incomes" USING btree ("business_id","work_date","created_at","id");--> statement-breakpoint
+CREATE INDEX "inquiries_business_id_last_message_at_id_index" ON "inquiries" USING btree ("business_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invoices_business_id_issue_date_created_at_id_index" ON "invoices" USING btree ("business_id","issue_date","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_business_id_status_index" ON "invoices" USING btree ("business_id","status");--> statement-breakpoint
 CREATE INDEX "invoices_status_due_date_index" ON "invoices" USING btree ("status","due_date");--> statement-breakpoint
@@ -498,6 +549,10 @@ CREATE INDEX "ledger_entries_business_id_document_date_index" ON "ledger_entries
 CREATE INDEX "ledger_entries_business_id_work_date_index" ON "ledger_entries" USING btree ("business_id","work_date");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "shifts_business_id_start_id_index" ON "shifts" USING btree ("business_id","start","id");--> statement-breakpoint
+CREATE INDEX "shifts_business_id_driver_user_id_start_index" ON "shifts" USING btree ("business_id","driver_user_id","start");--> statement-breakpoint
+CREATE INDEX "shifts_business_id_series_id_index" ON "shifts" USING btree ("business_id","series_id");--> statement-breakpoint
+CREATE INDEX "shifts_start_index" ON "shifts" USING btree ("start");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_date_created_at_id_index" ON "work_records" USING btree ("business_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_driver_user_id_date_index" ON "work_records" USING btree ("business_id","driver_user_id","date");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_invoice_id_index" ON "work_records" USING btree ("business_id","invoice_id");--> statement-breakpoint

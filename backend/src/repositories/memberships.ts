@@ -1,5 +1,7 @@
 import type { Member, Role } from '@hakobicho/domain/contract/members';
-import { eq } from 'drizzle-orm';
+import type { Driver } from '@hakobicho/domain/contract/team/drivers';
+import type { Instant } from '@hakobicho/domain/dates';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../database/connection';
 import type { Scope } from '../database/scope';
 import { users } from '../models/accounts';
@@ -20,9 +22,13 @@ export function listUserMemberships(
     .orderBy(role, memberships.createdAt);
 }
 
-export function listMembers({ db, businessId }: Scope): Promise<Member[]> {
+export type MemberRow = Member & Driver;
+
+export function listMembers({ db, businessId }: Scope): Promise<MemberRow[]> {
+  const { displayName, email } = users;
+  const { createdAt: joinedAt, removedAt } = memberships;
   return db
-    .select({ userId, displayName: users.displayName, role, status })
+    .select({ userId, displayName, email, role, status, joinedAt, removedAt })
     .from(memberships)
     .innerJoin(users, eq(users.id, userId))
     .where(eq(memberships.businessId, businessId))
@@ -41,4 +47,15 @@ export async function addMember(
       target: [memberships.businessId, userId],
       set: { status: 'active', removedAt: null },
     });
+}
+
+export async function markMemberRemoved(
+  { db, businessId }: Scope,
+  memberUserId: string,
+  removedAt: Instant,
+): Promise<void> {
+  await db
+    .update(memberships)
+    .set({ status: 'removed', removedAt })
+    .where(and(eq(memberships.businessId, businessId), eq(userId, memberUserId)));
 }

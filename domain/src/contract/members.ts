@@ -15,5 +15,11 @@ export type Member = z.output<typeof member>;
 
 export const memberRoutes = {
   /** Everyone whom a record can name. A driver gets only themselves and the admins. */
-  list: { method: 'GET', path: `${BUSINESS_PATH}/members`, access: 'member', reply: z.array(member) },
+  list: {
+    method: 'GET',
+    path: `${BUSINESS_PATH}/members`,
+    access: 'member',
+    formerMembers: true,
+    reply: z.array(member),
+  },
 } as const;

@@ -1,3 +1,4 @@
+import { DriverHomeScreen } from '../../screens/driver/DriverHomeScreen';
 import type { Area } from '../area';
 
-export const teamArea: Area = { screens: {} };
+export const teamArea: Area = { tabs: { DriverHome: DriverHomeScreen }, screens: {} };

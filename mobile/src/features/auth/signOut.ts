@@ -2,7 +2,10 @@ import { authRoutes } from '@hakobicho/domain/contract/auth';
 import { callApi } from '../../api/client';
 import { endSession } from '../../api/session';
 import { t } from '../../i18n/messages/auth';
+import { t as tQueue } from '../../i18n/messages/queue';
+import { getRecordId } from '../../services/offlineQueue/storage';
 import { requestConfirmation } from '../../store/confirmation';
+import { offlineQueue } from '../queue/queue';
 
 /** Signing out works offline: the token is deleted locally even when the API cannot revoke it. */
 async function signOut(): Promise<void> {
@@ -10,9 +13,10 @@ async function signOut(): Promise<void> {
 }
 
 export function confirmSignOut(): void {
+  const recordCount = new Set(offlineQueue.listUserItems().map(getRecordId)).size;
   requestConfirmation({
     title: t('signOutTitle'),
-    message: t('signOutMessage'),
+    message: recordCount > 0 ? tQueue('signOutWarning', { recordCount }) : t('signOutMessage'),
     confirmLabel: t('signOut'),
     isDestructive: true,
     onConfirm: signOut,

@@ -1,0 +1,39 @@
+import { syncRoutes } from '@hakobicho/domain/contract/safety/sync';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { callApi } from '../../api/client';
+import { queryClient } from '../../api/queryClient';
+import { OfflineQueue } from '../../services/offlineQueue/OfflineQueue';
+import type { QueueItem } from '../../services/offlineQueue/storage';
+import { useSession } from '../../store/session';
+
+/** Items that the server has but the query cache may not. Lists show them until the refetch ends. */
+export const useSentItems = create<{ items: QueueItem[] }>(() => ({ items: [] }));
+
+export const offlineQueue = new OfflineQueue({
+  storage: AsyncStorage,
+  getUserId: () => useSession.getState().account?.id,
+  async sendItems(businessId, items) {
+    const reply = await callApi(syncRoutes.push, { body: { items } }, { isBackground: true, businessId });
+    return reply.results;
+  },
+  onSaved: (savedItems) => useSentItems.setState(({ items }) => ({ items: [...items, ...savedItems] })),
+});
+
+async function refetchSentRecords(): Promise<void> {
+  const sentItems = new Set(useSentItems.getState().items);
+  if (sentItems.size === 0) return;
+  // Invalidation alone would keep a first fetch that started before the sync.
+  await queryClient.cancelQueries({ type: 'active' });
+  await queryClient.invalidateQueries();
+  useSentItems.setState(({ items }) => ({ items: items.filter((item) => !sentItems.has(item)) }));
+}
+
+/** Rejects if some items could not be sent. They stay queued. */
+export async function syncQueue(): Promise<void> {
+  try {
+    await offlineQueue.syncItems();
+  } finally {
+    void refetchSentRecords();
+  }
+}

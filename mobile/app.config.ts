@@ -24,6 +24,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Without it, Android may deliver the roll-call reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: '#F3EEFF' },
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',

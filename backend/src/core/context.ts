@@ -35,6 +35,8 @@ export type PeriodicJob = (services: Services) => Promise<unknown>;
 
 export interface PublicContext extends Services {
   ip: string;
+  /** The raw header, set on public routes, whose handlers authenticate the sender themselves. */
+  authorization?: string;
 }
 
 export interface UserContext extends PublicContext {

@@ -19,7 +19,7 @@ export function createAuthorizer(services: Services): Authorize {
   const limiter = new RateLimiterMemory({ points: services.settings.RATE_LIMIT_PER_MINUTE, duration: 60 });
 
   return async (route, { headers, ip, params }) => {
-    if (route.access === 'public') return { ...services, ip };
+    if (route.access === 'public') return { ...services, ip, authorization: headers.authorization };
 
     const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
     if (!token) throw new AppError('unauthorized', 'Bearer token is missing, unknown or expired');

@@ -14,6 +14,19 @@ const settings = z.object({
   TRUSTED_PROXIES: z.string().default('loopback'),
   /** Receives reports of job posts. Defaults to MAIL_FROM. */
   REPORT_EMAIL: z.email().optional(),
+  /** Lets iOS open invitation links in the app. */
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  /** Lets Android open invitation links in the app: comma-separated SHA-256 signing fingerprints. */
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(',').map((fingerprint) => fingerprint.trim().toUpperCase()))
+    .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/)))
+    .optional(),
+  /** The App Store page that the invitation page links to. */
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 

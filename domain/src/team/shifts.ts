@@ -1,7 +1,16 @@
-import { addMilliseconds, countDaysBetween, type Day, DAY_MS, getJstDay, type Instant } from '../dates';
-
-const DAYS_PER_WEEK = 7;
-const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
+import type { NewShiftInput, Shift } from '../contract/team/shifts';
+import {
+  addDays,
+  addMilliseconds,
+  countDaysBetween,
+  type Day,
+  DAY_MS,
+  getJstDay,
+  getWeekday,
+  type Instant,
+  type Period,
+  toInstant,
+} from '../dates';
 
 /** `end` is excluded, so back-to-back intervals do not overlap. */
 export interface Interval {
@@ -12,21 +21,47 @@ export interface Interval {
 export const isOverlapping = (first: Interval, second: Interval): boolean =>
   first.start < second.end && second.start < first.end;
 
-export function addWeeks({ start, end }: Interval, weekCount: number): Interval {
-  return {
-    start: addMilliseconds(start, weekCount * WEEK_MS),
-    end: addMilliseconds(end, weekCount * WEEK_MS),
-  };
+export function getPeriodInterval({ from, to }: Period): Interval {
+  return { start: toInstant(from), end: toInstant(addDays(to, 1)) };
 }
 
-/** Rounds, because a single shift of a series may have been moved. */
-export function countWeeksBetween(from: Instant, to: Instant): number {
-  return Math.round((Date.parse(to) - Date.parse(from)) / WEEK_MS);
+/** An `endTime` before `startTime` is on the next day. Both are `HH:mm` in JST. */
+export function buildInterval(day: Day, startTime: string, endTime: string): Interval {
+  const endDay = endTime < startTime ? addDays(day, 1) : day;
+  return { start: toInstant(day, startTime), end: toInstant(endDay, endTime) };
 }
 
-/** `first`, followed by its weekly repeats that start on or before `repeatUntil`. */
-export function expandWeekly(first: Interval, repeatUntil: Day | null): Interval[] {
-  const dayCount = repeatUntil === null ? 0 : countDaysBetween(getJstDay(first.start), repeatUntil);
-  const length = Math.floor(dayCount / DAYS_PER_WEEK) + 1;
-  return Array.from({ length }, (_, weekIndex) => addWeeks(first, weekIndex));
+export function offsetInterval({ start, end }: Interval, dayCount: number): Interval {
+  return { start: addMilliseconds(start, dayCount * DAY_MS), end: addMilliseconds(end, dayCount * DAY_MS) };
+}
+
+/** `first`, followed by its repeats on `repeatWeekdays` up to and including `repeatUntil`. */
+export function expandWeekly(
+  first: Interval,
+  { repeatUntil, repeatWeekdays }: Pick<NewShiftInput, 'repeatUntil' | 'repeatWeekdays'>,
+): Interval[] {
+  const firstDay = getJstDay(first.start);
+  const weekdays = repeatWeekdays.length > 0 ? repeatWeekdays : [getWeekday(firstDay)];
+  const dayCount = countDaysBetween(firstDay, repeatUntil ?? firstDay) + 1;
+  return Array.from({ length: dayCount }, (_, dayOffset) => dayOffset)
+    .filter((dayOffset) => dayOffset === 0 || weekdays.includes(getWeekday(addDays(firstDay, dayOffset))))
+    .map((dayOffset) => offsetInterval(first, dayOffset));
+}
+
+/** The ids of the shifts that overlap another of the same driver. `shifts` must be sorted by `start`. */
+export function findOverlappingShiftIds(shifts: Shift[]): Set<string> {
+  const overlappingIds = new Set<string>();
+  const latestEndingByDriver = new Map<string, Shift>();
+  for (const shift of shifts.filter(({ declinedAt }) => declinedAt === null)) {
+    const earlier = latestEndingByDriver.get(shift.driverUserId);
+    if (earlier && isOverlapping(earlier, shift)) overlappingIds.add(earlier.id).add(shift.id);
+    if (!earlier || shift.end > earlier.end) latestEndingByDriver.set(shift.driverUserId, shift);
+  }
+  return overlappingIds;
+}
+
+/** True for a shift that starts today, and for yesterday's overnight shift until it ends. */
+export function isTodayShift({ start, end }: Interval, now: Date): boolean {
+  const timestamp = now.toISOString();
+  return getJstDay(start) === getJstDay(now) || (start <= timestamp && timestamp < end);
 }

@@ -8,6 +8,8 @@ interface Session {
   token: string | null;
   account: Account | null;
   selectedBusinessId: string | null;
+  /** The invitations for which Join has already opened by itself since signing in. */
+  promptedInvitationTokens: string[];
   /** While set, Welcome is shown above the signed-in screens, which stay mounted. */
   interruption: { reason: 'unauthorized' | 'unreachable' } | null;
   /** The user chose to continue without the API. Cleared by the next successful request. */
@@ -18,6 +20,7 @@ export const SIGNED_OUT: Session = {
   token: null,
   account: null,
   selectedBusinessId: null,
+  promptedInvitationTokens: [],
   interruption: null,
   isWorkingOffline: false,
 };
@@ -27,17 +30,23 @@ export const useSession = create<Session>()(
     name: 'session',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ account, selectedBusinessId }) => ({ account, selectedBusinessId }),
+    partialize: ({ account, selectedBusinessId, promptedInvitationTokens }) => ({
+      account,
+      selectedBusinessId,
+      promptedInvitationTokens,
+    }),
     skipHydration: true,
   }),
 );
 
-/** The selected membership, or else the first active one. */
+/** The selected membership, or else the first active one, or else the first former one. */
 export function selectMembership({ account, selectedBusinessId }: Session): Membership | undefined {
   const memberships = account?.memberships ?? [];
   const selected = memberships.find(({ businessId }) => businessId === selectedBusinessId);
-  return selected ?? memberships.find(({ status }) => status === 'active');
+  return selected ?? memberships.find(({ status }) => status === 'active') ?? memberships[0];
 }
 
 export const useMembership = (): Membership | undefined => useSession(selectMembership);
+/** True while the selected business has removed the user, who can then only read their own records. */
+export const useIsFormerMember = (): boolean => useMembership()?.status === 'removed';
 export const useAccount = (): Account | null => useSession((session) => session.account);

@@ -23,7 +23,13 @@ import {
   getReceivedInvitation,
   listReceivedInvitations,
 } from '../../services/team/joining';
-import { findOverlaps, getShift, listMonthShifts, listShifts } from '../../services/team/shiftQueries';
+import {
+  findOverlaps,
+  getShift,
+  listMonthShifts,
+  listShifts,
+  listUpcomingShifts,
+} from '../../services/team/shiftQueries';
 import { createShift, declineShift, removeShift, updateShift } from '../../services/team/shifts';
 import { defineEndpoint, type Endpoint } from '../endpoint';
 
@@ -44,7 +50,8 @@ export const teamEndpoints: Endpoint[] = [
 
   defineEndpoint(shiftRoutes.list, (context, { query }) => listShifts(context, query)),
   defineEndpoint(shiftRoutes.listMonth, (context, { query }) => listMonthShifts(context, query.month)),
-  defineEndpoint(shiftRoutes.findOverlaps, (context, { query }) => findOverlaps(context, query)),
+  defineEndpoint(shiftRoutes.findOverlaps, (context, { body }) => findOverlaps(context, body)),
+  defineEndpoint(shiftRoutes.listUpcoming, listUpcomingShifts),
   defineEndpoint(shiftRoutes.get, (context, { params }) => getShift(context, params.id)),
   defineEndpoint(shiftRoutes.create, (context, { body }) => createShift(context, body)),
   defineEndpoint(shiftRoutes.update, (context, { params, body, query }) =>

@@ -12,19 +12,21 @@ import { AppError, requireFound } from '../../core/errors';
 import { withBusinessLock } from '../../database/scope';
 import { inquiryRepository } from '../../repositories/inquiries';
 import type { ListQuery } from '../../repositories/records';
+import { assertOwnRecord, restrictToOwnRecords } from '../monthEnd/driverAccess';
 import { notifyInquiryClosed, notifyInquiryMessage } from './inquiryNotifications';
-import { getDriverFilter, requireVisible } from './ownRecords';
 
 function createMessage({ user, now }: BusinessContext, id: string, body: string): InquiryMessage {
   return { id, userId: user.id, body, sentAt: now().toISOString() };
 }
 
 export function listInquiries(context: BusinessContext, query: ListQuery): Promise<Page<InquirySummary>> {
-  return inquiryRepository.list(context, { ...query, driverUserId: getDriverFilter(context) });
+  return inquiryRepository.list(context, restrictToOwnRecords(context, query));
 }
 
 export async function getInquiry(context: BusinessContext, id: string): Promise<Inquiry> {
-  return requireVisible(context, await inquiryRepository.get(context, id));
+  const inquiry = await inquiryRepository.get(context, id);
+  assertOwnRecord(context, inquiry);
+  return inquiry;
 }
 
 /** Opens an inquiry from the caller and notifies the admins. Joins an open `withBusinessLock`. */
@@ -33,8 +35,7 @@ export function openInquiry(
   { id = randomUUID(), subject, body }: InquiryInput & { id?: string },
 ): Promise<Inquiry> {
   return withBusinessLock(outerContext, async (context) => {
-    const existing = await inquiryRepository.find(context, id);
-    if (existing) return requireVisible(context, existing);
+    if (await inquiryRepository.find(context, id)) return getInquiry(context, id);
     const message = createMessage(context, id, body || subject);
     const inquiry = await inquiryRepository.insert(context, {
       id,
@@ -83,7 +84,8 @@ export function closeInquiry(outerContext: BusinessContext, id: string): Promise
 
 export function removeInquiry(outerContext: BusinessContext, id: string): Promise<void> {
   return withBusinessLock(outerContext, async (context) => {
-    const inquiry = requireVisible(context, requireFound(await inquiryRepository.find(context, id)));
+    const inquiry = requireFound(await inquiryRepository.find(context, id));
+    assertOwnRecord(context, inquiry);
     if (inquiry.driverUserId !== context.user.id)
       throw new AppError('forbidden', `Only the user who opened inquiry ${id} can delete it`);
     if (!inquiry.deletedAt) await inquiryRepository.softDelete(context, id, context.now());

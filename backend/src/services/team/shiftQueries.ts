@@ -4,43 +4,53 @@ import type { SeriesScope, Shift, shiftRoutes } from '@hakobicho/domain/contract
 import {
   addDays,
   addMilliseconds,
+  countDaysBetween,
   DAY_MS,
+  getJstDay,
   getMonthPeriod,
   type Month,
   toInstant,
 } from '@hakobicho/domain/dates';
 import {
-  addWeeks,
-  countWeeksBetween,
   expandWeekly,
+  getPeriodInterval,
   type Interval,
   isOverlapping,
+  offsetInterval,
 } from '@hakobicho/domain/team/shifts';
 import type { BusinessContext } from '../../core/context';
 import { listSeriesFrom, listShiftsStartingWithin, shiftRepository } from '../../repositories/shifts';
-import { getDriverFilter, isVisibleRecord, requireVisible } from './ownRecords';
+import { assertOwnRecord, restrictToOwnRecords } from '../monthEnd/driverAccess';
+
+const UPCOMING_SHIFT_LIMIT = 20;
 
 export function listShifts(
   context: BusinessContext,
-  { from, to, driverUserId, ...page }: InputOf<typeof shiftRoutes.list>['query'],
+  { from, to, ...query }: InputOf<typeof shiftRoutes.list>['query'],
 ): Promise<Page<Shift>> {
   return shiftRepository.list(context, {
-    ...page,
-    driverUserId: getDriverFilter(context, driverUserId),
+    ...restrictToOwnRecords(context, query),
     startsFrom: from && toInstant(from),
     startsBefore: to && toInstant(addDays(to, 1)),
   });
 }
 
+export async function listUpcomingShifts(context: BusinessContext): Promise<Shift[]> {
+  const from = addDays(getJstDay(context.now()), -1);
+  const query = { from, driverUserId: context.user.id, limit: UPCOMING_SHIFT_LIMIT };
+  return (await listShifts(context, query)).items;
+}
+
 export async function listMonthShifts(context: BusinessContext, month: Month): Promise<Shift[]> {
-  const { from, to } = getMonthPeriod(month);
-  const interval = { start: toInstant(from), end: toInstant(addDays(to, 1)) };
-  const shifts = await listShiftsStartingWithin(context, interval);
-  return shifts.filter((shift) => isVisibleRecord(context, shift));
+  const shifts = await listShiftsStartingWithin(context, getPeriodInterval(getMonthPeriod(month)));
+  if (context.role === 'admin') return shifts;
+  return shifts.filter(({ driverUserId }) => driverUserId === context.user.id);
 }
 
 export async function getShift(context: BusinessContext, id: string): Promise<Shift> {
-  return requireVisible(context, await shiftRepository.get(context, id));
+  const shift = await shiftRepository.get(context, id);
+  assertOwnRecord(context, shift);
+  return shift;
 }
 
 export async function listShiftsInScope(
@@ -61,18 +71,18 @@ export async function planShiftMoves(
 ): Promise<(Interval & { before: Shift })[]> {
   const first = await getShift(context, id);
   const shifts = await listShiftsInScope(context, first, scope);
-  return shifts.map((before) => ({
-    ...addWeeks(interval, countWeeksBetween(first.start, before.start)),
-    before,
-  }));
+  return shifts.map((before) => {
+    const dayOffset = countDaysBetween(getJstDay(first.start), getJstDay(before.start));
+    return { ...offsetInterval(interval, dayOffset), before };
+  });
 }
 
 export async function findOverlaps(
   context: BusinessContext,
-  { id, scope, ...input }: InputOf<typeof shiftRoutes.findOverlaps>['query'],
+  { id, scope, ...input }: InputOf<typeof shiftRoutes.findOverlaps>['body'],
 ): Promise<Shift[]> {
   const moves = id === undefined ? undefined : await planShiftMoves(context, id, input, scope);
-  const intervals: Interval[] = moves ?? expandWeekly(input, input.repeatUntil);
+  const intervals: Interval[] = moves ?? expandWeekly(input, input);
   const movedIds = new Set(moves?.map(({ before }) => before.id));
   // A shift lasts at most a day, so an earlier start cannot overlap.
   const candidates = await listShiftsStartingWithin(context, {

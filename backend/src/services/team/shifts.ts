@@ -16,13 +16,13 @@ async function assertActiveMember(context: BusinessContext, driverUserId: string
 
 export function createShift(
   outerContext: BusinessContext,
-  { id = randomUUID(), repeatUntil, ...input }: NewShiftInput & { id?: string },
+  { id = randomUUID(), repeatUntil, repeatWeekdays, ...input }: NewShiftInput & { id?: string },
 ): Promise<Shift> {
   return withBusinessLock(outerContext, async (context) => {
     const existing = await shiftRepository.find(context, id);
     if (existing) return existing;
     await assertActiveMember(context, input.driverUserId);
-    const intervals = expandWeekly(input, repeatUntil);
+    const intervals = expandWeekly(input, { repeatUntil, repeatWeekdays });
     const seriesId = intervals.length > 1 ? id : null;
     const rows = intervals.map((interval, index) => ({
       ...input,

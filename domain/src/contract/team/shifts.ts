@@ -19,6 +19,8 @@ export const newShiftInput = shiftInput
   .safeExtend({
     /** Repeats the shift weekly up to and including this day. */
     repeatUntil: allowBlank(day),
+    /** The weekdays of the repeats, with Sunday as 0. Defaults to the weekday of `start`. */
+    repeatWeekdays: z.array(z.int().min(0).max(6)).max(7).default([]),
   })
   .refine(
     ({ start, repeatUntil }) => {
@@ -62,18 +64,20 @@ export const shiftRoutes = {
   },
   listMonth: {
     method: 'GET',
-    path: `${BUSINESS_PATH}/shift-calendar`,
+    path: `${LIST_PATH}/calendar`,
     access: 'member',
     formerMembers: true,
     query: z.object({ month }),
     reply: z.array(shift),
   },
+  /** The caller's own next shifts, from yesterday's on. It takes no day, so a stored reply serves offline. */
+  listUpcoming: { method: 'GET', path: `${LIST_PATH}/upcoming`, access: 'member', reply: z.array(shift) },
   /** The stored shifts that saving the body would overlap. `id` and `scope` name the shifts being edited. */
   findOverlaps: {
-    method: 'GET',
-    path: `${BUSINESS_PATH}/shift-overlaps`,
+    method: 'POST',
+    path: `${LIST_PATH}/overlaps`,
     access: 'admin',
-    query: newShiftInput.safeExtend({ id: id.optional(), scope: seriesScope }),
+    body: newShiftInput.safeExtend({ id: id.optional(), scope: seriesScope }),
     reply: z.array(shift),
   },
   get: { method: 'GET', path: ITEM_PATH, access: 'member', formerMembers: true, reply: shift },

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { refreshAccount } from '../../features/auth/SessionMonitor';
 import { BusinessFields } from '../../features/business/BusinessFields';
+import { ReceivedInvitations } from '../../features/team/ReceivedInvitations';
 import { t } from '../../i18n/messages/business';
 import { tCommon } from '../../i18n/messages/common';
 import { useSession } from '../../store/session';
@@ -37,6 +38,7 @@ export function BusinessSetupScreen({ navigation }: ScreenProps<'BusinessSetup'>
       onSubmit={createBusiness}
       onSuccess={() => useSession.setState({ selectedBusinessId: id })}
     >
+      <ReceivedInvitations />
       <Notice tone="info" message={t('setupIntro')} />
       <BusinessFields control={form.control} />
     </FormScreen>

@@ -1,0 +1,90 @@
+import { addDays, getWeekday } from '@hakobicho/domain/dates';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Row } from '../../components/Box';
+import { Card } from '../../components/Card';
+import { Checkbox } from '../../components/Checkbox';
+import { DateField } from '../../components/form/DateField';
+import { Field } from '../../components/form/Field';
+import type { SchemaForm } from '../../components/form/useSchemaForm';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { getWeekdayNames } from '../../i18n/format';
+import { t } from '../../i18n/messages/shifts';
+import type { shiftFormSchema } from './formValues';
+
+/** Four weeks, counting the first day. */
+const DEFAULT_REPEAT_DAYS = 27;
+
+function WeekdayPicker({
+  weekdays,
+  onChange,
+}: {
+  weekdays: number[];
+  onChange: (weekdays: number[]) => void;
+}): ReactNode {
+  return (
+    <Row role="group" aria-label={t('repeatWeekdays')} className="flex-wrap gap-0.5">
+      {getWeekdayNames().map((name, weekday) => {
+        const isChecked = weekdays.includes(weekday);
+        return (
+          <Touchable
+            key={name}
+            role="checkbox"
+            aria-checked={isChecked}
+            onPress={() =>
+              onChange(isChecked ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday])
+            }
+            className={[
+              'items-center rounded-full border border-line-strong',
+              isChecked && 'border-accent-solid bg-accent-solid',
+            ]}
+          >
+            <Text variant="label" className={isChecked && 'text-white'}>
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+interface Props {
+  form: SchemaForm<typeof shiftFormSchema>;
+  /** Undefined while the form is invalid. */
+  shiftCount: number | undefined;
+}
+
+export function RepeatFields({ form, shiftCount }: Props): ReactNode {
+  const { control } = form;
+  const { field: repeatUntil } = useController({ control, name: 'repeatUntil' });
+  const { field: repeatWeekdays } = useController({ control, name: 'repeatWeekdays' });
+  const isRepeating = Boolean(repeatUntil.value);
+
+  function setRepeating(isChecked: boolean): void {
+    const day = form.getValues('day');
+    repeatUntil.onChange(isChecked ? addDays(day, DEFAULT_REPEAT_DAYS) : null);
+    repeatWeekdays.onChange(isChecked ? [getWeekday(day)] : []);
+  }
+
+  return (
+    <Card>
+      <Checkbox label={t('repeat')} isChecked={isRepeating} onChange={setRepeating} />
+      {isRepeating && (
+        <>
+          <Field label={t('repeatWeekdays')}>
+            <WeekdayPicker weekdays={repeatWeekdays.value ?? []} onChange={repeatWeekdays.onChange} />
+          </Field>
+          <DateField
+            control={control}
+            name="repeatUntil"
+            label={t('repeatUntil')}
+            hint={shiftCount === undefined ? undefined : t('repeatSummary', { shiftCount })}
+            isRequired
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { type Driver, driverRoutes } from '@hakobicho/domain/contract/team/drivers';
+import { getJstDay } from '@hakobicho/domain/dates';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../api/queries';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Row } from '../../components/Box';
+import { Card } from '../../components/Card';
+import { DetailRows } from '../../components/DetailRows';
+import { MenuGroup, type MenuRow } from '../../components/MenuGroup';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { RemoveDriverButton } from '../../features/team/RemoveDriverButton';
+import { formatDay } from '../../i18n/format';
+import { t } from '../../i18n/messages/drivers';
+import { t as tShifts } from '../../i18n/messages/shifts';
+import type { ScreenProps } from '../../types/navigation';
+
+function DriverProfile({ driver }: { driver: Driver }): ReactNode {
+  const { displayName, email, joinedAt, removedAt } = driver;
+  return (
+    <Card>
+      <Row>
+        <Avatar name={displayName} />
+        <Text variant="title" className="flex-1">
+          {displayName}
+        </Text>
+        {removedAt ? (
+          <Badge tone="muted" label={t('removed')} />
+        ) : (
+          <Badge tone="success" label={t('active')} />
+        )}
+      </Row>
+      <DetailRows
+        rows={[
+          { label: t('email'), value: email },
+          { label: t('joinedAt'), value: formatDay(getJstDay(joinedAt)) },
+          { label: t('removedAt'), value: removedAt && formatDay(getJstDay(removedAt)) },
+        ]}
+      />
+    </Card>
+  );
+}
+
+export function DriverDetailScreen({ navigation, route }: ScreenProps<'DriverDetail'>): ReactNode {
+  const driverUserId = route.params.id;
+  const query = useApiQuery(driverRoutes.get, { params: { id: driverUserId } });
+  const rows: MenuRow[] = [
+    {
+      icon: 'calendar-outline',
+      label: tShifts('title'),
+      onPress: () => navigation.navigate('Shifts', { driverUserId }),
+    },
+    {
+      icon: 'cube-outline',
+      label: t('workRecords'),
+      onPress: () => navigation.navigate('WorkRecords', { driverUserId }),
+    },
+  ];
+  return (
+    <Screen title={t('detailTitle')} isRefreshable>
+      <QueryView query={query}>
+        {(driver) => (
+          <>
+            <DriverProfile driver={driver} />
+            <MenuGroup rows={rows} />
+            {driver.status === 'active' && <RemoveDriverButton driver={driver} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -12,7 +12,7 @@ export const auditExportJobs = pgTable(
     status: text({ enum: AUDIT_JOB_STATUSES }).notNull().default('running'),
     progress: real().notNull().default(0),
     recordCount: integer().notNull(),
-    file: jsonb().$type<{ path: string; name: string; contentType: string }>(),
+    file: jsonb().$type<{ path: string; name: string; contentType: string; byteCount: number }>(),
     updatedAt: instant().notNull(),
   },
   (table) => [recordPrimaryKey(table), memberForeignKey(table, table.userId)],

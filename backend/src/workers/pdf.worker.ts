@@ -4,6 +4,8 @@ import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import workerpool from 'workerpool';
 import { resolveBackendPath, resolvePackagePath } from '../core/paths';
 
+const LONG_DOCUMENT_LENGTH = 50_000;
+
 const template = readFileSync(resolveBackendPath('assets', 'document.typ'), 'utf8');
 const fontPaths = ['400Regular', '700Bold'].map((weight) =>
   resolvePackagePath('@expo-google-fonts/noto-sans-jp', weight),
@@ -16,7 +18,8 @@ function run(document: PrintedDocument): Uint8Array {
     // Tags make a long table fifteen times larger.
     return compiler.pdf(source, { pdfTags: false });
   } finally {
-    compiler.evictCache(2);
+    // A long document's cached layout takes hundreds of megabytes and is never reused.
+    compiler.evictCache(source.inputs.document.length > LONG_DOCUMENT_LENGTH ? 0 : 2);
   }
 }
 

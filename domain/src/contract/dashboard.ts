@@ -18,7 +18,12 @@ const monthFigures = figures.extend({ month: z.string() });
 const dashboard = monthFigures.extend({ months: z.array(monthFigures) });
 export type Dashboard = z.output<typeof dashboard>;
 
-const firstSteps = z.object({ issuer: z.boolean(), vehicle: z.boolean(), client: z.boolean() });
+const firstSteps = z.object({
+  issuer: z.boolean(),
+  vehicle: z.boolean(),
+  client: z.boolean(),
+  rollCall: z.boolean(),
+});
 export type FirstSteps = z.output<typeof firstSteps>;
 
 const receivables = z.object({ count: z.number(), amount: z.number(), overdueCount: z.number() });

@@ -1,3 +1,4 @@
 import type { PeriodicJob } from '../../core/context';
+import { deleteExpiredAuditJobs } from './auditJobs';
 
-export const safetyPeriodicJobs: PeriodicJob[] = [];
+export const safetyPeriodicJobs: PeriodicJob[] = [deleteExpiredAuditJobs];

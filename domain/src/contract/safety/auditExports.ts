@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { allowBlank, day, id, reportOnField } from '../fields';
+import { allowBlank, day, id, reportOnField, wholeNumber } from '../fields';
 import { withOptionalId } from '../records';
 import { BUSINESS_PATH, fileReply } from '../route';
 
@@ -30,6 +30,8 @@ const auditJob = z.object({
   /** Between 0 and 1. */
   progress: z.number(),
   recordCount: z.number(),
+  /** The finished file can be fetched in this many chunks. */
+  chunkCount: z.number(),
 });
 export type AuditJob = z.output<typeof auditJob>;
 
@@ -53,5 +55,11 @@ export const auditExportRoutes = {
     reply: auditJob,
   },
   getJob: { ...access, method: 'GET', path: `${JOBS_PATH}/:id`, reply: auditJob },
-  getJobFile: { ...access, method: 'GET', path: `${JOBS_PATH}/:id/file`, reply: fileReply },
+  getJobFile: {
+    ...access,
+    method: 'GET',
+    path: `${JOBS_PATH}/:id/file`,
+    query: z.object({ chunkIndex: wholeNumber(0, 10_000).optional() }),
+    reply: fileReply,
+  },
 } as const;

@@ -1,0 +1,101 @@
+import type { FileReply } from '@hakobicho/domain/contract/route';
+import type { AuditRequest, AuditType } from '@hakobicho/domain/contract/safety/auditExports';
+import type { Period } from '@hakobicho/domain/dates';
+import pMap from 'p-map';
+import { toCsvFile } from '../../adapters/csv';
+import { REPORT_WORKER_COUNT, toPdfFile } from '../../adapters/pdf';
+import type { BusinessContext } from '../../core/context';
+import { AppError } from '../../core/errors';
+import { inspections, rollCalls, trips } from '../../models/dutyRecords';
+import { countByDay, type DutyFilter, type DutyTable } from '../../repositories/dutyRecords';
+import { safetyManagerRepository } from '../../repositories/safetyCompliance';
+import { readBusiness } from '../businesses';
+import { AUDIT_SOURCES } from './auditSources';
+import { restrictToCaller } from './duties';
+import { splitPeriod, sumRecordCounts } from './exportParts';
+
+const MAX_EXPORT_RECORDS = 100_000;
+
+/** `partSize` is a month of 30 drivers, and bounds the memory of one rendering. */
+const LARGE_TABLES: Partial<Record<AuditType, { table: DutyTable; partSize: number }>> = {
+  roll_call: { table: rollCalls, partSize: 2000 },
+  inspection: { table: inspections, partSize: 1000 },
+  trip: { table: trips, partSize: 1000 },
+};
+
+type ExportRequest = DutyFilter & Pick<AuditRequest, 'type' | 'format'>;
+type ReportProgress = (fraction: number) => Promise<unknown>;
+
+export interface ExportPlan {
+  request: ExportRequest;
+  parts: Period[];
+  recordCount: number;
+}
+
+/** Checks access and size before any work starts. */
+export async function planExport(
+  context: BusinessContext,
+  callerRequest: ExportRequest,
+): Promise<ExportPlan> {
+  const request = restrictToCaller(context, callerRequest);
+  const large = LARGE_TABLES[request.type];
+  if (!large) {
+    if (context.role !== 'admin')
+      throw new AppError('forbidden', `Exporting ${request.type} requires role admin`);
+    const rows = await AUDIT_SOURCES[request.type].loadCsvRows(context, request);
+    return { request, parts: [request], recordCount: rows.length };
+  }
+  const dayCounts = await countByDay(context, large.table, request);
+  const recordCount = sumRecordCounts(dayCounts);
+  const hasOversizedDay =
+    request.format === 'pdf' && dayCounts.some((day) => day.recordCount > 2 * large.partSize);
+  if (recordCount > MAX_EXPORT_RECORDS || hasOversizedDay)
+    throw new AppError(
+      'safety_export_too_large',
+      `Export of ${recordCount} records exceeds the total or daily limit`,
+    );
+  return { request, parts: splitPeriod(request, dayCounts, large.partSize), recordCount };
+}
+
+function mapParts<Result>(
+  { request, parts }: ExportPlan,
+  buildPart: (filter: DutyFilter) => Promise<Result>,
+  reportProgress?: ReportProgress,
+): Promise<Result[]> {
+  let finishedCount = 0;
+  async function processPart(period: Period): Promise<Result> {
+    const result = await buildPart({ ...request, ...period });
+    finishedCount += 1;
+    // Joining the parts counts as one more step.
+    await reportProgress?.(finishedCount / (parts.length + 1));
+    return result;
+  }
+  return pMap(parts, processPart, { concurrency: REPORT_WORKER_COUNT });
+}
+
+export async function buildExportFile(
+  context: BusinessContext,
+  plan: ExportPlan,
+  reportProgress?: ReportProgress,
+): Promise<FileReply> {
+  const { type, format, from, to } = plan.request;
+  const source = AUDIT_SOURCES[type];
+  const name = `${source.title}_${from}_${to}`;
+  if (format === 'csv') {
+    const rowsByPart = await mapParts(plan, (filter) => source.loadCsvRows(context, filter), reportProgress);
+    return toCsvFile(name, [source.csvHeader, ...rowsByPart.flat()]);
+  }
+
+  const { items: managers } = await safetyManagerRepository.list(context, { limit: 1 });
+  const operator = {
+    businessName: (await readBusiness(context)).name,
+    officeName: managers[0]?.officeName ?? '',
+  };
+  const renderPart = async (period: DutyFilter): Promise<Uint8Array> =>
+    context.pdf.renderReport(await source.loadDocument(context, period, { ...operator, period }));
+  return toPdfFile(name, await context.pdf.merge(await mapParts(plan, renderPart, reportProgress)));
+}
+
+export async function exportAuditFile(context: BusinessContext, request: ExportRequest): Promise<FileReply> {
+  return buildExportFile(context, await planExport(context, request));
+}

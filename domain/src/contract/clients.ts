@@ -4,14 +4,22 @@ import { MONTH_END, DEFAULT_TERMS } from '../invoicing/terms';
 import { allowBlank, email, queryBoolean, optionalText, text, wholeNumber } from './fields';
 import { pageQuery, defineRecordRoutes } from './records';
 
+/** A `notice` client pays by its own 支払通知書 and receives no invoice. */
+export const BILLING_METHODS = ['invoice', 'notice'] as const;
+
+export const termsInput = z.object({
+  closingDay: wholeNumber(1, MONTH_END).default(DEFAULT_TERMS.closingDay),
+  paymentMonths: wholeNumber(0, 3).default(DEFAULT_TERMS.paymentMonths),
+  paymentDay: wholeNumber(1, MONTH_END).default(DEFAULT_TERMS.paymentDay),
+});
+
 const clientInput = z.object({
   name: text(100),
   honorific: z.enum(HONORIFICS).default('onchu'),
   address: optionalText(200),
   email: allowBlank(email),
-  closingDay: wholeNumber(1, MONTH_END).default(DEFAULT_TERMS.closingDay),
-  paymentMonths: wholeNumber(0, 3).default(DEFAULT_TERMS.paymentMonths),
-  paymentDay: wholeNumber(1, MONTH_END).default(DEFAULT_TERMS.paymentDay),
+  billingMethod: z.enum(BILLING_METHODS).default('invoice'),
+  ...termsInput.shape,
 });
 
 const client = z.object({
@@ -20,6 +28,7 @@ const client = z.object({
   honorific: z.enum(HONORIFICS),
   address: z.string(),
   email: z.string().nullable(),
+  billingMethod: z.enum(BILLING_METHODS),
   closingDay: z.number(),
   paymentMonths: z.number(),
   paymentDay: z.number(),

@@ -3,6 +3,7 @@ import { HONORIFICS } from '../invoicing/honorific';
 import { INVOICE_FILTERS, INVOICE_STATUSES } from '../invoicing/status';
 import { calculateTotals } from '../invoicing/totals';
 import { MAX_YEN, calculatePrice, STANDARD_RATE } from '../money';
+import { defaultNumber } from './defaultNumber';
 import {
   allowBlank,
   day,
@@ -14,7 +15,6 @@ import {
   signedYen,
   taxRate,
   text,
-  normalizeInput,
   wholeNumber,
   yen,
 } from './fields';
@@ -33,7 +33,7 @@ export const pricedLineInput = z.object({
   taxRate: taxRate.default(STANDARD_RATE),
 });
 
-const lineInput = pricedLineInput
+export const lineInput = pricedLineInput
   .extend({ description: text(200), workFrom: allowBlank(day), workTo: allowBlank(day) })
   .refine(
     ({ workFrom, workTo }) => !workFrom || !workTo || workFrom <= workTo,
@@ -63,7 +63,7 @@ export const invoiceInput = z
   .refine((draft) => calculateTotals(draft).total <= MAX_YEN, reportOnField('lines', 'total_too_large'));
 export type InvoiceInput = z.output<typeof invoiceInput>;
 
-const line = z.object({
+export const invoiceLine = z.object({
   description: z.string(),
   qty: z.number(),
   unitPrice: z.number(),
@@ -71,13 +71,13 @@ const line = z.object({
   workFrom: z.string(),
   workTo: z.string(),
 });
-export type InvoiceLine = z.output<typeof line>;
+export type InvoiceLine = z.output<typeof invoiceLine>;
 
 const paymentInput = z
   .object({
     amount: yen,
     /** A bank fee that the client took off, settled with the payment. */
-    fee: normalizeInput((input) => input.trim() || 0, yen).default(0),
+    fee: defaultNumber(yen, 0),
     /** Left out, it is today. */
     date: day.optional(),
   })
@@ -111,7 +111,7 @@ export const INVOICE_SUMMARY_FIELDS = summary.keyof().options;
 const invoice = summary.extend({
   honorific,
   taxIncluded: z.boolean(),
-  lines: z.array(line),
+  lines: z.array(invoiceLine),
   notes: z.string(),
   subtotal: z.number(),
   taxByRate: z.record(z.string(), z.number()),

@@ -1,34 +1,18 @@
 import type { BusinessInput } from '../contract/businesses';
-import type { Invoice, InvoiceLine } from '../contract/invoices';
-import { formatJapaneseDay, formatPeriod } from '../dates';
-import type { Block, PrintedDocument } from '../documents/blocks';
-import { formatNumber, formatYen, REDUCED_RATE, UNTAXED } from '../money';
-import { buildIssuerBlocks, buildRateTable, buildTwoColumns, buildTextSection } from './documentParts';
+import type { Invoice } from '../contract/invoices';
+import { formatJapaneseDay } from '../dates';
+import type { PrintedDocument } from '../documents/blocks';
+import { formatYen } from '../money';
+import {
+  buildIssuerBlocks,
+  buildLineTable,
+  buildRateTable,
+  buildReducedRateLegend,
+  buildTwoColumns,
+  buildTextSection,
+} from './documentParts';
 import { formatAddressee } from './honorific';
-import { calculateLineAmount, calculateTotals } from './totals';
-
-function buildLineTable(lines: InvoiceLine[], taxIncluded: boolean): Block {
-  const basis = taxIncluded ? '税込' : '税抜';
-  return {
-    type: 'table',
-    columns: [
-      { label: '取引年月日', width: 21 },
-      { label: '内容', width: 35 },
-      { label: '数量', width: 9, align: 'right' },
-      { label: `単価（${basis}）`, width: 14, align: 'right' },
-      { label: '税率', width: 9, align: 'center' },
-      { label: `金額（${basis}）`, width: 15, align: 'right' },
-    ],
-    rows: lines.map((line) => [
-      formatPeriod({ from: line.workFrom, to: line.workTo }),
-      line.taxRate === REDUCED_RATE ? `${line.description} ※` : line.description,
-      formatNumber(line.qty),
-      formatNumber(line.unitPrice),
-      line.taxRate === UNTAXED ? '対象外' : `${line.taxRate}%`,
-      formatNumber(calculateLineAmount(line)),
-    ]),
-  };
-}
+import { calculateTotals } from './totals';
 
 export function buildInvoiceDocument(
   invoice: Omit<Invoice, 'payments'> & { number: string },
@@ -36,9 +20,6 @@ export function buildInvoiceDocument(
   clientAddress: string,
 ): PrintedDocument {
   const { lines, taxIncluded } = invoice;
-  const legend: Block[] = lines.some((line) => line.taxRate === REDUCED_RATE)
-    ? [{ type: 'text', text: '※は軽減税率対象です。', size: 'small' }]
-    : [];
   // The client of an unregistered issuer needs tax-inclusive totals by rate for its partial credit.
   const showsGrossByRate = taxIncluded || !issuer.invoiceRegNo;
   return {
@@ -71,7 +52,7 @@ export function buildInvoiceDocument(
       ),
       buildLineTable(lines, taxIncluded),
       buildTwoColumns(
-        [...legend, ...buildTextSection('お振込先', issuer.bankInfo)],
+        [...buildReducedRateLegend(lines), ...buildTextSection('お振込先', issuer.bankInfo)],
         [buildRateTable(calculateTotals(invoice), showsGrossByRate)],
       ),
       ...buildTextSection('備考', invoice.notes),

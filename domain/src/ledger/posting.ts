@@ -1,5 +1,5 @@
 import type { Expense } from '../contract/expenses';
-import { type Income, calculateNetIncome } from '../contract/incomes';
+import { type IncomeInput, calculateNetIncome } from '../contract/incomes';
 import type { Invoice, Payment } from '../contract/invoices';
 import { getDefaultTaxRate } from '../expenses/categories';
 import { splitByTaxRate } from '../expenses/tax';
@@ -8,6 +8,7 @@ import { STANDARD_RATE, UNTAXED } from '../money';
 import type { LedgerEntry } from './entry';
 
 type PostedInvoice = Omit<Invoice, 'payments'>;
+type PostedIncome = IncomeInput & { isDraft?: boolean; payerRegistered?: boolean };
 
 export function buildInvoiceEntries(invoice: PostedInvoice): LedgerEntry[] {
   if (invoice.status === 'draft' || invoice.status === 'void') return [];
@@ -67,19 +68,21 @@ export function buildExpenseEntries(expense: Expense): LedgerEntry[] {
 }
 
 /** The gross pay is a sale and each deduction a cost, although only the rest reaches the bank. */
-export function buildIncomeEntries(income: Income): LedgerEntry[] {
+export function buildIncomeEntries(income: PostedIncome): LedgerEntry[] {
+  if (income.isDraft) return [];
   const { workDate, paidDate } = income;
   const party = { counterparty: income.payer, clientId: income.clientId, memo: income.note };
   const earned = { ...party, documentDate: workDate, workDate };
   const entries: LedgerEntry[] = [
     { ...earned, debit: 'receivable', credit: 'sales', amount: income.gross, taxRate: income.taxRate },
+    { ...earned, debit: 'receivable', credit: 'pass_through', amount: income.tolls, taxRate: UNTAXED },
     ...income.deductions.map(({ category, amount }): LedgerEntry => ({
       ...earned,
       debit: category,
       credit: 'receivable',
       amount,
       taxRate: getDefaultTaxRate(category),
-      supplierRegistered: true,
+      supplierRegistered: income.payerRegistered ?? true,
     })),
   ];
   if (!paidDate) return entries;

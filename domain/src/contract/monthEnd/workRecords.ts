@@ -1,23 +1,8 @@
 import { z } from 'zod';
 import { WORK_UNITS } from '../../monthEnd/rates';
-import {
-  allowBlank,
-  day,
-  decimal,
-  id,
-  normalizeInput,
-  optionalText,
-  queryBoolean,
-  wholeNumber,
-} from '../fields';
+import { allowBlank, day, decimal, id, optionalText, queryBoolean, wholeNumber } from '../fields';
+import { defaultNumber } from '../defaultNumber';
 import { defineRecordRoutes, pageQuery } from '../records';
-
-type NumberField = z.ZodType<number, number | string>;
-
-/** A number that is `fallback` when it is left out or left blank. */
-export function defaultNumber(field: NumberField, fallback: number): z.ZodDefault<NumberField> {
-  return normalizeInput((input) => input.trim() || fallback, field).default(fallback);
-}
 
 export const workRecordInput = z.object({
   /** Left out, it is the caller. A driver can name only themselves. */

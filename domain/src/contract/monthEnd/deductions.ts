@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { DEDUCTION_KINDS } from '../../monthEnd/deductions';
+import { allowBlank, decimal, optionalText, reportOnField, wholeNumber } from '../fields';
+
+export const MAX_DEDUCTIONS = 20;
+
+// フリーランス法 bars deducting the transfer fee, even by agreement.
+const BANK_FEE = /(振り?込み?|送金)\s*(手数料|料)|(bank|transfer)\s*(fee|charge)/i;
+
+export const deductionInput = z
+  .object({
+    kind: z.enum(DEDUCTION_KINDS),
+    note: optionalText(100),
+    /** A royalty's share of the pay before tax. When it is set, `amount` is calculated. */
+    percent: allowBlank(decimal(0.01, 100, 2)),
+    /** Before tax. */
+    amount: allowBlank(wholeNumber(0, 9_999_999)),
+    /** Whether the driver's later statements repeat it. */
+    isRecurring: z.boolean().default(false),
+  })
+  .refine(({ kind, percent }) => percent === null || kind === 'royalty', reportOnField('percent', 'invalid'))
+  .refine(({ percent, amount }) => percent !== null || amount !== null, reportOnField('amount', 'required'))
+  .refine(({ note }) => !BANK_FEE.test(note), reportOnField('note', 'deduction_is_bank_fee'));
+export type DeductionInput = z.output<typeof deductionInput>;
+
+export const deductionsInput = z.array(deductionInput).max(MAX_DEDUCTIONS);
+
+export const deduction = z.object({
+  kind: z.enum(DEDUCTION_KINDS),
+  note: z.string(),
+  percent: z.number().nullable(),
+  amount: z.number(),
+  isRecurring: z.boolean(),
+});
+export type Deduction = z.output<typeof deduction>;

@@ -1,0 +1,76 @@
+import Big from 'big.js';
+import type { Deduction, DeductionInput } from '../contract/monthEnd/deductions';
+import type { ExpenseCategory } from '../expenses/categories';
+import type { Account } from '../ledger/entry';
+import { STANDARD_RATE, type TaxRate, UNTAXED } from '../money';
+
+export const DEDUCTION_KINDS = ['royalty', 'lease', 'insurance', 'advance'] as const;
+export type DeductionKind = (typeof DEDUCTION_KINDS)[number];
+
+interface DeductionRule {
+  /** Printed on the statement. */
+  label: string;
+  taxRate: TaxRate;
+  /** The account that the operator credits. */
+  operatorAccount: Account;
+  /** The category in the driver's own books. */
+  driverCategory: ExpenseCategory;
+}
+
+export const DEDUCTION_RULES: Record<DeductionKind, DeductionRule> = {
+  royalty: {
+    label: 'ロイヤリティ',
+    taxRate: STANDARD_RATE,
+    operatorAccount: 'other_income',
+    driverCategory: 'fees',
+  },
+  lease: {
+    label: '車両リース料',
+    taxRate: STANDARD_RATE,
+    operatorAccount: 'other_income',
+    driverCategory: 'lease',
+  },
+  insurance: {
+    label: '保険料',
+    taxRate: UNTAXED,
+    operatorAccount: 'pass_through',
+    driverCategory: 'insurance',
+  },
+  advance: {
+    label: '前払金の返済',
+    taxRate: UNTAXED,
+    operatorAccount: 'owner_funds',
+    driverCategory: 'private',
+  },
+};
+
+/** Fills in the amount of each share of `netPay`, rounded down. */
+export function resolveDeductions(deductions: readonly DeductionInput[], netPay: number): Deduction[] {
+  return deductions.map((deduction) => ({
+    ...deduction,
+    amount:
+      deduction.percent === null
+        ? (deduction.amount ?? 0)
+        : new Big(netPay).times(deduction.percent).div(100).round(0, Big.roundDown).toNumber(),
+  }));
+}
+
+/** A deduction of `statementDeductions` replaces, or if not recurring removes, the one with its kind and note. */
+export function mergeRecurringDeductions(
+  recurring: readonly DeductionInput[],
+  statementDeductions: readonly DeductionInput[],
+): DeductionInput[] {
+  const isOnStatement = ({ kind, note }: DeductionInput): boolean =>
+    statementDeductions.some((deduction) => deduction.kind === kind && deduction.note === note);
+  return [
+    ...statementDeductions.filter(({ isRecurring }) => isRecurring),
+    ...recurring.filter((deduction) => !isOnStatement(deduction)),
+  ];
+}
+
+export function formatDeduction(
+  { kind, percent, note }: Deduction,
+  label = DEDUCTION_RULES[kind].label,
+): string {
+  return [label, percent !== null && `${percent}%`, note].filter(Boolean).join(' ');
+}

@@ -1,0 +1,48 @@
+import type { IncomeInput } from '../contract/incomes';
+import type { InvoiceLine } from '../contract/invoices';
+import type { Deduction } from '../contract/monthEnd/deductions';
+import { getYear } from '../dates';
+import { addGrossAmounts } from '../invoicing/totals';
+import { sumBy, UNTAXED } from '../money';
+import { DEDUCTION_RULES } from './deductions';
+import { groupBy } from './groupBy';
+import { toDeductionLine } from './statement';
+import { getWorkPeriod } from './workLines';
+
+export type IncomePart = Pick<
+  IncomeInput,
+  'gross' | 'taxRate' | 'tolls' | 'deductions' | 'workFrom' | 'workDate'
+>;
+
+/**
+ * An income record has one date and one tax rate, so `lines` become one record per year and rate.
+ * The latest one carries the tolls and the deductions. Empty when `lines` hold no taxed amount.
+ */
+export function splitIntoIncomes(
+  lines: readonly InvoiceLine[],
+  deductions: readonly Deduction[] = [],
+): IncomePart[] {
+  const grossLines = addGrossAmounts({ lines, taxIncluded: false });
+  const taxedLines = grossLines.filter(({ taxRate }) => taxRate !== UNTAXED);
+  const parts = [...groupBy(taxedLines, ({ workTo, taxRate }) => `${getYear(workTo)} ${taxRate}`).values()]
+    .map((group): IncomePart => {
+      const { from, to } = getWorkPeriod(group);
+      const gross = sumBy(group, (line) => line.gross);
+      return { gross, taxRate: group[0].taxRate, tolls: 0, deductions: [], workFrom: from, workDate: to };
+    })
+    .filter(({ gross }) => gross !== 0)
+    .sort((first, second) => (first.workDate < second.workDate ? -1 : 1));
+
+  const latestPart = parts.pop();
+  if (!latestPart) return [];
+  return [
+    ...parts,
+    {
+      ...latestPart,
+      tolls: sumBy(grossLines, ({ taxRate, gross }) => (taxRate === UNTAXED ? gross : 0)),
+      deductions: addGrossAmounts({ lines: deductions.map(toDeductionLine), taxIncluded: false })
+        .filter(({ gross }) => gross > 0)
+        .map(({ kind, gross }) => ({ category: DEDUCTION_RULES[kind].driverCategory, amount: gross })),
+    },
+  ];
+}

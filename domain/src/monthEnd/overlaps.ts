@@ -1,0 +1,37 @@
+import type { Overlap } from '../contract/incomes';
+import type { Period } from '../dates';
+import { normalizeText } from '../normalize';
+
+/** Income from one payer over one period, saved or about to be. */
+export interface IncomePeriod extends Period {
+  id?: string;
+  payer: string;
+  clientId: string | null;
+  /** Drafted from work records. */
+  isFromWork: boolean;
+}
+
+export type BookedIncome = IncomePeriod & Overlap;
+
+function normalizePayer(name: string): string {
+  return normalizeText(name)
+    .replace(/(株式|有限|合同)会社|\([株有同]\)|\s/g, '')
+    .toLowerCase();
+}
+
+function isSamePayer(first: IncomePeriod, second: IncomePeriod): boolean {
+  if (first.clientId && second.clientId) return first.clientId === second.clientId;
+  return normalizePayer(first.payer) === normalizePayer(second.payer);
+}
+
+/** Two documents drafted from work records never share one, so they do not count as overlapping. */
+export function findOverlaps(booked: readonly BookedIncome[], candidate: IncomePeriod): BookedIncome[] {
+  return booked.filter(
+    (other) =>
+      other.id !== candidate.id &&
+      !(other.isFromWork && candidate.isFromWork) &&
+      other.from <= candidate.to &&
+      other.to >= candidate.from &&
+      isSamePayer(other, candidate),
+  );
+}

@@ -1,0 +1,91 @@
+import Big from 'big.js';
+import type { InvoiceLine } from '../contract/invoices';
+import { type Day, getDayNumber, getMonthNumber, getYear, type Period } from '../dates';
+import { STANDARD_RATE, UNTAXED } from '../money';
+import { findRate, getWorkQuantity, type Rate, type WorkUnit } from './rates';
+
+const UNIT_LABELS: Record<WorkUnit, string> = { parcel: '個建', day: '日当', hour: '時間制', run: '便建' };
+const TOLL_DESCRIPTION = '高速道路料金（立替金）';
+
+export interface Work {
+  id: string;
+  date: Day;
+  deliveries: number;
+  hours: number;
+  runs: number;
+  tolls: number;
+  /** Another record already covers this driver, day and assignment. */
+  isRepeat: boolean;
+}
+
+export interface PricedWork extends Pick<Work, 'id' | 'date' | 'tolls'> {
+  description: string;
+  qty: number;
+  unitPrice: number;
+}
+
+export function priceWork(
+  work: Work,
+  { name, unit, rates }: { name: string; unit: WorkUnit; rates: Rate[] },
+  rateField: 'billRate' | 'payRate',
+): PricedWork {
+  return {
+    id: work.id,
+    date: work.date,
+    tolls: work.tolls,
+    description: `${name}（${UNIT_LABELS[unit]}）`,
+    // A daily rate is earned once a day, however many records the day has.
+    qty: unit === 'day' && work.isRepeat ? 0 : getWorkQuantity(unit, work),
+    unitPrice: findRate(rates, work.date)?.[rateField] ?? 0,
+  };
+}
+
+function toDailyLines({ date, description, qty, unitPrice, tolls }: PricedWork): InvoiceLine[] {
+  const days = { workFrom: date, workTo: date };
+  const lines: InvoiceLine[] = [];
+  if (qty > 0) lines.push({ ...days, description, qty, unitPrice, taxRate: STANDARD_RATE });
+  if (tolls > 0)
+    lines.push({ ...days, description: TOLL_DESCRIPTION, qty: 1, unitPrice: tolls, taxRate: UNTAXED });
+  return lines;
+}
+
+const isTollLine = (line: InvoiceLine): boolean => line.description === TOLL_DESCRIPTION && line.qty === 1;
+
+/** Lines merge only within one billing period and one tax year. */
+function getMergeKey(line: InvoiceLine, closingDay: number): string {
+  const closingMonthNumber = getMonthNumber(line.workTo) + (getDayNumber(line.workTo) > closingDay ? 1 : 0);
+  const price = isTollLine(line) ? 'any' : line.unitPrice;
+  return [getYear(line.workTo), closingMonthNumber, line.taxRate, price, line.description].join();
+}
+
+/** From the first to the last day of work on `lines`, which must not be empty. */
+export function getWorkPeriod(lines: readonly InvoiceLine[]): Period {
+  return lines
+    .map(({ workFrom, workTo }) => ({ from: workFrom, to: workTo }))
+    .reduce((period, { from, to }) => ({
+      from: from < period.from ? from : period.from,
+      to: to > period.to ? to : period.to,
+    }));
+}
+
+function mergeLines(first: InvoiceLine, second: InvoiceLine): InvoiceLine {
+  const { from: workFrom, to: workTo } = getWorkPeriod([first, second]);
+  if (isTollLine(first)) return { ...first, workFrom, workTo, unitPrice: first.unitPrice + second.unitPrice };
+  return { ...first, workFrom, workTo, qty: new Big(first.qty).plus(second.qty).toNumber() };
+}
+
+/** One line for each assignment, rate, billing period and year, then the tolls. */
+export function buildWorkLines(
+  work: readonly PricedWork[],
+  closingDay: number,
+  existingLines: readonly InvoiceLine[] = [],
+): InvoiceLine[] {
+  const linesByKey = new Map<string, InvoiceLine>();
+  for (const line of [...existingLines, ...work.flatMap(toDailyLines)]) {
+    const key = getMergeKey(line, closingDay);
+    const previous = linesByKey.get(key);
+    linesByKey.set(key, previous ? mergeLines(previous, line) : line);
+  }
+  const lines = [...linesByKey.values()];
+  return [...lines.filter((line) => !isTollLine(line)), ...lines.filter(isTollLine)];
+}

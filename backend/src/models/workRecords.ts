@@ -4,6 +4,7 @@ import { assignments } from './assignments';
 import { incomes } from './incomes';
 import { invoices } from './invoices';
 import { memberForeignKey, recordColumns, recordPrimaryKey, tenantForeignKey } from './records';
+import { statements } from './statements';
 
 export const workRecords = pgTable(
   'work_records',
@@ -21,7 +22,7 @@ export const workRecords = pgTable(
     invoiceId: uuid(),
     incomeId: uuid(),
     statementId: uuid(),
-    /** The price before tax when the document was drafted. Only the margin report reads these. */
+    /** The price before tax when the document was drafted. Null while the work is unbilled or unpaid. */
     billAmount: integer(),
     payAmount: integer(),
     isLocked: boolean()
@@ -34,6 +35,7 @@ export const workRecords = pgTable(
     tenantForeignKey(table, table.assignmentId, assignments),
     tenantForeignKey(table, table.invoiceId, invoices),
     tenantForeignKey(table, table.incomeId, incomes),
+    tenantForeignKey(table, table.statementId, statements),
     index().on(table.businessId, table.date, table.createdAt, table.id),
     index().on(table.businessId, table.driverUserId, table.date),
     index().on(table.businessId, table.invoiceId),
@@ -41,4 +43,3 @@ export const workRecords = pgTable(
     index().on(table.businessId, table.statementId),
   ],
 );
-export type WorkRecordRow = typeof workRecords.$inferSelect;

@@ -2,12 +2,14 @@ import type { Receivables } from '@hakobicho/domain/contract/dashboard';
 import { INVOICE_SUMMARY_FIELDS } from '@hakobicho/domain/contract/invoices';
 import type { Day } from '@hakobicho/domain/dates';
 import { UNPAID_STATUSES } from '@hakobicho/domain/invoicing/status';
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { requireFound } from '../core/errors';
 import type { Scope } from '../database/scope';
-import { invoices } from '../models/invoices';
+import { clients } from '../models/clients';
+import { type InvoiceRow, invoices } from '../models/invoices';
 import { atMost, contains, equals, oneOf } from './filters';
 import { filterByTenant, createPagedList, createRecordRepository } from './records';
+import { hasLinkedWork } from './workLinks';
 
 const orderBy = [invoices.issueDate, invoices.createdAt];
 
@@ -48,4 +50,21 @@ export async function sumReceivables(scope: Scope, today: Day): Promise<Receivab
     .from(invoices)
     .where(and(filterByTenant(scope, invoices), inArray(invoices.status, UNPAID_STATUSES)));
   return requireFound(sums);
+}
+
+export type InvoiceDraftRow = InvoiceRow & { clientEmail: string | null };
+
+export function listInvoicesDraftedFromWork(scope: Scope): Promise<InvoiceDraftRow[]> {
+  return scope.db
+    .select({ ...getTableColumns(invoices), clientEmail: clients.email })
+    .from(invoices)
+    .innerJoin(clients, and(eq(clients.businessId, invoices.businessId), eq(clients.id, invoices.clientId)))
+    .where(
+      and(
+        filterByTenant(scope, invoices),
+        eq(invoices.status, 'draft'),
+        hasLinkedWork(scope, 'invoice', invoices.id),
+      ),
+    )
+    .orderBy(invoices.createdAt);
 }

@@ -58,14 +58,17 @@ function getMergeKey(line: InvoiceLine, closingDay: number): string {
   return [getYear(line.workTo), closingMonthNumber, line.taxRate, price, line.description].join();
 }
 
+/** The shortest period that contains all of `periods`, which must not be empty. */
+export function mergePeriods(periods: readonly Period[]): Period {
+  return periods.reduce((merged, { from, to }) => ({
+    from: from < merged.from ? from : merged.from,
+    to: to > merged.to ? to : merged.to,
+  }));
+}
+
 /** From the first to the last day of work on `lines`, which must not be empty. */
 export function getWorkPeriod(lines: readonly InvoiceLine[]): Period {
-  return lines
-    .map(({ workFrom, workTo }) => ({ from: workFrom, to: workTo }))
-    .reduce((period, { from, to }) => ({
-      from: from < period.from ? from : period.from,
-      to: to > period.to ? to : period.to,
-    }));
+  return mergePeriods(lines.map(({ workFrom, workTo }) => ({ from: workFrom, to: workTo })));
 }
 
 function mergeLines(first: InvoiceLine, second: InvoiceLine): InvoiceLine {

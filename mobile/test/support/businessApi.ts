@@ -41,7 +41,7 @@ export function createBusinessApi({ role = 'admin', plan = 'free' } = {}) {
 
   const clients = api.handleRecords(clientRoutes, (body) => ({ ...body, archivedAt: null }));
   const vehicles = api.handleRecords(vehicleRoutes, (body) => ({ ...body, archivedAt: null }));
-  const incomes = api.handleRecords(incomeRoutes);
+  const incomes = api.handleRecords(incomeRoutes, (body) => ({ ...body, isDraft: false }));
   const expenses = api.handleRecords(expenseRoutes, (body) => ({
     ...body,
     ...resolveExpenseTax(body),

@@ -3,11 +3,12 @@ import { addDays, getJstDay } from '@hakobicho/domain/dates';
 import { completeDraft } from '@hakobicho/domain/invoicing/draft';
 import { UNPAID_STATUSES } from '@hakobicho/domain/invoicing/status';
 import type { BusinessContext } from '../../core/context';
-import { AppError } from '../../core/errors';
+import { AppError, createFieldError } from '../../core/errors';
 import type { InvoiceRow } from '../../models/invoices';
 import { clientRepository } from '../../repositories/clients';
 import { invoiceRepository, listInvoiceSummaries } from '../../repositories/invoices';
 import { listInvoicePayments } from '../../repositories/payments';
+import { countLinkedWork, releaseWork } from '../../repositories/workLinks';
 import { createRecordService, type RecordService } from '../records';
 
 export async function attachPayments(context: BusinessContext, invoice: InvoiceRow): Promise<Invoice> {
@@ -20,12 +21,20 @@ export async function attachPayments(context: BusinessContext, invoice: InvoiceR
 const draftService = createRecordService({
   type: 'invoice',
   repository: invoiceRepository,
-  toValues: async (context, input: InvoiceInput) =>
-    completeDraft(input, input.clientId ? await clientRepository.get(context, input.clientId) : undefined),
+  async toValues(context, input: InvoiceInput, before) {
+    const isClientChanged = before && before.clientId !== input.clientId;
+    if (isClientChanged && (await countLinkedWork(context, 'invoice', before.id)) > 0)
+      throw createFieldError('clientId', 'work_linked');
+    return completeDraft(
+      input,
+      input.clientId ? await clientRepository.get(context, input.clientId) : undefined,
+    );
+  },
   assertChangeable(_, { status }) {
     if (status !== 'draft')
       throw new AppError('invoice_locked', `Expected invoice status draft, got ${status}`);
   },
+  afterRemove: (context, { id }) => releaseWork(context, 'invoice', id),
 });
 
 export const invoiceService: RecordService<InvoiceInput, Invoice, InvoiceSummary> = {

@@ -7,13 +7,16 @@ import { formatYen } from '@hakobicho/domain/money';
 import type { BusinessContext } from '../../core/context';
 import { AppError, requireFound, createFieldError, createValidationError } from '../../core/errors';
 import { withBusinessLock } from '../../database/scope';
+import type { InvoiceRow } from '../../models/invoices';
 import { getBusiness } from '../../repositories/businesses';
 import { clientRepository } from '../../repositories/clients';
 import { getNumbering, getMaxIssuedNumber, saveNumbering } from '../../repositories/invoiceCounters';
 import { invoiceRepository } from '../../repositories/invoices';
 import { postEntries, repostEntries } from '../../repositories/ledger';
+import { releaseWork } from '../../repositories/workLinks';
 import { appendHistory } from '../history';
-import { attachPayments } from './invoices';
+import { attachPdfs } from '../storedPdfs';
+import { attachPayments, invoiceService } from './invoices';
 
 async function allocateNumber(context: BusinessContext, year: number): Promise<string> {
   const { nextNumber } = await getNumbering(context, year);
@@ -21,25 +24,49 @@ async function allocateNumber(context: BusinessContext, year: number): Promise<s
   return formatInvoiceNumber(year, nextNumber);
 }
 
-/** The PDF is on disk before the commit, so a failure uses up no number and leaves a draft. */
-export function issueInvoice(outerContext: BusinessContext, id: string): Promise<Invoice> {
-  return withBusinessLock(outerContext, async (context) => {
+type NumberedDraft = InvoiceRow & { number: string; clientAddress: string };
+
+/** Skips invoices that are already issued. */
+async function numberDrafts(context: BusinessContext, ids: string[]): Promise<NumberedDraft[]> {
+  const drafts: NumberedDraft[] = [];
+  for (const id of new Set(ids)) {
     const draft = await invoiceRepository.get(context, id);
     if (draft.status === 'void')
       throw new AppError('wrong_state', `Cannot issue invoice ${id} with status void`);
-    if (draft.status !== 'draft') return attachPayments(context, draft);
+    if (draft.status !== 'draft') continue;
     const problems = validateForIssue(draft);
     if (problems.length > 0) throw createValidationError(problems);
 
     const client = await clientRepository.get(context, requireFound(draft.clientId));
     const number = await allocateNumber(context, getYear(draft.issueDate));
-    const document = buildInvoiceDocument({ ...draft, number }, await getBusiness(context), client.address);
-    const pdfPath = await context.files.save(context.businessId, await context.pdf.render(document), 'pdf');
-    const status = getPaymentStatus(draft.total, 0);
-    const issued = await invoiceRepository.update(context, id, { number, pdfPath, status });
-    await postEntries(context, 'invoice', [{ id, entries: buildInvoiceEntries(issued) }]);
-    return { ...issued, payments: [] };
+    drafts.push({ ...draft, number, clientAddress: client.address });
+  }
+  return drafts;
+}
+
+/** The PDFs are on disk before the commit, so a failure uses up no number and leaves every draft. */
+export function issueInvoices(outerContext: BusinessContext, ids: string[]): Promise<void> {
+  return withBusinessLock(outerContext, async (context) => {
+    const issuer = await getBusiness(context);
+    const drafts = await attachPdfs(context, await numberDrafts(context, ids), (draft) =>
+      buildInvoiceDocument(draft, issuer, draft.clientAddress),
+    );
+    const sources = [];
+    for (const { id, number, pdfPath, total } of drafts) {
+      const issued = await invoiceRepository.update(context, id, {
+        number,
+        pdfPath,
+        status: getPaymentStatus(total, 0),
+      });
+      sources.push({ id, entries: buildInvoiceEntries(issued) });
+    }
+    await postEntries(context, 'invoice', sources);
   });
+}
+
+export async function issueInvoice(context: BusinessContext, id: string): Promise<Invoice> {
+  await issueInvoices(context, [id]);
+  return invoiceService.get(context, id);
 }
 
 export function voidInvoice(outerContext: BusinessContext, id: string, reason: string): Promise<Invoice> {
@@ -56,6 +83,7 @@ export function voidInvoice(outerContext: BusinessContext, id: string, reason: s
 
     const after = await invoiceRepository.update(context, id, { status: 'void' });
     await repostEntries(context, 'invoice', id, buildInvoiceEntries(after));
+    await releaseWork(context, 'invoice', id);
     const label = `${before.number} ${before.clientName} ${formatYen(before.total)}`;
     await appendHistory(context, { recordType: 'invoice', label, action: 'voided', before, reason });
     return attachPayments(context, after);

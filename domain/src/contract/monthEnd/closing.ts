@@ -58,7 +58,7 @@ const overview = z.object({
   shiftsWithoutWork: z.array(driverDay),
   /** Days on which a driver has several unbilled records of one assignment. */
   repeatedWork: z.array(driverDay),
-  /** Records of this month and the previous one that name no assignment, and so have no price. */
+  /** Records of the month's periods that name no assignment, and so have no price. */
   unassignedCount: z.number(),
   drafts: z.array(draft),
 });

@@ -6,6 +6,7 @@ declare module '../../types/navigation' {
     WorkRecords: { driverUserId?: string; month?: string; filter?: string } | undefined;
     Statements: undefined;
     StatementDetail: { id: string };
+    PayeeSettings: { userId: string };
     MonthEnd: { month?: string } | undefined;
   }
 }

@@ -87,6 +87,7 @@ CREATE TABLE "clients" (
 	"honorific" text DEFAULT 'onchu' NOT NULL,
 	"address" text DEFAULT '' NOT NULL,
 	"email" text,
+	"billing_method" text DEFAULT 'invoice' NOT NULL,
 	"closing_day" smallint DEFAULT 31 NOT NULL,
 	"payment_months" smallint DEFAULT 1 NOT NULL,
 	"payment_day" smallint DEFAULT 31 NOT NULL,
@@ -236,9 +237,15 @@ CREATE TABLE "incomes" (
 	"gross" integer NOT NULL,
 	"tax_rate" smallint NOT NULL,
 	"deductions" jsonb NOT NULL,
+	"tolls" integer DEFAULT 0 NOT NULL,
+	"work_from" date,
 	"work_date" date NOT NULL,
 	"paid_date" date,
 	"note" text DEFAULT '' NOT NULL,
+	"is_draft" boolean DEFAULT false NOT NULL,
+	"payer_registered" boolean DEFAULT true NOT NULL,
+	"source_business_id" uuid,
+	"source_statement_id" uuid,
 	CONSTRAINT "incomes_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -363,6 +370,24 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_deduplication" UNIQUE("business_id","deduplication_key","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "payees" (
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"invoice_reg_no" text,
+	"bank_account" jsonb,
+	"closing_day" smallint DEFAULT 31 NOT NULL,
+	"payment_months" smallint DEFAULT 1 NOT NULL,
+	"payment_day" smallint DEFAULT 31 NOT NULL,
+	"deductions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "payees_business_id_user_id_pk" PRIMARY KEY("business_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "remitters" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"remitter_code" text NOT NULL,
+	"bank_account" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "accidents" (
 	"business_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -434,6 +459,38 @@ CREATE TABLE "shifts" (
 	"declined_at" timestamp with time zone,
 	"decline_reason" text DEFAULT '' NOT NULL,
 	CONSTRAINT "shifts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_statements" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"driver_user_id" uuid NOT NULL,
+	"driver_name" text NOT NULL,
+	"driver_reg_no" text,
+	"number" text,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"issue_date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"lines" jsonb NOT NULL,
+	"deductions" jsonb NOT NULL,
+	"total" integer NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"pdf_path" text,
+	"sent_at" timestamp with time zone,
+	"confirmed_at" timestamp with time zone,
+	"questioned_at" timestamp with time zone,
+	"inquiry_id" uuid,
+	"exported_at" timestamp with time zone,
+	"paid_date" date,
+	"voided_at" timestamp with time zone,
+	"replaced_number" text,
+	"replacement_id" uuid,
+	CONSTRAINT "payment_statements_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "payment_statements_businessId_number_unique" UNIQUE("business_id","number")
 );
 --> statement-breakpoint
 CREATE TABLE "vehicles" (
@@ -512,17 +569,23 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.driver_user_id" FORE
 ALTER TABLE "ledger_months" ADD CONSTRAINT "ledger_months_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payees" ADD CONSTRAINT "payees_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payees" ADD CONSTRAINT "payees.user_id" FOREIGN KEY ("business_id","user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "remitters" ADD CONSTRAINT "remitters_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accidents" ADD CONSTRAINT "accidents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_registers" ADD CONSTRAINT "driver_registers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safety_managers" ADD CONSTRAINT "safety_managers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_statements" ADD CONSTRAINT "payment_statements_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_statements" ADD CONSTRAINT "payment_statements.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records.assignment_id" FOREIGN KEY ("business_id","assignment_id") REFERENCES "public"."assignments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records.invoice_id" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records.income_id" FOREIGN KEY ("business_id","income_id") REFERENCES "public"."incomes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_records" ADD CONSTRAINT "work_records.statement_id" FOREIGN KEY ("business_id","statement_id") REFERENCES "public"."payment_statements"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "clients_business_id_name_id_index" ON "clients" USING btree ("business_id","name","id");--> statement-breakpoint
@@ -539,6 +602,7 @@ CREATE INDEX "expenses_business_id_date_created_at_id_index" ON "expenses" USING
 CREATE INDEX "record_history_business_id_created_at_id_index" ON "record_history" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "record_history_business_id_record_type_record_id_index" ON "record_history" USING btree ("business_id","record_type","record_id");--> statement-breakpoint
 CREATE INDEX "incomes_business_id_work_date_created_at_id_index" ON "incomes" USING btree ("business_id","work_date","created_at","id");--> statement-breakpoint
+CREATE INDEX "incomes_source_business_id_source_statement_id_index" ON "incomes" USING btree ("source_business_id","source_statement_id");--> statement-breakpoint
 CREATE INDEX "inquiries_business_id_last_message_at_id_index" ON "inquiries" USING btree ("business_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invoices_business_id_issue_date_created_at_id_index" ON "invoices" USING btree ("business_id","issue_date","created_at","id");--> statement-breakpoint
@@ -553,6 +617,8 @@ CREATE INDEX "shifts_business_id_start_id_index" ON "shifts" USING btree ("busin
 CREATE INDEX "shifts_business_id_driver_user_id_start_index" ON "shifts" USING btree ("business_id","driver_user_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_business_id_series_id_index" ON "shifts" USING btree ("business_id","series_id");--> statement-breakpoint
 CREATE INDEX "shifts_start_index" ON "shifts" USING btree ("start");--> statement-breakpoint
+CREATE INDEX "payment_statements_list_index" ON "payment_statements" USING btree ("business_id","period_end","created_at","id");--> statement-breakpoint
+CREATE INDEX "payment_statements_driver_index" ON "payment_statements" USING btree ("business_id","driver_user_id","period_end");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_date_created_at_id_index" ON "work_records" USING btree ("business_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_driver_user_id_date_index" ON "work_records" USING btree ("business_id","driver_user_id","date");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_invoice_id_index" ON "work_records" USING btree ("business_id","invoice_id");--> statement-breakpoint

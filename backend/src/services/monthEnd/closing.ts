@@ -20,6 +20,7 @@ import { mailInvoice } from '../invoicing/mailing';
 import { buildClientBatches, draftIncomes, draftInvoices } from './clientBatches';
 import { draftStatements, listDriverBatches } from './driverBatches';
 import { getMonthOverview } from './overview';
+import { sendStatements } from './statementSending';
 
 const MAIL_CONCURRENCY = 10;
 

@@ -4,11 +4,11 @@ import type { BusinessContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import { withBusinessLock } from '../../database/scope';
 import { getPayees, type Payee, savePayee } from '../../repositories/payees';
-import { requireVisible } from '../team/ownRecords';
+import { assertOwnRecord } from './driverAccess';
 import { notifyBankAccountChanged } from './notifications';
 
 export async function getPayee(context: BusinessContext, userId: string): Promise<Payee> {
-  requireVisible(context, { driverUserId: userId });
+  assertOwnRecord(context, { driverUserId: userId });
   return requireFound((await getPayees(context)).get(userId));
 }
 

@@ -15,7 +15,7 @@ import { savePayee } from '../../repositories/payees';
 import { statementRepository } from '../../repositories/statements';
 import { countLinkedWork, releaseWork } from '../../repositories/workLinks';
 import { createRecordService, type RecordService } from '../records';
-import { requireVisible } from '../team/ownRecords';
+import { assertOwnRecord } from './driverAccess';
 import { getPayee } from './payees';
 
 const FILTER_CONDITIONS: Record<StatementFilter, object> = {
@@ -41,7 +41,7 @@ const draftService = createRecordService({
     return { ...completeStatement(input, payee, getJstDay(context.now())), driverName: payee.displayName };
   },
   assertVisible(context, statement) {
-    requireVisible(context, statement);
+    assertOwnRecord(context, statement);
     if (context.role !== 'admin' && statement.status === 'draft') throw createNotFoundError();
   },
   assertChangeable(_, { status }) {

@@ -9,7 +9,7 @@ import { AppError } from '../../core/errors';
 import { listAllAssignments } from '../../repositories/assignments';
 import { listUsedAssignmentIds, workRecordRepository } from '../../repositories/workRecords';
 import { createRecordService, type RecordService } from '../records';
-import { getDriverFilter, requireVisible } from '../team/ownRecords';
+import { assertOwnRecord, restrictToOwnRecords } from './driverAccess';
 
 const service = createRecordService({
   type: 'work_record',
@@ -20,7 +20,7 @@ const service = createRecordService({
       throw new AppError('forbidden', 'driverUserId must be the id of the calling driver');
     return { ...input, driverUserId };
   },
-  assertVisible: requireVisible,
+  assertVisible: assertOwnRecord,
   assertChangeable(_, { id, isLocked }) {
     if (isLocked) throw new AppError('work_locked', `Work record ${id} is linked to a document`);
   },
@@ -29,11 +29,7 @@ const service = createRecordService({
 
 export const workRecordService: RecordService<WorkRecordInput, WorkRecord> = {
   ...service,
-  list: (context, query) =>
-    service.list(context, {
-      ...query,
-      driverUserId: getDriverFilter(context, query.driverUserId as string | undefined),
-    }),
+  list: (context, query) => service.list(context, restrictToOwnRecords(context, query)),
 };
 
 /** A removed driver gets only the assignments that their own records name. */

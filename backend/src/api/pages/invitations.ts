@@ -2,12 +2,13 @@ import { ERROR_STATUS, type ErrorCode } from '@hakobicho/domain/contract/errors'
 import { html } from '@hakobicho/domain/documents/html';
 import type { FastifyInstance } from 'fastify';
 import type { Services } from '../../core/context';
-import { AppError } from '../../core/errors';
+import { AppError, createNotFoundError } from '../../core/errors';
 import { formatExpiry } from '../../services/team/invitationMail';
 import { getPendingInvitation } from '../../services/team/joining';
 import { APPLICATION_ID, registerAppLinkFiles } from './appLinks';
 import { type PublicPage, sendPage } from './layout';
 
+const TOKEN_PATTERN = /^[\w-]+$/;
 const PLAY_STORE_URL = `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`;
 
 const ERROR_TEXTS: Partial<Record<ErrorCode, { title: string; hint: string }>> = {
@@ -24,6 +25,7 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, { title: string; hint: string }>> =
 };
 
 async function buildInvitationPage(services: Services, token: string): Promise<PublicPage> {
+  if (!TOKEN_PATTERN.test(token)) throw createNotFoundError();
   const { businessName, expiresAt } = await getPendingInvitation(services, token);
   const { APP_STORE_URL } = services.settings;
   return {
@@ -60,7 +62,7 @@ export async function registerInvitationPages(app: FastifyInstance, services: Se
   registerAppLinkFiles(app, services.settings);
   // Only reads the invitation, because mail scanners open links too.
   app.get<{ Params: { token: string } }>(
-    '/join/:token(^[\\w-]+$)',
+    '/join/:token',
     { schema: { hide: true } },
     async ({ params }, reply) =>
       sendPage(reply, await buildInvitationPage(services, params.token).catch(buildErrorPage)),

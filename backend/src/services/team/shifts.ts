@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { NewShiftInput, SeriesScope, Shift, ShiftInput } from '@hakobicho/domain/contract/team/shifts';
+import { getJstDay } from '@hakobicho/domain/dates';
 import { expandWeekly } from '@hakobicho/domain/team/shifts';
 import type { BusinessContext } from '../../core/context';
 import { AppError, createFieldError, requireFound } from '../../core/errors';
@@ -36,10 +37,10 @@ export function createShift(
   });
 }
 
-/** Another driver or time is a new offer, so it clears an earlier decline. */
+/** Another driver or day is a new offer, so it clears an earlier decline. */
 function applyShiftInput(context: BusinessContext, before: Shift, input: ShiftInput): Promise<Shift> {
   const isSameOffer =
-    before.driverUserId === input.driverUserId && before.start === input.start && before.end === input.end;
+    before.driverUserId === input.driverUserId && getJstDay(before.start) === getJstDay(input.start);
   const values = isSameOffer ? input : { ...input, declinedAt: null, declineReason: '' };
   return shiftRepository.update(context, before.id, values);
 }

@@ -148,3 +148,80 @@ a {
 .button:active {
   opacity: 0.7;
 }
+
+h3 {
+  margin: 8px 0 -8px;
+  color: var(--accent);
+  font-size: inherit;
+}
+dd + dt {
+  margin-top: 10px;
+  padding-top: 10px;
+  border-top: 1px solid var(--line);
+}
+
+label {
+  display: flex;
+  flex-direction: column;
+  gap: 6px;
+  color: var(--muted);
+  font-size: 0.8125rem;
+  font-weight: 700;
+}
+
+input,
+textarea {
+  width: 100%;
+  min-height: 48px;
+  padding: 10px 12px;
+  border: 1px solid var(--field-line);
+  border-radius: 12px;
+  background: var(--card);
+  color: var(--primary);
+  font: inherit;
+  /* iOS zooms in on a field whose text is smaller than 16px. */
+  font-size: 1rem;
+  font-weight: 500;
+}
+input.code {
+  font-size: 1.5rem;
+  font-weight: 700;
+  letter-spacing: 0.3em;
+  text-align: center;
+}
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 1px;
+}
+
+details.card {
+  display: block;
+  padding-block: 0;
+}
+details form {
+  padding-bottom: 16px;
+}
+summary {
+  padding: 14px 0;
+  font-weight: 700;
+  cursor: pointer;
+}
+
+.signature {
+  width: 100%;
+  max-width: 240px;
+  border-radius: 12px;
+  background: var(--quiet);
+  fill: none;
+  stroke: var(--primary);
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+form .signature {
+  max-width: none;
+  border: 1px dashed var(--accent);
+  cursor: crosshair;
+  touch-action: none;
+  -webkit-user-select: none;
+  user-select: none;
+}

@@ -1,3 +1,4 @@
 import type { PeriodicJob } from '../../core/context';
+import { closePastJobs } from './closing';
 
-export const jobBoardPeriodicJobs: PeriodicJob[] = [];
+export const jobBoardPeriodicJobs: PeriodicJob[] = [closePastJobs];

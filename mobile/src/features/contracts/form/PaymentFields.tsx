@@ -1,0 +1,102 @@
+import { exceedsPaymentLimit } from '@hakobicho/domain/contracts/terms';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Card, Section } from '../../../components/Card';
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { FieldRow } from '../../../components/form/Field';
+import { SelectField } from '../../../components/form/SelectField';
+import { TextField } from '../../../components/form/TextField';
+import { YenField } from '../../../components/form/YenField';
+import { Notice } from '../../../components/Notice';
+import { t as tClients } from '../../../i18n/messages/clients';
+import { t } from '../../../i18n/messages/contractTerms';
+import { getDayNumberOptions, getMonthOffsetOptions } from '../../clients/options';
+import { getPayUnitOptions } from '../../jobs/options';
+import { getTermLabel, type TermFieldsProps, TermTextFields } from './TermTextFields';
+
+function DueDateFields({ form: { control }, template }: TermFieldsProps): ReactNode {
+  const [closingDay, paymentMonths, paymentDay] = useWatch({
+    control,
+    name: ['terms.closingDay', 'terms.paymentMonths', 'terms.paymentDay'],
+  });
+  const isLate = exceedsPaymentLimit({
+    closingDay: Number(closingDay),
+    paymentMonths: Number(paymentMonths),
+    paymentDay: Number(paymentDay),
+  });
+  const dayOptions = getDayNumberOptions();
+  return (
+    <>
+      <SelectField
+        control={control}
+        name="terms.closingDay"
+        label={tClients('closingDay')}
+        options={dayOptions}
+      />
+      <FieldRow>
+        <SelectField
+          control={control}
+          name="terms.paymentMonths"
+          label={tClients('paymentMonths')}
+          options={getMonthOffsetOptions()}
+          className="flex-1"
+        />
+        <SelectField
+          control={control}
+          name="terms.paymentDay"
+          label={tClients('paymentDay')}
+          options={dayOptions}
+          className="flex-1"
+        />
+      </FieldRow>
+      {isLate && template !== 'vehicle_lease' && <Notice tone="caution" message={t('paymentTooLate')} />}
+    </>
+  );
+}
+
+export function PaymentFields(props: TermFieldsProps): ReactNode {
+  const { template } = props;
+  const { control } = props.form;
+  const taxOptions = [
+    { value: true, label: t('taxIncluded') },
+    { value: false, label: t('taxExcluded') },
+  ];
+  return (
+    <Section title={t('paymentSection')}>
+      <Card>
+        <FieldRow>
+          <YenField
+            control={control}
+            name="terms.fee"
+            label={getTermLabel(template, 'fee')}
+            className="flex-1"
+          />
+          <SelectField
+            control={control}
+            name="terms.feeUnit"
+            label={t('feeUnit')}
+            options={getPayUnitOptions()}
+            className="flex-1"
+          />
+        </FieldRow>
+        <ChoiceField control={control} name="terms.isTaxIncluded" label={t('tax')} options={taxOptions} />
+        {template === 'vehicle_lease' ? (
+          <YenField control={control} name="terms.deposit" label={t('deposit')} />
+        ) : (
+          <TextField
+            control={control}
+            name="terms.feeFormula"
+            label={t('feeFormula')}
+            placeholder={t('feeFormulaExample')}
+          />
+        )}
+        {template === 'transport' && <TermTextFields {...props} names={['ancillaryWork', 'waitingFee']} />}
+        <TermTextFields {...props} names={['expenses']} />
+      </Card>
+      <Card>
+        <DueDateFields {...props} />
+        <TermTextFields {...props} names={['paymentMethod']} />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import { boardFilters, type BoardFilters } from '@hakobicho/domain/contract/jobs/board';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import type { Option } from '../../components/Chips';
+import { DateField } from '../../components/form/DateField';
+import { FieldRow } from '../../components/form/Field';
+import { SelectField } from '../../components/form/SelectField';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { YenField } from '../../components/form/YenField';
+import { Sheet } from '../../components/Sheet';
+import { tCommon } from '../../i18n/messages/common';
+import { t } from '../../i18n/messages/jobs';
+import { getPayUnitOptions, getPrefectureOptions, getVehicleTypeOptions } from './options';
+
+const prependAllOption = (options: Option<string>[]): Option<string | null>[] => [
+  { value: null, label: tCommon('all') },
+  ...options,
+];
+
+interface Props {
+  filters: BoardFilters;
+  onApply: (filters: BoardFilters) => void;
+  onClose: () => void;
+}
+
+export function JobFilterSheet({ filters, onApply, onClose }: Props): ReactNode {
+  const { control, handleSubmit } = useSchemaForm(boardFilters, filters);
+  const vehicleOptions = getVehicleTypeOptions().filter(({ value }) => value !== 'any');
+  return (
+    <Sheet title={t('filter')} onClose={onClose}>
+      <SelectField
+        control={control}
+        name="prefecture"
+        label={t('prefecture')}
+        options={prependAllOption(getPrefectureOptions())}
+      />
+      <FieldRow>
+        <DateField control={control} name="from" label={t('from')} className="flex-1" />
+        <DateField control={control} name="to" label={t('to')} className="flex-1" />
+      </FieldRow>
+      <FieldRow>
+        <YenField control={control} name="minPay" label={t('minPay')} className="flex-1" />
+        <SelectField
+          control={control}
+          name="payUnit"
+          label={t('payUnit')}
+          options={prependAllOption(getPayUnitOptions())}
+          className="flex-1"
+        />
+      </FieldRow>
+      <SelectField
+        control={control}
+        name="vehicleType"
+        label={t('vehicleType')}
+        options={prependAllOption(vehicleOptions)}
+      />
+      <Button label={t('applyFilter')} onPress={handleSubmit((values) => onApply(values))} />
+    </Sheet>
+  );
+}

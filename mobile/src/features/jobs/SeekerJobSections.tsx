@@ -1,0 +1,62 @@
+import { getApplicationState } from '@hakobicho/domain/contract/jobs/applications';
+import { boardRoutes, type JobDetail } from '@hakobicho/domain/contract/jobs/board';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { mutateApi, useAction } from '../../api/mutations';
+import { Button } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { MenuGroup } from '../../components/MenuGroup';
+import { t } from '../../i18n/messages/jobs';
+import { requestConfirmation } from '../../store/confirmation';
+import { PosterSection } from './AdvertCards';
+import { ApplicationCard } from './ApplicationCard';
+import { useBlockConfirmation } from './useBlockConfirmation';
+
+/** What any business but the poster sees below the advert. */
+export function SeekerJobSections({ job }: { job: JobDetail }): ReactNode {
+  const navigation = useNavigation();
+  const params = { id: job.id };
+  const confirmBlock = useBlockConfirmation(job.posterName, { jobId: job.id }, navigation.goBack);
+  const withdrawal = useAction(() => mutateApi(boardRoutes.withdrawApplication, { params }));
+
+  function confirmWithdrawal(): void {
+    requestConfirmation({
+      title: t('withdrawTitle'),
+      message: t('withdrawMessage'),
+      confirmLabel: t('withdrawConfirm'),
+      isDestructive: true,
+      onConfirm: () => withdrawal.mutate(),
+    });
+  }
+
+  return (
+    <>
+      {job.application && (
+        <Section title={t('ownApplication')}>
+          <ApplicationCard application={job.application}>
+            {getApplicationState(job.application) === 'pending' && (
+              <Button
+                label={t('withdraw')}
+                variant="secondary"
+                isLoading={withdrawal.isPending}
+                onPress={confirmWithdrawal}
+              />
+            )}
+          </ApplicationCard>
+        </Section>
+      )}
+      <PosterSection job={job} />
+      <MenuGroup
+        rows={[
+          {
+            icon: 'flag-outline',
+            tone: 'muted',
+            label: t('report'),
+            onPress: () => navigation.navigate('JobReport', params),
+          },
+          { icon: 'ban-outline', tone: 'muted', label: t('block'), onPress: confirmBlock },
+        ]}
+      />
+    </>
+  );
+}

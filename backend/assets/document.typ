@@ -41,9 +41,19 @@
   )
 }
 
+// The header row above the labels, or no cells when no column has a group.
+#let list-group-cells(columns) = {
+  let cells = ()
+  for group in columns.map(column => column.at("group", default: "")) {
+    if cells != () and cells.last().text == group { cells.last().span += 1 } else { cells.push((text: group, span: 1)) }
+  }
+  if cells.any(cell => cell.text != "") { cells } else { () }
+}
+
 #let draw-table(item) = {
   let dense = item.at("dense", default: false)
-  let labels = item.columns.map(column => (text: column.label, bold: true, tone: "shaded", align: "center"))
+  let headings = list-group-cells(item.columns) + item.columns.map(column => (text: column.label))
+  let labels = headings.map(cell => (..cell, bold: true, tone: "shaded", align: "center"))
   set text(size: if dense { 7pt } else { 8.5pt })
   set par(leading: 0.55em)
   table(

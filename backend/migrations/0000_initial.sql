@@ -95,6 +95,41 @@ CREATE TABLE "clients" (
 	CONSTRAINT "clients_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "contracts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"public_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"template" text,
+	"terms" jsonb NOT NULL,
+	"counterparty_email" text NOT NULL,
+	"counterparty_name" text NOT NULL,
+	"counterparty_address" text NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"sent_at" timestamp with time zone,
+	"key_terms" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"text_hash" text,
+	"sender_business_name" text DEFAULT '' NOT NULL,
+	"sender" jsonb,
+	"sender_signature_image" text,
+	"link_token_hash" text,
+	"link_expires_at" timestamp with time zone,
+	"signed_at" timestamp with time zone,
+	"signer" jsonb,
+	"signature_image" text,
+	"pdf_path" text,
+	"copies_mailed_at" timestamp with time zone,
+	"declined_at" timestamp with time zone,
+	"decline_reason" text DEFAULT '' NOT NULL,
+	"withdrawn_at" timestamp with time zone,
+	CONSTRAINT "contracts_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "contracts_publicId_unique" UNIQUE("public_id"),
+	CONSTRAINT "contracts_linkTokenHash_unique" UNIQUE("link_token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "inspections" (
 	"business_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -324,6 +359,57 @@ CREATE TABLE "payments" (
 	"receipt_path" text,
 	"receipt_honorific" text,
 	CONSTRAINT "payments_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"applicant_business_id" uuid NOT NULL,
+	"applicant_name" text NOT NULL,
+	"message" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"withdrawn_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "applications_jobId_applicantBusinessId_unique" UNIQUE("job_id","applicant_business_id")
+);
+--> statement-breakpoint
+CREATE TABLE "business_blocks" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"blocked_business_id" uuid NOT NULL,
+	"blocked_name" text NOT NULL,
+	CONSTRAINT "business_blocks_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "business_blocks_businessId_blockedBusinessId_unique" UNIQUE("business_id","blocked_business_id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_reports" (
+	"business_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "job_reports_business_id_job_id_pk" PRIMARY KEY("business_id","job_id")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"poster_business_id" uuid NOT NULL,
+	"area" text NOT NULL,
+	"prefecture" text,
+	"date" date NOT NULL,
+	"pay" integer NOT NULL,
+	"pay_unit" text NOT NULL,
+	"vehicle_type" text NOT NULL,
+	"description" text NOT NULL,
+	"poster_name" text NOT NULL,
+	"poster_address" text NOT NULL,
+	"poster_contact" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"taken_down_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "ledger_entries" (
@@ -562,6 +648,13 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_business_id_businesses_id_fk" FO
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices.client_id" FOREIGN KEY ("business_id","client_id") REFERENCES "public"."clients"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments.invoice_id" FOREIGN KEY ("business_id","invoice_id") REFERENCES "public"."invoices"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_applicant_business_id_businesses_id_fk" FOREIGN KEY ("applicant_business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_blocks" ADD CONSTRAINT "business_blocks_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "business_blocks" ADD CONSTRAINT "business_blocks_blocked_business_id_businesses_id_fk" FOREIGN KEY ("blocked_business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_reports" ADD CONSTRAINT "job_reports_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_reports" ADD CONSTRAINT "job_reports_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_poster_business_id_businesses_id_fk" FOREIGN KEY ("poster_business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.client_id" FOREIGN KEY ("business_id","client_id") REFERENCES "public"."clients"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -589,6 +682,8 @@ ALTER TABLE "work_records" ADD CONSTRAINT "work_records.statement_id" FOREIGN KE
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "clients_business_id_name_id_index" ON "clients" USING btree ("business_id","name","id");--> statement-breakpoint
+CREATE INDEX "contracts_business_id_created_at_id_index" ON "contracts" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "contracts_counterparty_email_sent_at_public_id_index" ON "contracts" USING btree ("counterparty_email","sent_at","public_id");--> statement-breakpoint
 CREATE INDEX "inspections_business_id_date_index" ON "inspections" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "inspections_business_id_driver_user_id_date_index" ON "inspections" USING btree ("business_id","driver_user_id","date");--> statement-breakpoint
 CREATE INDEX "inspections_business_id_vehicle_id_date_index" ON "inspections" USING btree ("business_id","vehicle_id","date");--> statement-breakpoint
@@ -609,6 +704,13 @@ CREATE INDEX "invoices_business_id_issue_date_created_at_id_index" ON "invoices"
 CREATE INDEX "invoices_business_id_status_index" ON "invoices" USING btree ("business_id","status");--> statement-breakpoint
 CREATE INDEX "invoices_status_due_date_index" ON "invoices" USING btree ("status","due_date");--> statement-breakpoint
 CREATE INDEX "payments_business_id_invoice_id_index" ON "payments" USING btree ("business_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "applications_applicant_business_id_created_at_id_index" ON "applications" USING btree ("applicant_business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "business_blocks_blocked_business_id_index" ON "business_blocks" USING btree ("blocked_business_id");--> statement-breakpoint
+CREATE INDEX "job_reports_job_id_index" ON "job_reports" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "jobs_board" ON "jobs" USING btree ("date","created_at","id","pay","pay_unit","vehicle_type") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "jobs_board_by_prefecture" ON "jobs" USING btree ("prefecture","date","created_at","id","pay","pay_unit","vehicle_type") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "jobs_board_by_pay" ON "jobs" USING btree ("pay_unit","pay") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "jobs_poster_business_id_created_at_id_index" ON "jobs" USING btree ("poster_business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_business_id_document_date_index" ON "ledger_entries" USING btree ("business_id","document_date");--> statement-breakpoint
 CREATE INDEX "ledger_entries_business_id_work_date_index" ON "ledger_entries" USING btree ("business_id","work_date");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

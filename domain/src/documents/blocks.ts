@@ -7,6 +7,8 @@ export type Cell =
 export interface Column {
   /** A table whose columns all have empty labels has no header row. */
   label: string;
+  /** Adjacent columns with the same group get one heading above their labels. */
+  group?: string;
   /** A share of the table's width. */
   width: number;
   align?: Align;

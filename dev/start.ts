@@ -12,6 +12,7 @@ import { DATABASE_URL, DEVELOPMENT_SETTINGS } from './environment';
 import { type CaughtMail, startMailCatcher } from './mailCatcher';
 import { seedSampleData } from './sample/index';
 import { SAMPLE_EMAILS } from './sample/business';
+import { SAMPLE_INVITATIONS } from './sample/team';
 
 const apiPort = process.env.PORT || '3000';
 const appPort = process.env.APP_PORT || '8081';
@@ -28,12 +29,19 @@ Register with any address, or sign in with one below. Codes are printed here.
   ${SAMPLE_EMAILS.driver}  driver of that operator
   ${SAMPLE_EMAILS.freeOwner}    operator on the free plan
 
+Invitations to try:
+
+  http://localhost:${appPort}/join/${SAMPLE_INVITATIONS.pending.token}  register as ${SAMPLE_INVITATIONS.pending.email}
+  http://localhost:${appPort}/join/${SAMPLE_INVITATIONS.expired.token}  expired
+
 Press Ctrl-C to stop.
 `;
 
 function printMail({ recipients, subject, text, attachments }: CaughtMail): void {
   const attachmentLines = attachments.map(({ filename }) => `Attachment: ${filename}\n`).join('');
   console.log(`\n──── Mail to ${recipients.join(', ')}: ${subject}\n${text}${attachmentLines}────`);
+  const joinPath = text?.match(/\/join\/\S+/)?.[0];
+  if (joinPath) console.log(`In the browser, open http://localhost:${appPort}${joinPath}`);
 }
 
 /** Resolves when Expo exits. It inherits the terminal, so its QR code and keys work. */

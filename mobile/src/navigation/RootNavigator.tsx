@@ -51,7 +51,7 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ formatter: () => tCommon('appName') }}
     >
       <MenuContext value={screens}>
-        <Stack.Navigator initialRouteName={initialScreen} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
           {/* A change of user or business closes every open screen. */}
           <Stack.Group navigationKey={`${account?.id} ${membership?.businessId}`}>
             {membership && <Stack.Screen name="Tabs" component={TabNavigator} />}

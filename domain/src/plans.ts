@@ -25,6 +25,11 @@ export function getLowestPlanWith(feature: Feature): PaidPlan {
   return PAID_PLANS.find((plan) => isFeatureInPlan(plan, feature)) ?? 'business';
 }
 
+/** Negative when `first` is the lower plan. */
+export function comparePlans(first: Plan, second: Plan): number {
+  return PLANS.indexOf(first) - PLANS.indexOf(second);
+}
+
 interface StoredPlan {
   plan: Plan;
   planExpiresAt: Instant | null;

@@ -1,4 +1,6 @@
 import type { FileReply } from '@hakobicho/domain/contract/route';
+import type { BillingService } from './billing';
+import type { PushService } from './push';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -28,6 +30,8 @@ export interface DeviceServices {
   apiUrl: string;
   tokens: TokenStorage;
   files: FileService;
+  billing: BillingService;
+  push: PushService;
 }
 
 let deviceServices: DeviceServices | undefined;

@@ -1,21 +1,30 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../auth';
-import { queryBoolean } from '../fields';
+import { id, queryBoolean, text } from '../fields';
 import { pageQuery, pageSchema } from '../records';
 import { noReply } from '../route';
 
-const notificationTarget = z.object({
+export const notificationTarget = z.object({
+  businessId: id,
+  targetRoute: text(100),
+  targetId: text(100).nullable().default(null),
+});
+export type NotificationTarget = z.output<typeof notificationTarget>;
+
+const message = z.object({
+  title: z.string(),
+  body: z.string(),
   businessId: z.string(),
   targetRoute: z.string(),
   targetId: z.string().nullable(),
 });
-export type NotificationTarget = z.output<typeof notificationTarget>;
 
-const notification = notificationTarget.extend({
+const scheduledReminder = message.extend({ fireAt: z.string() });
+export type ScheduledReminder = z.output<typeof scheduledReminder>;
+
+const notification = message.extend({
   id: z.string(),
   type: z.string(),
-  title: z.string(),
-  body: z.string(),
   readAt: z.string().nullable(),
   createdAt: z.string(),
 });

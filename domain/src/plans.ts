@@ -21,13 +21,17 @@ export function isFeatureInPlan(plan: Plan, feature: Feature): boolean {
   return PLAN_TABLE[plan].features.includes(feature);
 }
 
-export function getLowestPlanWith(feature: Feature): PaidPlan {
-  return PAID_PLANS.find((plan) => isFeatureInPlan(plan, feature)) ?? 'business';
-}
-
 /** Negative when `first` is the lower plan. */
 export function comparePlans(first: Plan, second: Plan): number {
   return PLANS.indexOf(first) - PLANS.indexOf(second);
+}
+
+/** The lowest plan above `currentPlan` that includes `feature`. */
+export function getUpgradePlan(currentPlan: Plan, feature: Feature): PaidPlan {
+  return (
+    PAID_PLANS.find((plan) => comparePlans(plan, currentPlan) > 0 && isFeatureInPlan(plan, feature)) ??
+    'business'
+  );
 }
 
 interface StoredPlan {

@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@hakobicho/domain/notifications/content';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { businessId } from './businesses';
 import { createdAt, instant } from './columns';
@@ -30,3 +30,9 @@ export const notifications = pgTable(
       .where(sql`read_at is null`),
   ],
 );
+
+/** A single row that holds the last completed sweep. */
+export const reminderSweeps = pgTable('reminder_sweeps', {
+  id: smallint().primaryKey().default(1),
+  startedAt: instant().notNull(),
+});

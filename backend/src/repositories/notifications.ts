@@ -1,11 +1,13 @@
 import type {
   Notification,
   NotificationListQuery,
+  NotificationTarget,
+  UnreadSummary,
 } from '@hakobicho/domain/contract/notifications/notifications';
 import type { Page } from '@hakobicho/domain/contract/records';
 import type { Instant } from '@hakobicho/domain/dates';
 import type { NotificationContent } from '@hakobicho/domain/notifications/content';
-import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, max, sql } from 'drizzle-orm';
 import type { Db } from '../database/connection';
 import { prepareQuery } from '../database/prepared';
 import { memberships } from '../models/businesses';
@@ -67,16 +69,16 @@ export async function listNotifications(
   );
 }
 
-const unreadCountQuery = prepareQuery((db) =>
+const unreadSummaryQuery = prepareQuery((db) =>
   db
-    .select({ count: count() })
+    .select({ count: count(), latestAt: max(createdAt) })
     .from(notifications)
     .where(and(eq(userId, sql.placeholder('userId')), isNull(readAt))),
 );
 
-export async function countUnreadNotifications(db: Db, recipientId: string): Promise<number> {
-  const [row] = await unreadCountQuery(db).execute({ userId: recipientId });
-  return row?.count ?? 0;
+export async function getUnreadSummary(db: Db, recipientId: string): Promise<UnreadSummary> {
+  const [row] = await unreadSummaryQuery(db).execute({ userId: recipientId });
+  return row ?? { count: 0, latestAt: null };
 }
 
 /** Returns false when `recipientId` has no notification `notificationId`. Keeps an earlier `readAt`. */
@@ -103,4 +105,24 @@ export async function markAllNotificationsRead(
     .update(notifications)
     .set({ readAt: timestamp })
     .where(and(eq(userId, recipientId), isNull(readAt)));
+}
+
+export async function markTargetRead(
+  db: Db,
+  recipientId: string,
+  target: NotificationTarget,
+  timestamp: Instant,
+): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ readAt: timestamp })
+    .where(
+      and(
+        eq(userId, recipientId),
+        isNull(readAt),
+        eq(notifications.businessId, target.businessId),
+        eq(notifications.targetRoute, target.targetRoute),
+        sql`${notifications.targetId} is not distinct from ${target.targetId}`,
+      ),
+    );
 }

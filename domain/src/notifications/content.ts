@@ -14,3 +14,6 @@ export interface NotificationContent {
   /** A user receives at most one notification with this key from each business. */
   deduplicationKey?: string;
 }
+
+/** Ends the `type` of a notification that devices also schedule by themselves. */
+export const REMINDER_TYPE_SUFFIX = '_reminder';

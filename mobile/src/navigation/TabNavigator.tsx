@@ -2,8 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
+import { formatBadgeCount, useUnreadCount } from '../features/notifications/useUnreadCount';
 import { useLanguage } from '../i18n/defineMessages';
 import { tCommon } from '../i18n/messages/common';
+import { t as tNotifications } from '../i18n/messages/notifications';
 import { useMembership } from '../store/session';
 import { useTheme } from '../theme/useTheme';
 import type { TabName } from '../types/navigation';
@@ -18,9 +20,15 @@ export function TabNavigator(): ReactNode {
   const role = useMembership()?.role;
   const { colors, toStyle } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
   // Subscribes so that the labels follow a language change.
   useLanguage();
   if (!role) return null;
+  const unreadOptions = {
+    tabBarBadge: formatBadgeCount(unreadCount),
+    tabBarBadgeStyle: toStyle('bg-danger-solid text-[11px] font-bold text-white'),
+    tabBarAccessibilityLabel: tNotifications('titleWithUnread', { unreadCount }),
+  };
   return (
     <Tab.Navigator
       screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
@@ -41,6 +49,7 @@ export function TabNavigator(): ReactNode {
           component={component}
           options={{
             title: tCommon(labelKey),
+            ...(name === 'DriverNotifications' && unreadCount > 0 && unreadOptions),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

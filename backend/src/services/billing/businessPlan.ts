@@ -1,4 +1,4 @@
-import type { PlanStatus } from '@hakobicho/domain/contract/billing/billing';
+import { type PlanStatus, STORE_NAMES } from '@hakobicho/domain/contract/billing/billing';
 import type { Instant } from '@hakobicho/domain/dates';
 import { comparePlans, getEffectivePlan } from '@hakobicho/domain/plans';
 import type { BusinessContext } from '../../core/context';
@@ -39,5 +39,6 @@ export async function getPlanStatus(context: BusinessContext): Promise<PlanStatu
     subscription: plan === 'free' ? null : (subscription ?? null),
     trialEndsAt: business.trialEndsAt,
     isTrialAvailable: plan === 'free' && !hasSubscribed,
+    enabledStores: STORE_NAMES.filter((name) => context.stores[name]),
   };
 }

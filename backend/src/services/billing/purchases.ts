@@ -3,7 +3,7 @@ import type { StoreNotice } from '../../adapters/stores/store';
 import type { BusinessContext, Services } from '../../core/context';
 import { AppError } from '../../core/errors';
 import { getPlanStatus } from './businessPlan';
-import { awaitStoreRequest } from './storeRequests';
+import { awaitStoreRequest, requireStore } from './storeRequests';
 import { syncSubscription } from './syncSubscription';
 
 /** Each proof costs a request from the store's quota. */
@@ -25,7 +25,7 @@ export async function receiveStoreNotice(
   store: StoreName,
   notice: StoreNotice,
 ): Promise<void> {
-  const token = await awaitStoreRequest(services.stores[store].verifyNotice(notice));
+  const token = await awaitStoreRequest(requireStore(services.stores, store).verifyNotice(notice));
   if (!token) return;
   try {
     await syncSubscription(services, { store, token });

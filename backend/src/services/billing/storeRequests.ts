@@ -1,8 +1,20 @@
 import { once } from 'node:events';
+import type { StoreName } from '@hakobicho/domain/contract/billing/billing';
+import type { Store } from '../../adapters/stores/store';
+import type { StoreVerifier } from '../../adapters/stores/verifier';
 import { AppError } from '../../core/errors';
 
 /** Below the app's own request timeout. Apple's client has no timeout option. */
 const STORE_TIMEOUT_MS = 10_000;
+
+export function requireStore(stores: StoreVerifier, name: StoreName): Store {
+  const store = stores[name];
+  if (store) return store;
+  throw new AppError(
+    'store_not_configured',
+    `Purchases are disabled: the ${name.toUpperCase()}_* settings are not set`,
+  );
+}
 
 async function rejectAfterTimeout(): Promise<never> {
   const signal = AbortSignal.timeout(STORE_TIMEOUT_MS);

@@ -11,7 +11,7 @@ import {
   saveSubscription,
 } from '../../repositories/subscriptions';
 import { updateBusinessPlan } from './businessPlan';
-import { awaitStoreRequest } from './storeRequests';
+import { awaitStoreRequest, requireStore } from './storeRequests';
 
 const UNPAID_CHECK_INTERVAL_MS = 6 * HOUR_MS;
 
@@ -75,7 +75,8 @@ export async function syncSubscription(
   claimantId?: string,
 ): Promise<SyncResult> {
   const checkedAt = now().toISOString();
-  const snapshot = { ...(await awaitStoreRequest(stores[store].readSubscription(token))), store, checkedAt };
+  const subscription = await awaitStoreRequest(requireStore(stores, store).readSubscription(token));
+  const snapshot = { ...subscription, store, checkedAt };
   const businessId = await runInTransaction(db, (transaction) =>
     applySnapshot(transaction, snapshot, claimantId),
   );

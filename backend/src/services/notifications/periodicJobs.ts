@@ -1,3 +1,4 @@
 import type { PeriodicJob } from '../../core/context';
+import { sweepReminders } from './reminders';
 
-export const notificationPeriodicJobs: PeriodicJob[] = [];
+export const notificationPeriodicJobs: PeriodicJob[] = [sweepReminders];

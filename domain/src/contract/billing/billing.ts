@@ -29,6 +29,8 @@ const planStatus = z.object({
   subscription: subscription.nullable(),
   trialEndsAt: z.string().nullable(),
   isTrialAvailable: z.boolean(),
+  /** The stores whose purchases the API can verify. The app sells through no other. */
+  enabledStores: z.array(z.enum(STORE_NAMES)),
 });
 export type PlanStatus = z.output<typeof planStatus>;
 

@@ -30,6 +30,13 @@ const notification = message.extend({
 });
 export type Notification = z.output<typeof notification>;
 
+const unreadSummary = z.object({
+  count: z.number(),
+  /** The `createdAt` of the newest unread notification. */
+  latestAt: z.string().nullable(),
+});
+export type UnreadSummary = z.output<typeof unreadSummary>;
+
 const language = z.enum(LANGUAGES).default('ja');
 const listQuery = pageQuery.extend({ language, unread: queryBoolean.default(false) });
 export type NotificationListQuery = z.output<typeof listQuery>;
@@ -47,8 +54,23 @@ export const notificationRoutes = {
     method: 'GET',
     path: '/notifications/unread-count',
     access: 'user',
-    reply: z.object({ count: z.number() }),
+    reply: unreadSummary,
   },
   markRead: { method: 'POST', path: '/notifications/:id/read', access: 'user', reply: noReply },
   markAllRead: { method: 'POST', path: '/notifications/read', access: 'user', reply: noReply },
+  /** For a tapped reminder, which the device scheduled before its list entry had an id. */
+  markTargetRead: {
+    method: 'POST',
+    path: '/notifications/read-by-target',
+    access: 'user',
+    body: notificationTarget,
+    reply: noReply,
+  },
+  listReminders: {
+    method: 'GET',
+    path: '/reminders',
+    access: 'user',
+    query: z.object({ language }),
+    reply: z.array(scheduledReminder),
+  },
 } as const;

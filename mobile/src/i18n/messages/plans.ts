@@ -32,6 +32,15 @@ export const t = defineMessages('plans', {
   ],
   upgradeTitle: ['プランのアップグレード', 'Upgrade your plan'],
   availableFrom: ['{{plan}}プラン以上でご利用いただけます', 'Available from the {{plan}} plan'],
+  seatsFull: ['ドライバーの枠がいっぱいです', 'All driver seats are in use'],
+  seatsFullHint: [
+    '現在のプランは、招待中を含めて{{seatCount}}人までです。',
+    'Your plan has {{seatCount}} seats, and pending invitations count too.',
+  ],
+  moreSeats: [
+    '{{plan}}プランなら{{seatCount}}人まで招待できます',
+    'The {{plan}} plan has {{seatCount}} seats',
+  ],
   seePlans: ['プランを見る', 'See plans'],
   notNow: ['あとで', 'Not now'],
 });

@@ -1,3 +1,7 @@
+import { NotificationAnnouncer } from '../../features/notifications/NotificationAnnouncer';
+import { ReminderScheduler } from '../../features/notifications/ReminderScheduler';
+import { TargetOpener } from '../../features/notifications/TargetOpener';
+import { NotificationsScreen } from '../../screens/common/NotificationsScreen';
 import type { Area } from '../area';
 
 declare module '../../types/navigation' {
@@ -6,4 +10,8 @@ declare module '../../types/navigation' {
   }
 }
 
-export const notificationsArea: Area = { screens: {} };
+export const notificationsArea: Area = {
+  tabs: { DriverNotifications: NotificationsScreen },
+  screens: { Notifications: { component: NotificationsScreen, path: 'notifications', audience: 'user' } },
+  sessionComponents: [TargetOpener, ReminderScheduler, NotificationAnnouncer],
+};

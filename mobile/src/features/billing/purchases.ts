@@ -1,0 +1,70 @@
+import { billingRoutes, type PlanStatus } from '@hakobicho/domain/contract/billing/billing';
+import type { PaidPlan } from '@hakobicho/domain/plans';
+import { callApi } from '../../api/client';
+import { ApiError, hasErrorCode } from '../../api/errors';
+import { queryClient } from '../../api/queryClient';
+import { t } from '../../i18n/messages/subscription';
+import type { BillingService, StorePurchase } from '../../services/billing';
+import { getDeviceServices } from '../../services/device';
+import { showToast } from '../../store/toast';
+
+async function callStore<Result>(request: (billing: BillingService) => Promise<Result>): Promise<Result> {
+  try {
+    return await request(getDeviceServices().billing);
+  } catch {
+    throw new ApiError('store_unavailable');
+  }
+}
+
+async function submitPurchase(purchase: StorePurchase, businessId: string): Promise<PlanStatus> {
+  const status = await callApi(
+    billingRoutes.submitPurchase,
+    { body: purchase.proof },
+    { businessId, isBackground: true },
+  );
+  // The plan is already granted, and the store redelivers a transaction that failed to finish.
+  await Promise.allSettled([purchase.finishTransaction(), queryClient.invalidateQueries()]);
+  return status;
+}
+
+/** Sends the store account's subscription, if it has one, to the API. */
+export async function syncStorePlan(businessId: string, reportedPurchase?: StorePurchase): Promise<void> {
+  const purchase = reportedPurchase ?? (await callStore((billing) => billing.getPlan()));
+  if (!purchase) return;
+  try {
+    await submitPurchase(purchase, businessId);
+  } catch (error) {
+    // The device's cache can list a subscription that has ended.
+    if (!hasErrorCode(error, 'purchase_inactive')) throw error;
+  }
+}
+
+export async function buyPlan(businessId: string, plan: PaidPlan, isTrial: boolean): Promise<void> {
+  // Fails before any charge if the purchase would replace the subscription of another business.
+  await syncStorePlan(businessId);
+  const result = await callStore((billing) =>
+    isTrial ? billing.startTrial(plan, businessId) : billing.purchase(plan, businessId),
+  );
+  if (result === 'cancelled') return;
+  if (result === 'pending') return showToast(t('purchasePending'));
+  const status = await submitPurchase(result, businessId);
+  if (status.plan !== plan) return showToast(t('changeScheduled'));
+  showToast(t(isTrial ? 'trialStarted' : 'planChanged'));
+}
+
+export async function restorePlan(businessId: string): Promise<void> {
+  const purchase = await callStore((billing) => billing.restore());
+  if (!purchase) return showToast(t('nothingToRestore'), 'danger');
+  await submitPurchase(purchase, businessId);
+  showToast(t('restored'));
+}
+
+export async function cancelPlan(businessId: string, plan: PaidPlan): Promise<void> {
+  await callStore((billing) => billing.cancel(plan));
+  await syncStorePlan(businessId);
+}
+
+export async function resumePlan(businessId: string, plan: PaidPlan): Promise<void> {
+  await callStore((billing) => billing.resumeRenewal(plan));
+  await syncStorePlan(businessId);
+}

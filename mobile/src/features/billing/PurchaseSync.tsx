@@ -1,29 +1,33 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { queryClient } from '../../api/queryClient';
 import type { StorePurchase } from '../../services/billing';
+import { useIsOnline } from '../../services/connectivity';
 import { getDeviceServices } from '../../services/device';
 import { useMembership } from '../../store/session';
-import { syncStorePlan } from './purchases';
+import { submitPurchase, syncStorePlan } from './purchases';
 
 /** Silently delivers a purchase that was interrupted, approved later or made outside the app. */
 export function PurchaseSync(): null {
   const membership = useMembership();
-  const businessId = membership?.role === 'admin' ? membership.businessId : undefined;
+  const isOnline = useIsOnline();
+  const ownedBusinessId = membership?.role === 'admin' ? membership.businessId : undefined;
   const { mutate: syncPlan } = useMutation({
-    mutationFn: (input: { businessId: string; purchase?: StorePurchase }) =>
-      syncStorePlan(input.businessId, input.purchase),
-    // Waits for a connection. Nothing is lost if the app closes first, because the store keeps the purchase.
-    networkMode: 'online',
+    mutationFn: ({ businessId, purchase }: { businessId: string; purchase?: StorePurchase }) =>
+      purchase ? submitPurchase(businessId, purchase) : syncStorePlan(businessId),
+    onSuccess(status) {
+      if (status && status.plan !== membership?.plan) void queryClient.invalidateQueries();
+    },
   });
 
   useEffect(() => {
-    if (!businessId) return;
+    if (!ownedBusinessId || !isOnline) return;
     const unsubscribe = getDeviceServices().billing.onPurchase((purchase) =>
-      syncPlan({ businessId, purchase }),
+      syncPlan({ businessId: ownedBusinessId, purchase }),
     );
-    syncPlan({ businessId });
+    syncPlan({ businessId: ownedBusinessId });
     return unsubscribe;
-  }, [businessId, syncPlan]);
+  }, [ownedBusinessId, isOnline, syncPlan]);
 
   return null;
 }

@@ -6,7 +6,7 @@ import { Box } from '../../components/Box';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n/messages/subscription';
-import { cancelPlan, resumePlan } from './purchases';
+import { setAutoRenewal } from './purchases';
 
 interface Props {
   businessId: string;
@@ -15,8 +15,8 @@ interface Props {
 }
 
 export function SubscriptionActions({ businessId, plan, subscription }: Props): ReactNode {
-  const cancel = useAction(() => cancelPlan(businessId, plan));
-  const resume = useAction(() => resumePlan(businessId, plan));
+  const cancel = useAction(() => setAutoRenewal(businessId, plan, false));
+  const resume = useAction(() => setAutoRenewal(businessId, plan, true));
   const resumeProps = { variant: 'tinted', isLoading: resume.isPending, onPress: resume.mutate } as const;
   if (subscription.renewalPlan === null) return <Button label={t('resume')} {...resumeProps} />;
   return (

@@ -1,4 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactNode, use, useEffect } from 'react';
 import { Keyboard, Modal, Platform, Pressable, ScrollView } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Box } from '../../components/Box';
@@ -29,15 +30,19 @@ function Overlay({ children }: PropsWithChildren): ReactNode {
 export function UpgradePrompt(): ReactNode {
   const { feature } = useUpgradePrompt();
   const { toStyle } = useTheme();
+  const navigation = use(NavigationContainerRefContext);
+  // A gated screen lower in the stack can refetch, and be refused again, while the user is choosing a plan.
+  const isRedundant = feature !== null && navigation?.getCurrentRoute()?.name === 'Plan';
 
   useEffect(() => {
-    if (feature) Keyboard.dismiss();
-  }, [feature]);
+    if (isRedundant) closeUpgradePrompt();
+    else if (feature) Keyboard.dismiss();
+  }, [feature, isRedundant]);
 
   // Closes on unmount, so that the next user to sign in does not see it.
   useEffect(() => closeUpgradePrompt, []);
 
-  if (!feature) return null;
+  if (!feature || isRedundant) return null;
   return (
     <Overlay>
       <ScrollView

@@ -16,26 +16,27 @@ async function callStore<Result>(request: (billing: BillingService) => Promise<R
   }
 }
 
-async function submitPurchase(purchase: StorePurchase, businessId: string): Promise<PlanStatus> {
+export async function submitPurchase(businessId: string, purchase: StorePurchase): Promise<PlanStatus> {
   const status = await callApi(
     billingRoutes.submitPurchase,
     { body: purchase.proof },
     { businessId, isBackground: true },
   );
   // The plan is already granted, and the store redelivers a transaction that failed to finish.
-  await Promise.allSettled([purchase.finishTransaction(), queryClient.invalidateQueries()]);
+  await purchase.finishTransaction().catch(() => undefined);
   return status;
 }
 
-/** Sends the store account's subscription, if it has one, to the API. */
-export async function syncStorePlan(businessId: string, reportedPurchase?: StorePurchase): Promise<void> {
-  const purchase = reportedPurchase ?? (await callStore((billing) => billing.getPlan()));
-  if (!purchase) return;
+/** Sends the store account's subscription to the API. Returns undefined when it has no active one. */
+export async function syncStorePlan(businessId: string): Promise<PlanStatus | undefined> {
+  const purchase = await callStore((billing) => billing.getPlan());
+  if (!purchase) return undefined;
   try {
-    await submitPurchase(purchase, businessId);
+    return await submitPurchase(businessId, purchase);
   } catch (error) {
     // The device's cache can list a subscription that has ended.
-    if (!hasErrorCode(error, 'purchase_inactive')) throw error;
+    if (hasErrorCode(error, 'purchase_inactive')) return undefined;
+    throw error;
   }
 }
 
@@ -47,7 +48,8 @@ export async function buyPlan(businessId: string, plan: PaidPlan, isTrial: boole
   );
   if (result === 'cancelled') return;
   if (result === 'pending') return showToast(t('purchasePending'));
-  const status = await submitPurchase(result, businessId);
+  const status = await submitPurchase(businessId, result);
+  await queryClient.invalidateQueries();
   if (status.plan !== plan) return showToast(t('changeScheduled'));
   showToast(t(isTrial ? 'trialStarted' : 'planChanged'));
 }
@@ -55,16 +57,13 @@ export async function buyPlan(businessId: string, plan: PaidPlan, isTrial: boole
 export async function restorePlan(businessId: string): Promise<void> {
   const purchase = await callStore((billing) => billing.restore());
   if (!purchase) return showToast(t('nothingToRestore'), 'danger');
-  await submitPurchase(purchase, businessId);
+  await submitPurchase(businessId, purchase);
+  await queryClient.invalidateQueries();
   showToast(t('restored'));
 }
 
-export async function cancelPlan(businessId: string, plan: PaidPlan): Promise<void> {
-  await callStore((billing) => billing.cancel(plan));
+export async function setAutoRenewal(businessId: string, plan: PaidPlan, isEnabled: boolean): Promise<void> {
+  await callStore((billing) => (isEnabled ? billing.resumeRenewal(plan) : billing.cancel(plan)));
   await syncStorePlan(businessId);
-}
-
-export async function resumePlan(businessId: string, plan: PaidPlan): Promise<void> {
-  await callStore((billing) => billing.resumeRenewal(plan));
-  await syncStorePlan(businessId);
+  await queryClient.invalidateQueries();
 }

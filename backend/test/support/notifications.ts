@@ -1,0 +1,9 @@
+export function buildNotification(fields = {}) {
+  return {
+    type: 'invoice_test',
+    title: { ja: '請求書をご確認ください', en: 'Check an invoice' },
+    body: { ja: '入金がまだありません。', en: 'It is unpaid.' },
+    targetRoute: 'InvoiceDetail',
+    ...fields,
+  };
+}

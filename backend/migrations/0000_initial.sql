@@ -456,6 +456,11 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_deduplication" UNIQUE("business_id","deduplication_key","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "reminder_sweeps" (
+	"id" smallint PRIMARY KEY DEFAULT 1 NOT NULL,
+	"started_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "payees" (
 	"business_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -579,6 +584,22 @@ CREATE TABLE "payment_statements" (
 	CONSTRAINT "payment_statements_businessId_number_unique" UNIQUE("business_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"store_id" text NOT NULL,
+	"business_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"plan" text NOT NULL,
+	"renewal_plan" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	"is_trial" boolean NOT NULL,
+	"is_in_grace_period" boolean NOT NULL,
+	"is_replaced" boolean DEFAULT false NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL,
+	"next_check_at" timestamp with time zone,
+	CONSTRAINT "subscriptions_store_store_id_pk" PRIMARY KEY("store","store_id")
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"business_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -672,6 +693,7 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIG
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_statements" ADD CONSTRAINT "payment_statements_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_statements" ADD CONSTRAINT "payment_statements.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -721,6 +743,8 @@ CREATE INDEX "shifts_business_id_series_id_index" ON "shifts" USING btree ("busi
 CREATE INDEX "shifts_start_index" ON "shifts" USING btree ("start");--> statement-breakpoint
 CREATE INDEX "payment_statements_list_index" ON "payment_statements" USING btree ("business_id","period_end","created_at","id");--> statement-breakpoint
 CREATE INDEX "payment_statements_driver_index" ON "payment_statements" USING btree ("business_id","driver_user_id","period_end");--> statement-breakpoint
+CREATE INDEX "subscriptions_business_id_index" ON "subscriptions" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_date_created_at_id_index" ON "work_records" USING btree ("business_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_driver_user_id_date_index" ON "work_records" USING btree ("business_id","driver_user_id","date");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_invoice_id_index" ON "work_records" USING btree ("business_id","invoice_id");--> statement-breakpoint

@@ -46,7 +46,7 @@ export function NotificationCard({ notification }: { notification: Notification 
   }
 
   return (
-    <Card className={['gap-0 p-0', isUnread && 'bg-quiet']}>
+    <Card role="group" className={['gap-0 p-0', isUnread && 'bg-quiet']}>
       <Touchable onPress={openDetails} className="flex-row items-start gap-3 p-4 pb-3">
         <IconTile {...getAppearance(type)} size={40} />
         <Box className="flex-1 gap-1">

@@ -23,7 +23,7 @@ type LinkingConfig = LinkingOptions<ParamListBase>['config'];
 
 function isTabName(name: string, config: LinkingConfig): boolean {
   const tabs = config?.screens.Tabs;
-  return typeof tabs === 'object' && 'screens' in tabs && name in (tabs.screens ?? {});
+  return typeof tabs === 'object' && 'screens' in tabs && Object.keys(tabs.screens ?? {}).includes(name);
 }
 
 /** Opens the target of a tapped system notification or list entry through the linking config. */

@@ -8,6 +8,7 @@ export async function restoreSession(): Promise<void> {
   const token = await getDeviceServices().tokens.readToken();
   // The iOS keychain outlives an uninstall, so a token without a stored account is ignored.
   useSession.setState(token && useSession.getState().account ? { token } : SIGNED_OUT);
+  if (!useSession.getState().account) await getDeviceServices().push.clearAll();
 }
 
 export async function startSession(token: string, account: Account): Promise<void> {
@@ -16,9 +17,10 @@ export async function startSession(token: string, account: Account): Promise<voi
   void queryClient.invalidateQueries({ queryKey: [account.id] });
 }
 
-/** Clears the token and the cache. Records queued offline stay on the device. */
+/** Clears the token, the cache and the scheduled reminders. Records queued offline stay on the device. */
 export async function endSession(): Promise<void> {
   useSession.setState(SIGNED_OUT);
   queryClient.clear();
-  await getDeviceServices().tokens.deleteToken();
+  const { tokens, push } = getDeviceServices();
+  await Promise.all([tokens.deleteToken(), push.clearAll()]);
 }

@@ -1,7 +1,9 @@
+import { boardRoutes } from '@hakobicho/domain/contract/team/board';
 import { driverRoutes } from '@hakobicho/domain/contract/team/drivers';
 import { inquiryRoutes } from '@hakobicho/domain/contract/team/inquiries';
 import { invitationRoutes, joinRoutes } from '@hakobicho/domain/contract/team/invitations';
 import { shiftRoutes } from '@hakobicho/domain/contract/team/shifts';
+import { getBoard } from '../../services/team/board';
 import { getDriver, listDrivers, removeDriver } from '../../services/team/drivers';
 import {
   addInquiryMessage,
@@ -34,6 +36,8 @@ import { createShift, declineShift, removeShift, updateShift } from '../../servi
 import { defineEndpoint, type Endpoint } from '../endpoint';
 
 export const teamEndpoints: Endpoint[] = [
+  defineEndpoint(boardRoutes.get, getBoard),
+
   defineEndpoint(driverRoutes.list, listDrivers),
   defineEndpoint(driverRoutes.get, (context, { params }) => getDriver(context, params.id)),
   defineEndpoint(driverRoutes.remove, (context, { params }) => removeDriver(context, params.id)),

@@ -1,4 +1,5 @@
 import type { RouteGroup } from '../route';
+import { boardRoutes } from './board';
 import { driverRoutes } from './drivers';
 import { inquiryRoutes } from './inquiries';
 import { invitationRoutes, joinRoutes } from './invitations';
@@ -10,6 +11,7 @@ export const teamRouteGroups: RouteGroup[] = [
   joinRoutes,
   shiftRoutes,
   inquiryRoutes,
+  boardRoutes,
 ];
 
 export const TEAM_ERROR_STATUS = {

@@ -31,7 +31,7 @@ export const newShiftInput = shiftInput
   );
 export type NewShiftInput = z.output<typeof newShiftInput>;
 
-const shift = z.object({
+export const shift = z.object({
   id: z.string(),
   driverUserId: z.string(),
   start: z.string(),

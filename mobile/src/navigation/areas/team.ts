@@ -1,4 +1,5 @@
 import { InvitationOpener } from '../../features/team/InvitationOpener';
+import { t as tBoard } from '../../i18n/messages/board';
 import { t as tDrivers } from '../../i18n/messages/drivers';
 import { t as tInquiries } from '../../i18n/messages/inquiries';
 import { t as tMemberships } from '../../i18n/messages/memberships';
@@ -6,6 +7,7 @@ import { t as tShifts } from '../../i18n/messages/shifts';
 import { DriverDetailScreen } from '../../screens/admin/DriverDetailScreen';
 import { DriversScreen } from '../../screens/admin/DriversScreen';
 import { ShiftFormScreen } from '../../screens/admin/ShiftFormScreen';
+import { TodayBoardScreen } from '../../screens/admin/TodayBoardScreen';
 import { BusinessesScreen } from '../../screens/common/BusinessesScreen';
 import { InquiriesScreen } from '../../screens/common/InquiriesScreen';
 import { InquiryDetailScreen } from '../../screens/common/InquiryDetailScreen';
@@ -18,6 +20,7 @@ import type { Area } from '../area';
 
 declare module '../../types/navigation' {
   interface ScreenParams {
+    TodayBoard: undefined;
     Drivers: undefined;
     DriverDetail: { id: string };
     Join: { token: string };
@@ -34,6 +37,12 @@ declare module '../../types/navigation' {
 export const teamArea: Area = {
   tabs: { DriverHome: DriverHomeScreen, DriverInquiries: InquiriesScreen },
   screens: {
+    TodayBoard: {
+      component: TodayBoardScreen,
+      path: 'team-today',
+      audience: 'admin',
+      menu: { group: 'team', icon: 'pulse-outline', getLabel: () => tBoard('title') },
+    },
     Drivers: {
       component: DriversScreen,
       path: 'drivers',

@@ -30,6 +30,7 @@ async function findSubscription(): Promise<StandInSubscription | undefined> {
 
 function toStorePurchase(subscription: StandInSubscription): StorePurchase {
   return {
+    plan: subscription.plan,
     proof: createStandInProof(subscription),
     finishTransaction: async () => void unfinishedChanges.delete(subscription.businessId),
   };

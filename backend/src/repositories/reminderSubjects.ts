@@ -84,7 +84,7 @@ async function listUnpaidInvoices(query: SubjectQuery): Promise<Subject[]> {
     businessId: row.businessId,
     id: row.id,
     dueAt: getDueTime(row.dueDate),
-    label: `${row.clientName} ${formatYen(getAmountDue(row))} (No. ${row.number})`,
+    label: `${row.number} ${row.clientName} ${formatYen(getAmountDue(row))}`,
   }));
 }
 

@@ -1,5 +1,5 @@
 import type { PurchaseProof, StoreName } from '@hakobicho/domain/contract/billing/billing';
-import type { Instant } from '@hakobicho/domain/dates';
+import { addMilliseconds, DAY_MS, type Instant } from '@hakobicho/domain/dates';
 import { and, eq, gt, inArray, lte, not, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../database/connection';
 import type { Scope } from '../database/scope';
@@ -7,6 +7,9 @@ import { businesses, memberships } from '../models/businesses';
 import { subscriptions } from '../models/subscriptions';
 
 export type SubscriptionRow = typeof subscriptions.$inferSelect;
+
+/** Neither store retries a payment for longer, and Google Play then rejects the token. */
+const MAX_CHECK_AGE_MS = 60 * DAY_MS;
 
 const filterById = (store: StoreName, storeId: string): SQL | undefined =>
   and(eq(subscriptions.store, store), eq(subscriptions.storeId, storeId));
@@ -65,11 +68,11 @@ export function claimDueSubscriptions(
   retryAt: Instant,
   limit: number,
 ): Promise<PurchaseProof[]> {
-  const { store, storeId, token, nextCheckAt } = subscriptions;
+  const { store, storeId, token, nextCheckAt, expiresAt } = subscriptions;
   const dueIds = db
     .select({ store, storeId })
     .from(subscriptions)
-    .where(lte(nextCheckAt, now))
+    .where(and(lte(nextCheckAt, now), gt(expiresAt, addMilliseconds(now, -MAX_CHECK_AGE_MS))))
     .orderBy(nextCheckAt)
     .limit(limit)
     .for('update', { skipLocked: true });

@@ -22,8 +22,8 @@ const TEMPLATES: Record<ReminderKind, (facts: Facts) => Omit<NotificationContent
       ? { ja: '請求書の支払期限になりました', en: 'An invoice is due' }
       : { ja: '請求書の支払期限が近づいています', en: 'An invoice is due soon' },
     body: {
-      ja: `${label}が未入金です。期限は${day.ja}です。`,
-      en: `${label} is unpaid. The due date is ${day.en}.`,
+      ja: `${label}\n未入金です。期限は${day.ja}です。`,
+      en: `${label}\nUnpaid, and due on ${day.en}.`,
     },
     targetRoute: 'InvoiceDetail',
     targetId: id,

@@ -1,4 +1,4 @@
-import { getProductId } from '@hakobicho/domain/billing/products';
+import { findPlanByProductId, getProductId } from '@hakobicho/domain/billing/products';
 import type { PaidPlan } from '@hakobicho/domain/plans';
 import Constants from 'expo-constants';
 import {
@@ -21,8 +21,10 @@ let isOrderInProgress = false;
 
 /** Returns null until `purchase` is paid. */
 function toStorePurchase(purchase: Purchase | undefined): StorePurchase | null {
-  if (purchase?.purchaseState !== 'purchased' || !purchase.purchaseToken) return null;
+  const plan = findPlanByProductId(purchase?.productId);
+  if (!plan || purchase?.purchaseState !== 'purchased' || !purchase.purchaseToken) return null;
   return {
+    plan,
     proof: { store, token: purchase.purchaseToken },
     finishTransaction: () => finishTransaction({ purchase, isConsumable: false }),
   };

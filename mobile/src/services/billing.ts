@@ -10,6 +10,8 @@ export interface PlanOffer {
 }
 
 export interface StorePurchase {
+  /** What the device believes. The API reads the plan from `proof` alone. */
+  plan: PaidPlan;
   proof: PurchaseProof;
   /** Call after the API has accepted `proof`. Until then the store delivers the purchase again. */
   finishTransaction(): Promise<void>;

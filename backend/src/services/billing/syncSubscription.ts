@@ -52,10 +52,11 @@ async function applySnapshot(db: Db, snapshot: Snapshot, claimantId?: string): P
   // A purchase that was never paid is not stored, because it must not use up the trial.
   if (!businessId || (!stored && !isActive(snapshot))) return businessId;
 
+  const endedAt = stored && stored.expiresAt < checkedAt ? stored.expiresAt : checkedAt;
   await saveSubscription(db, {
     ...values,
     businessId,
-    expiresAt: expiresAt ?? checkedAt,
+    expiresAt: expiresAt ?? endedAt,
     nextCheckAt: getNextCheckTime(snapshot),
   });
   if (replaced) await saveSubscription(db, { ...replaced, isReplaced: true, nextCheckAt: null });

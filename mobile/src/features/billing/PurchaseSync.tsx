@@ -4,30 +4,37 @@ import { queryClient } from '../../api/queryClient';
 import type { StorePurchase } from '../../services/billing';
 import { useIsOnline } from '../../services/connectivity';
 import { getDeviceServices } from '../../services/device';
-import { useMembership } from '../../store/session';
-import { submitPurchase, syncStorePlan } from './purchases';
+import { selectMembership, useMembership, useSession } from '../../store/session';
+import { submitPurchase } from './purchases';
+
+/** The store account's purchase, if its plan differs from the plan of the selected business. */
+async function findUnappliedPurchase(): Promise<StorePurchase | null> {
+  const purchase = await getDeviceServices().billing.getPlan();
+  return purchase?.plan === selectMembership(useSession.getState())?.plan ? null : purchase;
+}
+
+async function applyPurchase(input: { businessId: string; purchase?: StorePurchase }): Promise<void> {
+  const purchase = input.purchase ?? (await findUnappliedPurchase());
+  if (!purchase) return;
+  await submitPurchase(input.businessId, purchase);
+  await queryClient.invalidateQueries();
+}
 
 /** Silently delivers a purchase that was interrupted, approved later or made outside the app. */
 export function PurchaseSync(): null {
   const membership = useMembership();
   const isOnline = useIsOnline();
-  const ownedBusinessId = membership?.role === 'admin' ? membership.businessId : undefined;
-  const { mutate: syncPlan } = useMutation({
-    mutationFn: ({ businessId, purchase }: { businessId: string; purchase?: StorePurchase }) =>
-      purchase ? submitPurchase(businessId, purchase) : syncStorePlan(businessId),
-    onSuccess(status) {
-      if (status && status.plan !== membership?.plan) void queryClient.invalidateQueries();
-    },
-  });
+  const businessId = membership?.role === 'admin' ? membership.businessId : undefined;
+  const { mutate: syncPurchase } = useMutation({ mutationFn: applyPurchase });
 
   useEffect(() => {
-    if (!ownedBusinessId || !isOnline) return;
+    if (!businessId || !isOnline) return;
     const unsubscribe = getDeviceServices().billing.onPurchase((purchase) =>
-      syncPlan({ businessId: ownedBusinessId, purchase }),
+      syncPurchase({ businessId, purchase }),
     );
-    syncPlan({ businessId: ownedBusinessId });
+    syncPurchase({ businessId });
     return unsubscribe;
-  }, [ownedBusinessId, isOnline, syncPlan]);
+  }, [businessId, isOnline, syncPurchase]);
 
   return null;
 }

@@ -20,9 +20,9 @@ export function SubscriptionActions({ businessId, plan, subscription }: Props): 
   const resumeProps = { variant: 'tinted', isLoading: resume.isPending, onPress: resume.mutate } as const;
   if (subscription.renewalPlan === null) return <Button label={t('resume')} {...resumeProps} />;
   return (
-    <Box className="gap-2">
+    <Box className="border-t border-line pt-2">
       {subscription.isInGracePeriod && <Button label={t('openStore')} {...resumeProps} />}
-      <Button label={t('cancel')} variant="secondary" isLoading={cancel.isPending} onPress={cancel.mutate} />
+      <Button label={t('cancel')} variant="dangerText" isLoading={cancel.isPending} onPress={cancel.mutate} />
       <Text className="text-center text-xs text-muted">{t('cancelHint')}</Text>
     </Box>
   );

@@ -27,16 +27,15 @@ export async function submitPurchase(businessId: string, purchase: StorePurchase
   return status;
 }
 
-/** Sends the store account's subscription to the API. Returns undefined when it has no active one. */
-export async function syncStorePlan(businessId: string): Promise<PlanStatus | undefined> {
+/** Sends the store account's subscription, if it has one, to the API. */
+async function syncStorePlan(businessId: string): Promise<void> {
   const purchase = await callStore((billing) => billing.getPlan());
-  if (!purchase) return undefined;
+  if (!purchase) return;
   try {
-    return await submitPurchase(businessId, purchase);
+    await submitPurchase(businessId, purchase);
   } catch (error) {
     // The device's cache can list a subscription that has ended.
-    if (hasErrorCode(error, 'purchase_inactive')) return undefined;
-    throw error;
+    if (!hasErrorCode(error, 'purchase_inactive')) throw error;
   }
 }
 

@@ -38,6 +38,7 @@ export function NotificationCard({ notification }: { notification: Notification 
   const sendReadMark = (): Promise<null> => mutateApi(notificationRoutes.markRead, { params: { id } });
   const markRead = useAction(sendReadMark);
   const markReadSilently = useMutation({ mutationFn: sendReadMark });
+  const appearance = getAppearance(type);
   const isUnread = readAt === null;
 
   function openDetails(): void {
@@ -46,12 +47,12 @@ export function NotificationCard({ notification }: { notification: Notification 
   }
 
   return (
-    <Card role="group" className={['gap-0 p-0', isUnread && 'bg-quiet']}>
+    <Card role="group" className="gap-0 p-0">
       <Touchable onPress={openDetails} className="flex-row items-start gap-3 p-4 pb-3">
-        <IconTile {...getAppearance(type)} size={40} />
+        <IconTile name={appearance.name} tone={isUnread ? appearance.tone : 'muted'} size={40} />
         <Box className="flex-1 gap-1">
           <Text variant={isUnread ? 'strong' : 'body'}>{title}</Text>
-          <Text className="text-sm">{body}</Text>
+          <Text className={['text-sm', !isUnread && 'text-muted']}>{body}</Text>
           <Text className="text-xs text-muted">
             {[formatArrivalTime(createdAt), businessName].filter(Boolean).join(' · ')}
           </Text>

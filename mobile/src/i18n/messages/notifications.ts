@@ -6,7 +6,7 @@ export const t = defineMessages('notifications', {
   unread: ['未読', 'Unread'],
   seeDetails: ['詳細を見る', 'See details'],
   markRead: ['既読にする', 'Mark as read'],
-  markAllRead: ['すべて既読', 'Read all'],
+  markAllRead: ['すべて既読', 'Mark all read'],
   empty: ['お知らせはありません', 'No notifications'],
   emptyHint: [
     'シフトや期限のリマインダー、届いた連絡がここに並びます。',

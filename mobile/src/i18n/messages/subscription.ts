@@ -55,7 +55,7 @@ export const t = defineMessages('subscription', {
   subscribe: ['{{plan}}プランに申し込む', 'Subscribe to {{plan}}'],
   upgrade: ['{{plan}}にアップグレード', 'Upgrade to {{plan}}'],
   downgrade: ['次回の更新から{{plan}}に変更', 'Change to {{plan}} at renewal'],
-  priceSummary: ['{{plan}} 月額{{price}}（自動更新）', '{{plan}}: {{price}} a month, auto-renewing'],
+  priceSummary: ['{{plan}} 月額{{price}}（自動更新）', '{{plan}}: {{price}} every month'],
   trialPriceSummary: [
     '{{plan}} 体験後は月額{{price}}（自動更新）',
     '{{plan}}: {{price}} a month after the trial',

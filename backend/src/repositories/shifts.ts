@@ -1,13 +1,12 @@
 import type { Shift } from '@hakobicho/domain/contract/team/shifts';
 import type { Instant } from '@hakobicho/domain/dates';
 import type { Interval } from '@hakobicho/domain/team/shifts';
-import { and, eq, gt, gte, inArray, lt, sql } from 'drizzle-orm';
-import { prepareQuery } from '../database/prepared';
+import { and, eq, gt, gte, inArray, lt } from 'drizzle-orm';
 import type { Scope } from '../database/scope';
 import { shifts } from '../models/shifts';
 import { buildBulkInsert } from './bulkInsert';
 import { atLeast, equals } from './filters';
-import { createRecordRepository, filterByTenant, scopePlaceholder } from './records';
+import { createRecordRepository, filterByTenant } from './records';
 
 const { id, driverUserId, start, end, note, seriesId, declinedAt, declineReason } = shifts;
 
@@ -21,22 +20,24 @@ export const shiftRepository = createRecordRepository(shifts, {
   },
 });
 
-const startingWithinQuery = prepareQuery((db) =>
-  db
+/** Sorted by `start`. Without `userId`, lists the shifts of every driver. */
+export function listShiftsStartingWithin(
+  scope: Scope,
+  interval: Interval,
+  userId?: string,
+): Promise<Shift[]> {
+  return scope.db
     .select({ id, driverUserId, start, end, note, seriesId, declinedAt, declineReason })
     .from(shifts)
     .where(
       and(
-        filterByTenant(scopePlaceholder, shifts),
-        gte(start, sql.placeholder('start')),
-        lt(start, sql.placeholder('end')),
+        filterByTenant(scope, shifts),
+        gte(start, interval.start),
+        lt(start, interval.end),
+        userId ? eq(driverUserId, userId) : undefined,
       ),
     )
-    .orderBy(start, id),
-);
-
-export function listShiftsStartingWithin({ db, businessId }: Scope, interval: Interval): Promise<Shift[]> {
-  return startingWithinQuery(db).execute({ ...interval, businessId });
+    .orderBy(start, id);
 }
 
 export function listSeriesFrom(scope: Scope, series: string, from: Instant): Promise<Shift[]> {

@@ -41,10 +41,9 @@ export async function listUpcomingShifts(context: BusinessContext): Promise<Shif
   return (await listShifts(context, query)).items;
 }
 
-export async function listMonthShifts(context: BusinessContext, month: Month): Promise<Shift[]> {
-  const shifts = await listShiftsStartingWithin(context, getPeriodInterval(getMonthPeriod(month)));
-  if (context.role === 'admin') return shifts;
-  return shifts.filter(({ driverUserId }) => driverUserId === context.user.id);
+export function listMonthShifts(context: BusinessContext, month: Month): Promise<Shift[]> {
+  const userId = context.role === 'admin' ? undefined : context.user.id;
+  return listShiftsStartingWithin(context, getPeriodInterval(getMonthPeriod(month)), userId);
 }
 
 export async function getShift(context: BusinessContext, id: string): Promise<Shift> {
@@ -85,12 +84,12 @@ export async function findOverlaps(
   const intervals: Interval[] = moves ?? expandWeekly(input, input);
   const movedIds = new Set(moves?.map(({ before }) => before.id));
   // A shift lasts at most a day, so an earlier start cannot overlap.
-  const candidates = await listShiftsStartingWithin(context, {
+  const range = {
     start: addMilliseconds(input.start, -DAY_MS),
     end: (intervals.at(-1) ?? input).end,
-  });
+  };
+  const candidates = await listShiftsStartingWithin(context, range, input.driverUserId);
   return candidates
-    .filter((shift) => shift.driverUserId === input.driverUserId && !shift.declinedAt)
-    .filter((shift) => !movedIds.has(shift.id))
+    .filter((shift) => !shift.declinedAt && !movedIds.has(shift.id))
     .filter((shift) => intervals.some((interval) => isOverlapping(interval, shift)));
 }

@@ -48,6 +48,7 @@ export const t = defineMessages('drivers', {
   removed: ['登録解除', 'Removed'],
   joinedAt: ['参加日', 'Joined'],
   removedAt: ['解除日', 'Removed on'],
+  safetyRecords: ['点呼・点検・運行の記録', 'Roll-calls, inspections and trips'],
   workRecords: ['稼働記録', 'Work records'],
   payeeSettings: ['支払条件・振込先', 'Pay terms and bank account'],
   remove: ['登録を解除する', 'Remove this driver'],

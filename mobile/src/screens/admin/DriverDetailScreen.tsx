@@ -53,9 +53,19 @@ export function DriverDetailScreen({ navigation, route }: ScreenProps<'DriverDet
       onPress: () => navigation.navigate('Shifts', { driverUserId }),
     },
     {
+      icon: 'shield-checkmark-outline',
+      label: t('safetyRecords'),
+      onPress: () => navigation.navigate('SafetyRecords', { driverUserId }),
+    },
+    {
       icon: 'cube-outline',
       label: t('workRecords'),
       onPress: () => navigation.navigate('WorkRecords', { driverUserId }),
+    },
+    {
+      icon: 'wallet-outline',
+      label: t('payeeSettings'),
+      onPress: () => navigation.navigate('PayeeSettings', { userId: driverUserId }),
     },
   ];
   return (

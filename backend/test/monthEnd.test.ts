@@ -12,6 +12,7 @@ import {
   closeMonth,
   createAssignment,
   createCarrier,
+  createSentStatement,
   createWork,
   draftMonth,
   FULL_STATEMENT,
@@ -65,9 +66,9 @@ describe('the overview', () => {
     expect((await getOverview()).shiftsWithoutWork).toEqual([]);
   });
 
-  it('counts records that name no assignment', async () => {
+  it('lists days whose work names no assignment', async () => {
     await createWork(driver, { id: null });
-    expect(await getOverview()).toMatchObject({ unassignedCount: 1, clients: [] });
+    expect(await getOverview()).toMatchObject({ unassignedWork: [{ date: '2026-12-10' }], clients: [] });
   });
 
   it('lists a day that was entered twice', async () => {
@@ -81,6 +82,12 @@ describe('the overview', () => {
   it('warns of an assignment without a pay rate', async () => {
     await createWork(driver, await createAssignment(owner, client, { rates: [{ billRate: 190 }] }));
     expect((await getOverview()).drivers[0].warnings).toEqual(['zero_rate']);
+  });
+
+  it('warns when a manual statement already pays the driver for the period', async () => {
+    await createWork(driver, assignment);
+    await createSentStatement(owner, driver);
+    expect((await getOverview()).drivers[0].warnings).toEqual(['overlap']);
   });
 
   it('defaults to the previous month while it has open work', async () => {

@@ -62,15 +62,13 @@ export const listUnpaidRecords = (
 ): Promise<OpenWorkRow[]> =>
   listOpenWork(scope, 'payAmount', through, inArray(workRecords.driverUserId, driverUserIds));
 
-export function countUnassignedWork(scope: Scope, { from, to }: Period): Promise<number> {
-  return scope.db.$count(
-    workRecords,
-    and(
-      filterByTenant(scope, workRecords),
-      isNull(workRecords.assignmentId),
-      between(workRecords.date, from, to),
-    ),
-  );
+export function listUnassignedDays(scope: Scope, { from, to }: Period): Promise<DriverDay[]> {
+  const { driverUserId, date, assignmentId } = workRecords;
+  return scope.db
+    .selectDistinct({ driverUserId, date })
+    .from(workRecords)
+    .where(and(filterByTenant(scope, workRecords), isNull(assignmentId), between(date, from, to)))
+    .orderBy(date, driverUserId);
 }
 
 /** Days on which a driver's shift started and ended by `now`, and the driver has no work record. */

@@ -1,9 +1,10 @@
 import type { Period } from '@hakobicho/domain/dates';
-import { and, between, eq, isNull, like, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gte, isNull, like, lte, not, type SQL, sql } from 'drizzle-orm';
 import type { Scope } from '../database/scope';
 import { type StatementRow, statements } from '../models/statements';
 import { equals, isSet } from './filters';
 import { createRecordRepository, filterByTenant } from './records';
+import { hasLinkedWork } from './workLinks';
 
 export const statementRepository = createRecordRepository(statements, {
   orderBy: [statements.periodEnd, statements.createdAt],
@@ -34,6 +35,17 @@ export const listUnpaidStatements = (scope: Scope): Promise<StatementRow[]> =>
 /** Excludes void statements. */
 export const listStatementsEndingWithin = (scope: Scope, { from, to }: Period): Promise<StatementRow[]> =>
   listValidStatements(scope, between(statements.periodEnd, from, to));
+
+/** Valid statements without work records, whose period intersects `period`. */
+export function listManualStatements(scope: Scope, { from, to }: Period): Promise<StatementRow[]> {
+  const isManual = not(hasLinkedWork(scope, 'statement', statements.id));
+  return listValidStatements(
+    scope,
+    isManual,
+    gte(statements.periodEnd, from),
+    lte(statements.periodStart, to),
+  );
+}
 
 /** The highest serial among the numbers `<prefix>-<serial>`, or 0. */
 export async function getMaxStatementSerial({ db, businessId }: Scope, prefix: string): Promise<number> {

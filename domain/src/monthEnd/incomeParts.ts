@@ -5,7 +5,7 @@ import { getYear } from '../dates';
 import { addGrossAmounts } from '../invoicing/totals';
 import { sumBy, UNTAXED } from '../money';
 import { DEDUCTION_RULES } from './deductions';
-import { groupBy } from './groupBy';
+import { groupBy } from '../collections';
 import { toDeductionLine } from './statement';
 import { getWorkPeriod } from './workLines';
 

@@ -1,9 +1,11 @@
 import type { Overlap } from '../contract/incomes';
+import type { Statement } from '../contract/monthEnd/statements';
 import type { Period } from '../dates';
 import { normalizeText } from '../normalize';
+import { getStatementPeriod } from './statement';
 
 /** Income from one payer over one period, saved or about to be. */
-export interface IncomePeriod extends Period {
+interface IncomePeriod extends Period {
   id?: string;
   payer: string;
   clientId: string | null;
@@ -19,6 +21,9 @@ function normalizePayer(name: string): string {
     .toLowerCase();
 }
 
+const hasCommonDay = (first: Period, second: Period): boolean =>
+  first.from <= second.to && first.to >= second.from;
+
 function isSamePayer(first: IncomePeriod, second: IncomePeriod): boolean {
   if (first.clientId && second.clientId) return first.clientId === second.clientId;
   return normalizePayer(first.payer) === normalizePayer(second.payer);
@@ -30,8 +35,20 @@ export function findOverlaps(booked: readonly BookedIncome[], candidate: IncomeP
     (other) =>
       other.id !== candidate.id &&
       !(other.isFromWork && candidate.isFromWork) &&
-      other.from <= candidate.to &&
-      other.to >= candidate.from &&
+      hasCommonDay(other, candidate) &&
       isSamePayer(other, candidate),
+  );
+}
+
+/** Whether one of `statements` other than `candidate.id` pays the same driver for part of the period. */
+export function hasOverlappingStatement(
+  statements: readonly Statement[],
+  candidate: Period & { id?: string; driverUserId: string },
+): boolean {
+  return statements.some(
+    (other) =>
+      other.id !== candidate.id &&
+      other.driverUserId === candidate.driverUserId &&
+      hasCommonDay(getStatementPeriod(other), candidate),
   );
 }

@@ -16,9 +16,5 @@ export function findRate(rates: readonly Rate[], date: Day): Rate | undefined {
   return rates.filter(({ from }) => from === null || from <= date).at(-1) ?? rates[0];
 }
 
-export function getWorkQuantity(
-  unit: WorkUnit,
-  { deliveries, hours, runs }: { deliveries: number; hours: number; runs: number },
-): number {
-  return { parcel: deliveries, day: 1, hour: hours, run: runs }[unit];
-}
+/** The work record's field that each unit prices. A daily rate has none. */
+export const QUANTITY_FIELDS = { parcel: 'deliveries', day: null, hour: 'hours', run: 'runs' } as const;

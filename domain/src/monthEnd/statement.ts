@@ -1,6 +1,15 @@
 import type { Deduction, DeductionInput } from '../contract/monthEnd/deductions';
 import type { Statement, StatementInput } from '../contract/monthEnd/statements';
-import { addDays, addMonths, type Day, getDayInMonth, getDayNumber, getJstDay, getMonth } from '../dates';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  getDayInMonth,
+  getDayNumber,
+  getJstDay,
+  getMonth,
+  type Period,
+} from '../dates';
 import { calculateDueDate, MONTH_END, type Terms } from '../invoicing/terms';
 import { calculateTotals, type PricedLine, type Totals } from '../invoicing/totals';
 import { UNTAXED } from '../money';
@@ -40,7 +49,7 @@ export function calculateStatementTotals(statement: {
   return { pay, tolls, deductions, deducted, transfer: pay.total + tolls - deducted.total };
 }
 
-export type StatementDraft = Pick<Statement, keyof StatementInput | 'total'>;
+type StatementDraft = Pick<Statement, keyof StatementInput | 'total'>;
 
 /** Adds the total and fills in what `input` left out. */
 export function completeStatement(input: StatementInput, terms: Terms, today: Day): StatementDraft {
@@ -77,6 +86,15 @@ export function getLatestDueDate(statement: {
   const dayNumber = getDayNumber(firstDay);
   if (dayNumber === 1) return getDayInMonth(addMonths(getMonth(firstDay), 1), MONTH_END);
   return getDayInMonth(addMonths(getMonth(firstDay), 2), dayNumber - 1);
+}
+
+/** Whether `terms` put the due date after `getLatestDueDate`. */
+export function exceedsPaymentLimit({ closingDay, paymentMonths, paymentDay }: Terms): boolean {
+  return paymentMonths > 1 || (paymentMonths === 1 && paymentDay > closingDay);
+}
+
+export function getStatementPeriod({ periodStart, periodEnd }: Statement): Period {
+  return { from: periodStart, to: periodEnd };
 }
 
 export type StatementStage = 'draft' | 'awaiting' | 'questioned' | 'confirmed' | 'deemed' | 'void';

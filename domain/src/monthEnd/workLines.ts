@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type { InvoiceLine } from '../contract/invoices';
 import { type Day, getDayNumber, getMonthNumber, getYear, type Period } from '../dates';
 import { STANDARD_RATE, UNTAXED } from '../money';
-import { findRate, getWorkQuantity, type Rate, type WorkUnit } from './rates';
+import { findRate, QUANTITY_FIELDS, type Rate, type WorkUnit } from './rates';
 
 const UNIT_LABELS: Record<WorkUnit, string> = { parcel: '個建', day: '日当', hour: '時間制', run: '便建' };
 const TOLL_DESCRIPTION = '高速道路料金（立替金）';
@@ -24,6 +24,13 @@ export interface PricedWork extends Pick<Work, 'id' | 'date' | 'tolls'> {
   unitPrice: number;
 }
 
+function getWorkQuantity(work: Work, unit: WorkUnit): number {
+  const field = QUANTITY_FIELDS[unit];
+  if (field) return work[field];
+  // A daily rate is earned once a day, however many records the day has.
+  return work.isRepeat ? 0 : 1;
+}
+
 export function priceWork(
   work: Work,
   { name, unit, rates }: { name: string; unit: WorkUnit; rates: Rate[] },
@@ -34,8 +41,7 @@ export function priceWork(
     date: work.date,
     tolls: work.tolls,
     description: `${name}（${UNIT_LABELS[unit]}）`,
-    // A daily rate is earned once a day, however many records the day has.
-    qty: unit === 'day' && work.isRepeat ? 0 : getWorkQuantity(unit, work),
+    qty: getWorkQuantity(work, unit),
     unitPrice: findRate(rates, work.date)?.[rateField] ?? 0,
   };
 }

@@ -6,7 +6,7 @@ import { completeDraft } from '@hakobicho/domain/invoicing/draft';
 import { calculateDueDate } from '@hakobicho/domain/invoicing/terms';
 import { calculateTotals } from '@hakobicho/domain/invoicing/totals';
 import { formatNumber, formatYen, UNTAXED } from '@hakobicho/domain/money';
-import { groupBy } from '@hakobicho/domain/monthEnd/groupBy';
+import { groupBy } from '@hakobicho/domain/collections';
 import { splitIntoIncomes } from '@hakobicho/domain/monthEnd/incomeParts';
 import { buildWorkLines, getWorkPeriod, priceWork } from '@hakobicho/domain/monthEnd/workLines';
 import { requireFound } from '../../core/errors';

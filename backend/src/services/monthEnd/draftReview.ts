@@ -1,7 +1,7 @@
 import type { ClosingDraft, ClosingWarning } from '@hakobicho/domain/contract/monthEnd/closing';
 import { validateForIssue } from '@hakobicho/domain/invoicing/status';
-import { findOverlaps } from '@hakobicho/domain/monthEnd/overlaps';
-import { getLatestDueDate } from '@hakobicho/domain/monthEnd/statement';
+import { findOverlaps, hasOverlappingStatement } from '@hakobicho/domain/monthEnd/overlaps';
+import { getLatestDueDate, getStatementPeriod } from '@hakobicho/domain/monthEnd/statement';
 import { getWorkPeriod, mergePeriods } from '@hakobicho/domain/monthEnd/workLines';
 import type { Scope } from '../../database/scope';
 import type { IncomeRow } from '../../models/incomes';
@@ -9,7 +9,7 @@ import type { StatementRow } from '../../models/statements';
 import { listBookedIncomes } from '../../repositories/bookedIncomes';
 import { listDraftIncomes } from '../../repositories/incomes';
 import { type InvoiceDraftRow, listInvoicesDraftedFromWork } from '../../repositories/invoices';
-import { listDraftStatements } from '../../repositories/statements';
+import { listDraftStatements, listManualStatements } from '../../repositories/statements';
 
 export function listWarnings(conditions: Partial<Record<ClosingWarning, boolean>>): ClosingWarning[] {
   return (Object.keys(conditions) as ClosingWarning[]).filter((warning) => conditions[warning]);
@@ -46,22 +46,31 @@ function reviewIncome({ id, payer, workFrom, workDate, gross, tolls }: IncomeRow
   };
 }
 
-function reviewStatement(statement: StatementRow): ClosingDraft {
-  const { id, driverName, periodStart, periodEnd, dueDate, lines, total } = statement;
+function reviewStatement(statement: StatementRow, manualStatements: StatementRow[]): ClosingDraft {
+  const { id, driverUserId, driverName, dueDate, lines, total } = statement;
+  const period = getStatementPeriod(statement);
   return {
     id,
     documentType: 'statement',
     name: driverName,
-    period: { from: periodStart, to: periodEnd },
+    period,
     total,
     isReady: total >= 0,
     isMailable: false,
     warnings: listWarnings({
       negative_transfer: total < 0,
+      overlap: hasOverlappingStatement(manualStatements, { ...period, id, driverUserId }),
       due_date_late: dueDate > getLatestDueDate(statement),
       zero_rate: lines.some(({ unitPrice }) => unitPrice === 0),
     }),
   };
+}
+
+async function reviewStatements(scope: Scope): Promise<ClosingDraft[]> {
+  const drafts = await listDraftStatements(scope);
+  if (drafts.length === 0) return [];
+  const manualStatements = await listManualStatements(scope, mergePeriods(drafts.map(getStatementPeriod)));
+  return drafts.map((draft) => reviewStatement(draft, manualStatements));
 }
 
 async function listOverlappingIds(scope: Scope, drafts: ClosingDraft[]): Promise<string[]> {
@@ -85,6 +94,6 @@ export async function listClosingDrafts(scope: Scope): Promise<ClosingDraft[]> {
       ...draft,
       warnings: [...draft.warnings, ...listWarnings({ overlap: overlappingIds.includes(draft.id) })],
     })),
-    ...(await listDraftStatements(scope)).map(reviewStatement),
+    ...(await reviewStatements(scope)),
   ];
 }

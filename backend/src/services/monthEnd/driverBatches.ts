@@ -1,7 +1,7 @@
 import type { StatementInput } from '@hakobicho/domain/contract/monthEnd/statements';
 import { type Day, getMonthPeriod, type Month, type Period } from '@hakobicho/domain/dates';
 import { getBillingPeriod } from '@hakobicho/domain/invoicing/terms';
-import { groupBy } from '@hakobicho/domain/monthEnd/groupBy';
+import { groupBy } from '@hakobicho/domain/collections';
 import { completeStatement } from '@hakobicho/domain/monthEnd/statement';
 import { buildWorkLines, priceWork } from '@hakobicho/domain/monthEnd/workLines';
 import { requireFound } from '../../core/errors';

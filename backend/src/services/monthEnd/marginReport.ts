@@ -5,7 +5,7 @@ import type {
 } from '@hakobicho/domain/contract/monthEnd/marginReport';
 import type { Period } from '@hakobicho/domain/dates';
 import { sumBy } from '@hakobicho/domain/money';
-import { groupBy } from '@hakobicho/domain/monthEnd/groupBy';
+import { groupBy } from '@hakobicho/domain/collections';
 import type { Scope } from '../../database/scope';
 import { listClientNames } from '../../repositories/clients';
 import { listMarginAmounts, type MarginAmount } from '../../repositories/marginAmounts';

@@ -1,6 +1,7 @@
 import type { Statement } from '@hakobicho/domain/contract/monthEnd/statements';
 import { formatPeriod } from '@hakobicho/domain/dates';
 import { formatYen } from '@hakobicho/domain/money';
+import { getStatementPeriod } from '@hakobicho/domain/monthEnd/statement';
 import type { NotificationContent } from '@hakobicho/domain/notifications/content';
 import type { BusinessContext } from '../../core/context';
 import type { Scope } from '../../database/scope';
@@ -14,7 +15,7 @@ const DRIVER_TITLES = {
 };
 
 function describeStatement(statement: Statement): Omit<NotificationContent, 'type' | 'title'> {
-  const summary = `${formatPeriod({ from: statement.periodStart, to: statement.periodEnd })} ${formatYen(statement.total)}`;
+  const summary = `${formatPeriod(getStatementPeriod(statement))} ${formatYen(statement.total)}`;
   return { body: { ja: summary, en: summary }, targetRoute: 'StatementDetail', targetId: statement.id };
 }
 

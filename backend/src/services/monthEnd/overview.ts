@@ -6,26 +6,37 @@ import {
   getMonth,
   getMonthPeriod,
   type Month,
+  type Period,
 } from '@hakobicho/domain/dates';
 import { getBillingPeriod } from '@hakobicho/domain/invoicing/terms';
-import { groupBy } from '@hakobicho/domain/monthEnd/groupBy';
-import { type BookedIncome, findOverlaps } from '@hakobicho/domain/monthEnd/overlaps';
+import { groupBy } from '@hakobicho/domain/collections';
+import {
+  type BookedIncome,
+  findOverlaps,
+  hasOverlappingStatement,
+} from '@hakobicho/domain/monthEnd/overlaps';
 import { getWorkPeriod, mergePeriods } from '@hakobicho/domain/monthEnd/workLines';
 import type { BusinessContext } from '../../core/context';
+import type { StatementRow } from '../../models/statements';
 import { assignmentRepository } from '../../repositories/assignments';
 import { listBookedIncomes } from '../../repositories/bookedIncomes';
 import {
-  countUnassignedWork,
   listShiftsWithoutWork,
+  listUnassignedDays,
   listUnbilledRecords,
   type OpenWorkRow,
 } from '../../repositories/openWork';
+import { listManualStatements } from '../../repositories/statements';
 import { buildClientBatches, type ClientBatch } from './clientBatches';
 import { listClosingDrafts, listWarnings } from './draftReview';
 import { type DriverBatch, listDriverBatches } from './driverBatches';
 import { calculateGrossTotal, type WorkBatch } from './workBatch';
 
 type BatchSummary = Omit<OpenWork, 'partyId' | 'name' | 'documentType'>;
+
+/** The batch's period, extended back to its late work. */
+const getCoveredPeriod = ({ period, lines }: WorkBatch): Period =>
+  mergePeriods([period, getWorkPeriod(lines)]);
 
 function summarizeBatch({ period, work, lines }: WorkBatch, today: Day, hasOverlap: boolean): BatchSummary {
   return {
@@ -43,8 +54,12 @@ function summarizeBatch({ period, work, lines }: WorkBatch, today: Day, hasOverl
 
 function summarizeClientBatch(batch: ClientBatch, today: Day, booked: BookedIncome[]): OpenWork {
   const { id: clientId, name, billingMethod } = batch.client;
-  const period = mergePeriods([batch.period, getWorkPeriod(batch.lines)]);
-  const overlaps = findOverlaps(booked, { ...period, payer: name, clientId, isFromWork: true });
+  const overlaps = findOverlaps(booked, {
+    ...getCoveredPeriod(batch),
+    payer: name,
+    clientId,
+    isFromWork: true,
+  });
   return {
     ...summarizeBatch(batch, today, overlaps.length > 0),
     partyId: clientId,
@@ -53,10 +68,14 @@ function summarizeClientBatch(batch: ClientBatch, today: Day, booked: BookedInco
   };
 }
 
-function summarizeDriverBatch(batch: DriverBatch, today: Day): OpenWork {
+function summarizeDriverBatch(batch: DriverBatch, today: Day, manualStatements: StatementRow[]): OpenWork {
   const { userId, displayName } = batch.payee;
+  const hasOverlap = hasOverlappingStatement(manualStatements, {
+    ...getCoveredPeriod(batch),
+    driverUserId: userId,
+  });
   return {
-    ...summarizeBatch(batch, today, false),
+    ...summarizeBatch(batch, today, hasOverlap),
     partyId: userId,
     name: displayName,
     documentType: 'statement',
@@ -79,23 +98,19 @@ export async function getMonthOverview(context: BusinessContext, month: Month): 
   );
   const driverBatches = await listDriverBatches(context, month);
 
-  const checkedPeriod = mergePeriods([
-    calendarMonth,
-    ...[...clientBatches, ...driverBatches].map(({ period }) => period),
-  ]);
-  const billedPeriod = mergePeriods([
-    checkedPeriod,
-    ...clientBatches.map(({ lines }) => getWorkPeriod(lines)),
-  ]);
-  const booked = await listBookedIncomes(context, billedPeriod);
+  const batches = [...clientBatches, ...driverBatches];
+  const checkedPeriod = mergePeriods([calendarMonth, ...batches.map(({ period }) => period)]);
+  const coveredPeriod = mergePeriods([calendarMonth, ...batches.map(getCoveredPeriod)]);
+  const booked = await listBookedIncomes(context, coveredPeriod);
+  const manualStatements = await listManualStatements(context, coveredPeriod);
   return {
     month,
     hasAssignments: (await assignmentRepository.list(context, { limit: 1 })).items.length > 0,
     clients: clientBatches.map((batch) => summarizeClientBatch(batch, today, booked)),
-    drivers: driverBatches.map((batch) => summarizeDriverBatch(batch, today)),
+    drivers: driverBatches.map((batch) => summarizeDriverBatch(batch, today, manualStatements)),
     shiftsWithoutWork: await listShiftsWithoutWork(context, checkedPeriod, context.now()),
     repeatedWork: listRepeatedDays(unbilledRecords),
-    unassignedCount: await countUnassignedWork(context, checkedPeriod),
+    unassignedWork: await listUnassignedDays(context, checkedPeriod),
     drafts: await listClosingDrafts(context),
   };
 }

@@ -1,7 +1,11 @@
 import type { Booking } from '@hakobicho/domain/contract/monthEnd/statements';
 import { getJstDay } from '@hakobicho/domain/dates';
 import { splitIntoIncomes } from '@hakobicho/domain/monthEnd/incomeParts';
-import { getStatementStage, isConfirmedStage } from '@hakobicho/domain/monthEnd/statement';
+import {
+  getStatementPeriod,
+  getStatementStage,
+  isConfirmedStage,
+} from '@hakobicho/domain/monthEnd/statement';
 import type { BusinessContext } from '../../core/context';
 import { AppError, createNotFoundError } from '../../core/errors';
 import { withBusinessLock } from '../../database/scope';
@@ -29,7 +33,7 @@ export async function getBooking(context: BusinessContext, id: string): Promise<
     ownBusinesses.map((business) => business.id),
   );
   const { name: payer } = await getBusiness(context);
-  const candidate = { payer, clientId: null, from: statement.periodStart, to: statement.periodEnd };
+  const candidate = { payer, clientId: null, ...getStatementPeriod(statement) };
 
   const businesses: Booking['businesses'] = [];
   for (const { id: businessId, name } of ownBusinesses) {

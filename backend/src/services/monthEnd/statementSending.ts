@@ -1,6 +1,6 @@
 import type { Statement } from '@hakobicho/domain/contract/monthEnd/statements';
 import { getYear } from '@hakobicho/domain/dates';
-import { groupBy } from '@hakobicho/domain/monthEnd/groupBy';
+import { groupBy } from '@hakobicho/domain/collections';
 import { buildStatementDocument } from '@hakobicho/domain/monthEnd/statementDocument';
 import { buildStatementEntries } from '@hakobicho/domain/monthEnd/statementEntries';
 import type { BusinessContext } from '../../core/context';

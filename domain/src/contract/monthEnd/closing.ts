@@ -58,8 +58,8 @@ const overview = z.object({
   shiftsWithoutWork: z.array(driverDay),
   /** Days on which a driver has several unbilled records of one assignment. */
   repeatedWork: z.array(driverDay),
-  /** Records of the month's periods that name no assignment, and so have no price. */
-  unassignedCount: z.number(),
+  /** Days with a record that names no assignment, and so has no price. */
+  unassignedWork: z.array(driverDay),
   drafts: z.array(draft),
 });
 export type ClosingOverview = z.output<typeof overview>;

@@ -19,7 +19,11 @@ export const deductionInput = z
     isRecurring: z.boolean().default(false),
   })
   .refine(({ kind, percent }) => percent === null || kind === 'royalty', reportOnField('percent', 'invalid'))
-  .refine(({ percent, amount }) => percent !== null || amount !== null, reportOnField('amount', 'required'))
+  .superRefine(({ percent, amount }, context) => {
+    if (percent !== null || amount !== null) return;
+    for (const field of ['amount', 'percent'])
+      context.addIssue({ code: 'custom', path: [field], message: 'required' });
+  })
   .refine(({ note }) => !BANK_FEE.test(note), reportOnField('note', 'deduction_is_bank_fee'));
 export type DeductionInput = z.output<typeof deductionInput>;
 

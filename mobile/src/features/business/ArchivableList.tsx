@@ -1,4 +1,5 @@
 import type { clientRoutes } from '@hakobicho/domain/contract/clients';
+import type { assignmentRoutes } from '@hakobicho/domain/contract/monthEnd/assignments';
 import type { vehicleRoutes } from '@hakobicho/domain/contract/vehicles';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { ApiRequest } from '../../api/client';
@@ -8,7 +9,7 @@ import { ListScreen, type ListScreenProps } from '../../components/ListScreen';
 import { SearchInput } from '../../components/SearchInput';
 import { t } from '../../i18n/messages/business';
 
-type ListRoute = typeof clientRoutes.list | typeof vehicleRoutes.list;
+type ListRoute = typeof clientRoutes.list | typeof vehicleRoutes.list | typeof assignmentRoutes.list;
 
 interface Props<R extends ListRoute> extends Pick<ListScreenProps<never>, 'title' | 'empty' | 'add'> {
   route: R;

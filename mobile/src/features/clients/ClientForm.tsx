@@ -1,22 +1,25 @@
-import { type Client, clientRoutes } from '@hakobicho/domain/contract/clients';
+import { BILLING_METHODS, type Client, clientRoutes } from '@hakobicho/domain/contract/clients';
 import { DEFAULT_TERMS } from '@hakobicho/domain/invoicing/terms';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { mutateApi } from '../../api/mutations';
 import { Card, Section } from '../../components/Card';
 import { ChoiceField } from '../../components/form/ChoiceField';
-import { FieldRow } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
-import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { useRecordEditor } from '../../components/form/useRecordEditor';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { t as tBusiness } from '../../i18n/messages/business';
 import { t } from '../../i18n/messages/clients';
 import { ArchivedNotice } from '../business/ArchivedNotice';
-import { getDayNumberOptions, getHonorificOptions, getMonthOffsetOptions } from './options';
+import { getHonorificOptions } from './options';
+import { TermsFields } from './TermsFields';
 
 export function ClientForm({ client }: { client: Client | undefined }): ReactNode {
-  const form = useSchemaForm(clientRoutes.update.body, client ?? { honorific: 'onchu', ...DEFAULT_TERMS });
+  const form = useSchemaForm(
+    clientRoutes.update.body,
+    client ?? { honorific: 'onchu', billingMethod: 'invoice', ...DEFAULT_TERMS },
+  );
   const { saveRecord, deletion } = useRecordEditor(clientRoutes, client?.id, tBusiness('archiveOnDelete'));
   const { control } = form;
   return (
@@ -39,28 +42,16 @@ export function ClientForm({ client }: { client: Client | undefined }): ReactNod
       </Card>
       <Section title={t('terms')}>
         <Card>
-          <SelectField
+          <FormProvider {...form}>
+            <TermsFields />
+          </FormProvider>
+          <ChoiceField
             control={control}
-            name="closingDay"
-            label={t('closingDay')}
-            options={getDayNumberOptions()}
+            name="billingMethod"
+            label={t('billingMethod')}
+            hint={t('billingMethodHint')}
+            options={BILLING_METHODS.map((value) => ({ value, label: t(`billingMethod.${value}`) }))}
           />
-          <FieldRow>
-            <SelectField
-              control={control}
-              name="paymentMonths"
-              label={t('paymentMonths')}
-              options={getMonthOffsetOptions()}
-              className="flex-1"
-            />
-            <SelectField
-              control={control}
-              name="paymentDay"
-              label={t('paymentDay')}
-              options={getDayNumberOptions()}
-              className="flex-1"
-            />
-          </FieldRow>
         </Card>
       </Section>
     </FormScreen>

@@ -60,9 +60,10 @@ export function DeductionFields({ control }: Props): ReactNode {
 const parseAmount = (input: unknown): number => yen.safeParse(input).data ?? 0;
 
 export function NetIncome({ control }: Props): ReactNode {
-  const [gross, deductions = []] = useWatch({ control, name: ['gross', 'deductions'] });
+  const [gross, tolls, deductions = []] = useWatch({ control, name: ['gross', 'tolls', 'deductions'] });
   const netIncome = calculateNetIncome({
     gross: parseAmount(gross),
+    tolls: parseAmount(tolls),
     deductions: deductions.map(({ amount }) => ({ amount: parseAmount(amount) })),
   });
   return <DetailRows rows={[{ label: t('net'), value: formatYen(netIncome), isTotal: true }]} />;

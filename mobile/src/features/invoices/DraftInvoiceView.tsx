@@ -1,6 +1,7 @@
 import { businessRoutes } from '@hakobicho/domain/contract/businesses';
 import { type Invoice, invoiceRoutes } from '@hakobicho/domain/contract/invoices';
 import { validateForIssue } from '@hakobicho/domain/invoicing/status';
+import { getWorkPeriod } from '@hakobicho/domain/monthEnd/workLines';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { mutateApi, useAction } from '../../api/mutations';
@@ -16,6 +17,7 @@ import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/invoices';
 import { requestConfirmation } from '../../store/confirmation';
 import { showToast } from '../../store/toast';
+import { OverlapWarnings } from '../incomes/OverlapWarnings';
 import { InvoiceOverview } from './InvoiceOverview';
 import { LinesCard } from './LinesCard';
 
@@ -60,6 +62,14 @@ export function DraftInvoiceView({ invoice }: { invoice: Invoice }): ReactNode {
           tone="caution"
           message={t('missingRegistrationNumber')}
           action={{ label: t('openIssuer'), onPress: () => navigation.navigate('Issuer') }}
+        />
+      )}
+      {problems.length === 0 && (
+        <OverlapWarnings
+          {...getWorkPeriod(invoice.lines)}
+          payer={invoice.clientName}
+          clientId={invoice.clientId}
+          recordId={invoice.id}
         />
       )}
       <InvoiceOverview invoice={invoice} />

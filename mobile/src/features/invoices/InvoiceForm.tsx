@@ -7,7 +7,7 @@ import {
 import { calculateTotals, type Totals } from '@hakobicho/domain/invoicing/totals';
 import { formatYen } from '@hakobicho/domain/money';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { DetailRows } from '../../components/DetailRows';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -16,7 +16,7 @@ import { useRecordEditor } from '../../components/form/useRecordEditor';
 import { type SchemaForm, useSchemaForm } from '../../components/form/useSchemaForm';
 import { t } from '../../i18n/messages/invoices';
 import { useClients } from '../clients/options';
-import { createInvoiceValues } from './formValues';
+import { createInvoiceValues, proposeDates } from './formValues';
 import { InvoiceHeaderFields } from './InvoiceHeaderFields';
 import { InvoiceLineFields } from './InvoiceLineFields';
 import { TotalsRows } from './TotalsRows';
@@ -63,7 +63,9 @@ export function InvoiceForm({ draft, copySource, onSaved }: Props): ReactNode {
       summary={<LiveTotal control={control} />}
     >
       <InvoiceHeaderFields form={form} clients={clients} isNew={!draft} />
-      <InvoiceLineFields form={form} />
+      <FormProvider {...form}>
+        <InvoiceLineFields getDefaultDays={() => proposeDates(form.getValues('issueDate'))} />
+      </FormProvider>
       <Card>
         <LiveBreakdown control={control} />
         <TextField control={control} name="notes" label={t('notes')} multiline />

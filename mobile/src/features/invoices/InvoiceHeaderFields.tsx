@@ -1,16 +1,14 @@
 import type { Client } from '@hakobicho/domain/contract/clients';
 import type { invoiceInput } from '@hakobicho/domain/contract/invoices';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/Field';
-import { SelectField } from '../../components/form/SelectField';
 import type { SchemaForm } from '../../components/form/useSchemaForm';
 import { t as tClients } from '../../i18n/messages/clients';
 import { t } from '../../i18n/messages/invoices';
+import { ClientField } from '../clients/ClientField';
 import { getHonorificOptions } from '../clients/options';
 import { proposeDates } from './formValues';
 
@@ -21,7 +19,6 @@ interface Props {
 }
 
 export function InvoiceHeaderFields({ form, clients, isNew }: Props): ReactNode {
-  const navigation = useNavigation();
   const { control, getValues, setValue } = form;
   const findClient = (): Client | undefined => clients.find(({ id }) => id === getValues('clientId'));
   const [proposal, setProposal] = useState(() => proposeDates(getValues('issueDate'), findClient()));
@@ -50,23 +47,7 @@ export function InvoiceHeaderFields({ form, clients, isNew }: Props): ReactNode 
   ];
   return (
     <Card>
-      {clients.length > 0 ? (
-        <SelectField
-          control={control}
-          name="clientId"
-          label={tClients('client')}
-          isRequired
-          options={clients.map(({ id, name }) => ({ value: id, label: name }))}
-          onSelect={handleClientSelect}
-        />
-      ) : (
-        <Button
-          label={tClients('add')}
-          icon="add"
-          variant="tinted"
-          onPress={() => navigation.navigate('ClientForm')}
-        />
-      )}
+      <ClientField control={control} name="clientId" onSelect={handleClientSelect} />
       <ChoiceField
         control={control}
         name="honorific"

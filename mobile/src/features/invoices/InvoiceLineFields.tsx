@@ -1,41 +1,46 @@
-import { type invoiceInput, MAX_INVOICE_LINES } from '@hakobicho/domain/contract/invoices';
+import { type lineInput, MAX_INVOICE_LINES } from '@hakobicho/domain/contract/invoices';
 import type { ReactNode } from 'react';
-import { useFieldArray, useFormState } from 'react-hook-form';
-import { Row } from '../../components/Box';
+import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
+import type { z } from 'zod';
 import { Button } from '../../components/Button';
-import { Card, Section } from '../../components/Card';
+import { Section } from '../../components/Card';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FieldError, FieldRow } from '../../components/form/Field';
+import { RemovableCard } from '../../components/form/RemovableCard';
 import { TextField } from '../../components/form/TextField';
-import type { SchemaForm } from '../../components/form/useSchemaForm';
 import { YenField } from '../../components/form/YenField';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
 import { t } from '../../i18n/messages/invoices';
 import { getTaxRateOptions } from '../expenses/options';
-import { BLANK_LINE, proposeDates } from './formValues';
+import { BLANK_LINE } from './formValues';
 
-export function InvoiceLineFields({ form }: { form: SchemaForm<typeof invoiceInput> }): ReactNode {
-  const { control, getValues } = form;
+type LineValues = z.input<typeof lineInput>;
+
+interface Props {
+  /** The days of work for a first line. Later lines copy the previous line's. */
+  getDefaultDays?: () => Pick<LineValues, 'workFrom' | 'workTo'>;
+}
+
+/** Edits `lines` of the form in the enclosing `FormProvider`. */
+export function InvoiceLineFields({ getDefaultDays }: Props): ReactNode {
+  const { control, getValues } = useFormContext<{ lines: LineValues[] }>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const { errors } = useFormState({ control });
 
   function addLine(): void {
-    const { workFrom, workTo } = getValues('lines')?.at(-1) ?? proposeDates(getValues('issueDate'));
+    const { workFrom, workTo } = getValues('lines').at(-1) ?? getDefaultDays?.() ?? {};
     append({ ...BLANK_LINE, workFrom, workTo });
   }
 
   return (
     <Section title={t('lines')}>
       {fields.map(({ id }, index) => (
-        <Card key={id} role="group" aria-label={t('line', { number: index + 1 })}>
-          <Row className="-my-2 -mr-2 justify-between">
-            <Text variant="strong" className="text-accent">
-              {t('line', { number: index + 1 })}
-            </Text>
-            <IconButton icon="close" color="muted" label={t('removeLine')} onPress={() => remove(index)} />
-          </Row>
+        <RemovableCard
+          key={id}
+          title={t('line', { number: index + 1 })}
+          removeLabel={t('removeLine')}
+          onRemove={() => remove(index)}
+        >
           <TextField
             control={control}
             name={`lines.${index}.description`}
@@ -81,7 +86,7 @@ export function InvoiceLineFields({ form }: { form: SchemaForm<typeof invoiceInp
               className="flex-1"
             />
           </FieldRow>
-        </Card>
+        </RemovableCard>
       ))}
       <FieldError problem={errors.lines?.root?.message ?? errors.lines?.message} />
       {fields.length < MAX_INVOICE_LINES && (

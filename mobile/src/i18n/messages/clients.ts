@@ -16,6 +16,13 @@ export const t = defineMessages('clients', {
   'honorific.sama': ['様', '様 person'],
   'honorific.none': ['なし', 'None'],
   terms: ['締め日と支払条件', 'Closing day and terms'],
+  billingMethod: ['精算の方法', 'How this client pays'],
+  'billingMethod.invoice': ['請求書を送る', 'By my invoice'],
+  'billingMethod.notice': ['支払通知を受ける', 'By its own notice'],
+  billingMethodHint: [
+    '支払通知の取引先には、月末締めで請求書の代わりに売上の記録を作ります。',
+    'For a client that pays by notice, month-end drafts an income record instead of an invoice.',
+  ],
   closingDay: ['締め日', 'Closing day'],
   paymentMonths: ['支払月', 'Payment month'],
   paymentDay: ['支払日', 'Payment day'],

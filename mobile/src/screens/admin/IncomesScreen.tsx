@@ -2,6 +2,7 @@ import { incomeRoutes } from '@hakobicho/domain/contract/incomes';
 import { formatYen } from '@hakobicho/domain/money';
 import { type ReactNode, useState } from 'react';
 import { useApiList } from '../../api/queries';
+import { Badge } from '../../components/Badge';
 import { ListScreen } from '../../components/ListScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { SearchInput } from '../../components/SearchInput';
@@ -18,10 +19,11 @@ export function IncomesScreen({ navigation }: ScreenProps<'Incomes'>): ReactNode
       add={{ label: t('add'), onPress: () => navigation.navigate('IncomeForm') }}
       empty={{ icon: 'cash-outline', title: t('emptyTitle'), hint: t('emptyHint') }}
       isFiltered={search !== ''}
-      renderItem={({ id, payer, workDate, paidDate, gross }) => (
+      renderItem={({ id, payer, workDate, paidDate, gross, isDraft }) => (
         <RecordCard
           title={payer}
           subtitle={formatDay(workDate)}
+          trailing={isDraft && <Badge tone="muted" icon="create-outline" label={t('draft')} />}
           footer={{
             label: paidDate ? t('paidOn', { day: formatDay(paidDate) }) : t('unpaid'),
             value: formatYen(gross),

@@ -1,0 +1,33 @@
+import { closingRoutes, type OpenWork } from '@hakobicho/domain/contract/monthEnd/closing';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../api/queries';
+import { Icon, IconTile } from '../../components/Icon';
+import { RecordCard } from '../../components/RecordCard';
+import { formatMonth } from '../../i18n/format';
+import { t } from '../../i18n/messages/monthEnd';
+
+const countClosed = (openWork: OpenWork[]): number => openWork.filter(({ isClosed }) => isClosed).length;
+
+/** Renders nothing unless a closed period has work or drafts left. */
+export function MonthEndCard(): ReactNode {
+  const navigation = useNavigation();
+  const overview = useApiQuery(closingRoutes.overview, { query: {} }).data;
+  if (!overview) return null;
+  const { month, clients, drivers, drafts } = overview;
+  const counts = {
+    clientCount: countClosed(clients),
+    driverCount: countClosed(drivers),
+    draftCount: drafts.length,
+  };
+  if (Object.values(counts).every((count) => count === 0)) return null;
+  return (
+    <RecordCard
+      leading={<IconTile name="checkmark-done-outline" />}
+      title={t('cardTitle', { month: formatMonth(month) })}
+      subtitle={t('cardCounts', counts)}
+      trailing={<Icon name="chevron-forward" size={18} />}
+      onPress={() => navigation.navigate('MonthEnd', { month })}
+    />
+  );
+}

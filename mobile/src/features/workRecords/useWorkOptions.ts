@@ -1,0 +1,39 @@
+import {
+  type AssignmentOption,
+  type WorkOptions,
+  workRecordRoutes,
+} from '@hakobicho/domain/contract/monthEnd/workRecords';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useApiQuery } from '../../api/queries';
+import { useMembership } from '../../store/session';
+import { useQueuedRecords } from '../queue/useQueuedRecords';
+
+export function useWorkOptions(): UseQueryResult<WorkOptions> {
+  return useApiQuery(
+    workRecordRoutes.options,
+    {},
+    { isPersisted: true, enabled: useMembership() !== undefined },
+  );
+}
+
+/** Stores the assignments on the device before the work form is first opened offline. */
+export function WorkOptionsPrefetcher(): null {
+  useWorkOptions();
+  return null;
+}
+
+export function useAssignmentLookup(): (assignmentId: unknown) => AssignmentOption | undefined {
+  const assignments = useWorkOptions().data?.assignments ?? [];
+  return (assignmentId) => assignments.find(({ id }) => id === assignmentId);
+}
+
+/** The assignment that the user entered last, queued records included, or else the only one. */
+export function useProposedAssignmentId(): string | null {
+  const options = useWorkOptions().data;
+  const queuedIds = useQueuedRecords('work_record').flatMap(
+    ({ isNew, input }) => (isNew && input.assignmentId) || [],
+  );
+  const lastId = queuedIds.at(-1) ?? options?.lastAssignmentId;
+  const activeIds = (options?.assignments ?? []).filter(({ archivedAt }) => !archivedAt).map(({ id }) => id);
+  return activeIds.find((id) => id === lastId || activeIds.length === 1) ?? null;
+}

@@ -3,10 +3,16 @@ import { type InvoiceLine, invoiceRoutes } from '@hakobicho/domain/contract/invo
 import { addDays, getMonthNumber, getToday, type Month } from '@hakobicho/domain/dates';
 import { calculateDueDate, getBillingPeriod } from '@hakobicho/domain/invoicing/terms';
 import type { Sample } from './business';
+import {
+  getFirstWorkMonth,
+  getParcelCount,
+  getRouteDayCount,
+  MONTHLY_ROUTE_TOLLS,
+  PARCEL_RATES,
+  ROUTE_RATES,
+} from './volumes';
 
 type Line = Omit<InvoiceLine, 'workFrom' | 'workTo'>;
-
-const PARCELS_BY_MONTH = [4180, 3920, 4560, 4310, 4090, 4240, 4780, 4150, 4220, 4390, 4610, 5340];
 
 export async function seedInvoices({ owner, clients }: Sample, month: Month): Promise<void> {
   const today = getToday();
@@ -29,22 +35,29 @@ export async function seedInvoices({ owner, clients }: Sample, month: Month): Pr
       await owner.call(invoiceRoutes.recordPayment, { params: { id }, body: { amount: total, date } });
   }
 
-  await issueInvoice(clients.wholesaler, [
-    { description: '店舗ルート配送（日当）', qty: 14 + (monthNumber % 3), unitPrice: 17_000, taxRate: 10 },
-    { description: '高速道路料金', qty: 1, unitPrice: 7920, taxRate: 0 },
-  ]);
-  await issueInvoice(clients.carrier, [
-    {
-      description: '宅配業務（個建）',
-      qty: PARCELS_BY_MONTH[monthNumber - 1] ?? 0,
-      unitPrice: 190,
-      taxRate: 10,
-    },
-  ]);
   // This client pays late, so that one invoice is always overdue.
   await issueInvoice(
     clients.florist,
     [{ description: '生花のスポット配送', qty: 3 + (monthNumber % 4), unitPrice: 6500, taxRate: 10 }],
     35,
   );
+  if (month >= getFirstWorkMonth()) return;
+
+  await issueInvoice(clients.wholesaler, [
+    {
+      description: '店舗ルート配送（日当）',
+      qty: getRouteDayCount(month),
+      unitPrice: ROUTE_RATES.billRate,
+      taxRate: 10,
+    },
+    { description: '高速道路料金', qty: 1, unitPrice: MONTHLY_ROUTE_TOLLS, taxRate: 0 },
+  ]);
+  await issueInvoice(clients.carrier, [
+    {
+      description: '宅配業務（個建）',
+      qty: getParcelCount(month),
+      unitPrice: PARCEL_RATES.billRate,
+      taxRate: 10,
+    },
+  ]);
 }

@@ -2,8 +2,7 @@ import { addMonths, getMonth, getToday } from '@hakobicho/domain/dates';
 import type { Sample } from './business';
 import { seedExpenses, seedPlatformIncome } from './expenses';
 import { seedInvoices } from './invoices';
-
-const FIRST_MONTH = '2026-01';
+import { FIRST_MONTH } from './volumes';
 
 export async function seedMoney(sample: Sample): Promise<void> {
   for (let month = FIRST_MONTH; month <= getMonth(getToday()); month = addMonths(month, 1)) {

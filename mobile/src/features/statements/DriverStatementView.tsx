@@ -20,7 +20,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n/messages/statements';
-import { useMembership } from '../../store/session';
+import { useIsFormerMember } from '../../store/session';
 import { showToast } from '../../store/toast';
 import { describeOverlap } from '../incomes/OverlapWarnings';
 import { StatementContent } from './StatementContent';
@@ -91,7 +91,7 @@ function ReplyButtons({ statement }: Props): ReactNode {
 }
 
 export function DriverStatementView({ statement }: Props): ReactNode {
-  const isActive = useMembership()?.status === 'active';
+  const isActive = !useIsFormerMember();
   const canReply = isActive && statement.voidedAt === null && statement.confirmedAt === null;
   return (
     <Screen title={t('statement')} isRefreshable footer={canReply && <ReplyButtons statement={statement} />}>

@@ -11,20 +11,20 @@ import { toWorkRecord } from '../../features/workRecords/useWorkRecords';
 import { WorkRecordDetails } from '../../features/workRecords/WorkRecordDetails';
 import { WorkRecordForm } from '../../features/workRecords/WorkRecordForm';
 import { t } from '../../i18n/messages/workRecords';
-import { useAccount, useMembership } from '../../store/session';
+import { useAccount, useIsFormerMember } from '../../store/session';
 import type { ScreenProps } from '../../types/navigation';
 
 export function WorkRecordFormScreen({ route }: ScreenProps<'WorkRecordForm'>): ReactNode {
   const userId = useAccount()?.id;
   const { id, date, hours, driverUserId = userId } = route.params ?? {};
-  const isRemoved = useMembership()?.status === 'removed';
+  const isFormerMember = useIsFormerMember();
   const options = useWorkOptions();
   const queuedRecords = useQueuedRecords('work_record');
   // Captured once, so that a sync during editing does not remount the form.
   const [queued] = useState(() => queuedRecords.find((record) => record.id === id && !record.isDeleted));
 
   function renderRecord(record: WorkRecord | undefined): ReactNode {
-    if (record && (record.isLocked || isRemoved)) return <WorkRecordDetails record={record} />;
+    if (record && (record.isLocked || isFormerMember)) return <WorkRecordDetails record={record} />;
     const newValues = { driverUserId, hours, date: day.safeParse(date).data ?? getToday() };
     return <WorkRecordForm recordId={id} initialValues={record ?? newValues} />;
   }

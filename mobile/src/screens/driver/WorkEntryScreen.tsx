@@ -9,11 +9,11 @@ import { WorkRecordList } from '../../features/workRecords/WorkRecordList';
 import { tCommon } from '../../i18n/messages/common';
 import { t as tStatements } from '../../i18n/messages/statements';
 import { t } from '../../i18n/messages/workRecords';
-import { useMembership } from '../../store/session';
+import { useIsFormerMember } from '../../store/session';
 
 export function WorkEntryScreen(): ReactNode {
   const navigation = useNavigation();
-  const isActive = useMembership()?.status === 'active';
+  const isActive = !useIsFormerMember();
   const currentMonth = getMonth(getToday());
   const [selectedMonth, setSelectedMonth] = useState<string>();
   const month = selectedMonth ?? currentMonth;

@@ -1,0 +1,109 @@
+import { getMonthPeriod, toInstant } from '@hakobicho/domain/dates';
+import type {
+  AnnualTotal,
+  PostedEntry,
+  TaxSource,
+  VehicleMileage,
+  YearEndInvoice,
+} from '@hakobicho/domain/tax/source';
+import { getYearPeriod } from '@hakobicho/domain/tax/years';
+import { and, between, eq, gte, isNotNull, lt, ne, or, sql, sum } from 'drizzle-orm';
+import type { Scope } from '../database/scope';
+import { clients } from '../models/clients';
+import { invoices } from '../models/invoices';
+import { ledgerEntries } from '../models/ledger';
+import { trips } from '../models/trips';
+import { filterByTenant } from './records';
+
+export function listYearEntries({ db, businessId }: Scope, year: number): Promise<PostedEntry[]> {
+  const { from, to } = getYearPeriod(year);
+  const {
+    sourceType,
+    sourceId,
+    workDate,
+    debit,
+    credit,
+    amount,
+    taxRate,
+    supplierRegistered,
+    counterparty,
+    memo,
+  } = ledgerEntries;
+  return db
+    .select({
+      sourceType,
+      sourceId,
+      workDate,
+      debit,
+      credit,
+      amount,
+      taxRate,
+      supplierRegistered,
+      counterparty,
+      memo,
+    })
+    .from(ledgerEntries)
+    .where(and(eq(ledgerEntries.businessId, businessId), between(workDate, from, to)))
+    .orderBy(workDate, sourceId, sourceType, ledgerEntries.position);
+}
+
+export function listEarlierTotals({ db, businessId }: Scope, year: number): Promise<AnnualTotal[]> {
+  const { workDate, debit, credit } = ledgerEntries;
+  const workYear = sql`extract(year from ${workDate})`.mapWith(Number);
+  return db
+    .select({ year: workYear, debit, credit, amount: sum(ledgerEntries.amount).mapWith(Number) })
+    .from(ledgerEntries)
+    .where(and(eq(ledgerEntries.businessId, businessId), lt(workDate, getYearPeriod(year).from)))
+    .groupBy(workYear, debit, credit)
+    .orderBy(workYear, debit, credit);
+}
+
+export function listVehicleMileage(scope: Scope, year: number): Promise<VehicleMileage[]> {
+  const [yearStart, nextYearStart] = [
+    toInstant(getYearPeriod(year).from),
+    toInstant(getYearPeriod(year + 1).from),
+  ];
+  return scope.db
+    .select({
+      months: sql<
+        string[]
+      >`array_agg(distinct to_char(${trips.startAt} at time zone 'Asia/Tokyo', 'YYYY-MM'))`,
+      tripKm: sql`sum(${trips.endKm} - ${trips.startKm})`.mapWith(Number),
+      odometerKm: sql`max(${trips.endKm}) - min(${trips.startKm})`.mapWith(Number),
+    })
+    .from(trips)
+    .where(
+      and(
+        filterByTenant(scope, trips),
+        isNotNull(trips.endKm),
+        gte(trips.startAt, yearStart),
+        lt(trips.startAt, nextYearStart),
+      ),
+    )
+    .groupBy(trips.vehicleId)
+    .orderBy(trips.vehicleId);
+}
+
+export function listYearEndInvoices(scope: Scope, year: number): Promise<YearEndInvoice[]> {
+  const january = getMonthPeriod(`${year + 1}-01`);
+  const { number, status, clientName, issueDate, total, lines } = invoices;
+  return scope.db
+    .select({ number, status, clientName, issueDate, total, lines })
+    .from(invoices)
+    .where(
+      and(
+        filterByTenant(scope, invoices),
+        ne(status, 'void'),
+        or(eq(status, 'draft'), between(issueDate, january.from, january.to)),
+      ),
+    )
+    .orderBy(issueDate, number, invoices.id);
+}
+
+export function listClientAddresses(scope: Scope): Promise<TaxSource['clients']> {
+  return scope.db
+    .select({ name: clients.name, address: clients.address })
+    .from(clients)
+    .where(and(filterByTenant(scope, clients), ne(clients.address, '')))
+    .orderBy(clients.createdAt, clients.id);
+}

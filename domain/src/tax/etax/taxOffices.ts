@@ -1,0 +1,7 @@
+import codeByName from './taxOfficeCodes.json';
+
+export const TAX_OFFICES = Object.entries(codeByName).map(([name, code]) => ({ code, name }));
+
+export function findTaxOfficeName(code: string): string | undefined {
+  return TAX_OFFICES.find((office) => office.code === code)?.name;
+}

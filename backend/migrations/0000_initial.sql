@@ -600,6 +600,57 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_store_store_id_pk" PRIMARY KEY("store","store_id")
 );
 --> statement-breakpoint
+CREATE TABLE "fixed_assets" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"expense_id" uuid,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"cost" integer NOT NULL,
+	"acquired_on" date NOT NULL,
+	"statutory_years" smallint NOT NULL,
+	"elapsed_months" smallint,
+	"converted_on" date,
+	"method" text NOT NULL,
+	"business_percent" smallint,
+	"supplier_registered" boolean NOT NULL,
+	"disposed_on" date,
+	"sale_price" integer,
+	CONSTRAINT "fixed_assets_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "monthly_totals" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"month" text NOT NULL,
+	"sales" integer NOT NULL,
+	"payer" text NOT NULL,
+	"payment_months" smallint NOT NULL,
+	"expenses" jsonb NOT NULL,
+	"has_invoices" boolean NOT NULL,
+	"is_outsourcing_registered" boolean NOT NULL,
+	CONSTRAINT "monthly_totals_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tax_returns" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"year" smallint NOT NULL,
+	"answers" jsonb NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"files" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"filer" jsonb,
+	"ledger_hash" text,
+	"answers_hash" text,
+	CONSTRAINT "tax_returns_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "tax_returns_businessId_year_unique" UNIQUE("business_id","year")
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"business_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -694,6 +745,10 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts.driver_user_id" FOREIGN KEY ("busine
 ALTER TABLE "payment_statements" ADD CONSTRAINT "payment_statements_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_statements" ADD CONSTRAINT "payment_statements.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixed_assets" ADD CONSTRAINT "fixed_assets_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixed_assets" ADD CONSTRAINT "fixed_assets.expense_id" FOREIGN KEY ("business_id","expense_id") REFERENCES "public"."expenses"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monthly_totals" ADD CONSTRAINT "monthly_totals_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tax_returns" ADD CONSTRAINT "tax_returns_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -12,7 +12,7 @@ import type { Scope } from '../database/scope';
 import { clients } from '../models/clients';
 import { invoices } from '../models/invoices';
 import { ledgerEntries } from '../models/ledger';
-import { trips } from '../models/trips';
+import { trips } from '../models/dutyRecords';
 import { filterByTenant } from './records';
 
 export function listYearEntries({ db, businessId }: Scope, year: number): Promise<PostedEntry[]> {

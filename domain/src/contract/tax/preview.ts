@@ -8,7 +8,6 @@ export const FORM_KINDS = ['income_return', 'statement', 'consumption_return'] a
 export type FormKind = (typeof FORM_KINDS)[number];
 
 const localizedText = z.object({ ja: z.string(), en: z.string() });
-export type LocalizedText = z.output<typeof localizedText>;
 
 /** A default that was applied for a "don't know". */
 const appliedDefault = z.object({

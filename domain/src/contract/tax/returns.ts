@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { TAX_YEARS } from '../../tax/years';
 import { BUSINESS_PATH, fileReply } from '../route';
 import { taxAnswers } from './answers';
 import { etaxInput, filerInput } from './filer';
@@ -22,7 +23,7 @@ const taxFile = z.object({
 export type TaxFile = z.output<typeof taxFile>;
 
 const taxReturn = z.object({
-  year: z.number(),
+  year: z.literal(TAX_YEARS),
   answers: taxAnswers,
   status: z.enum(TAX_RETURN_STATUSES),
   /** Newest revision first. */

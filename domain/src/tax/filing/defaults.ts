@@ -6,8 +6,9 @@ import {
   type TaxAnswers,
   vehicleAnswer,
 } from '../../contract/tax/answers';
-import type { AppliedDefault, ConsumptionMethod, LocalizedText } from '../../contract/tax/preview';
+import type { AppliedDefault, ConsumptionMethod } from '../../contract/tax/preview';
 import { formatYen } from '../../money';
+import type { LocalizedText } from '../../notifications/content';
 import { calculateConsumptionTax } from '../rules/consumptionTax';
 import { calculateReturn, type TaxCalculation } from './calculation';
 

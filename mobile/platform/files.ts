@@ -1,8 +1,11 @@
 import type { FileReply } from '@hakobicho/domain/contract/route';
 import { File, Paths } from 'expo-file-system';
-import { printAsync, type PrintOptions } from 'expo-print';
+import { Orientation, printAsync, type PrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { FileService } from '../src/services/device';
+
+/** In points. Every form printed from HTML has this layout, and iOS ignores CSS page rules. */
+const LANDSCAPE_A4 = { width: 842, height: 595, margins: { top: 34, right: 34, bottom: 34, left: 34 } };
 
 async function writeToCache({ name, bytes }: FileReply): Promise<File> {
   const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, '_'));
@@ -32,7 +35,7 @@ export const fileService: FileService = {
   },
   shareFile,
   printFile: async (reply) => openPrintDialog({ uri: (await writeToCache(reply)).uri }),
-  printHtml: (html) => openPrintDialog({ html }),
+  printHtml: (html) => openPrintDialog({ html, ...LANDSCAPE_A4, orientation: Orientation.landscape }),
   readFile: (uri) => new File(uri).bytes(),
   async createUploadBody(file) {
     const body = new FormData();

@@ -86,7 +86,10 @@ export const getInspectionTime = (inspection: DutyInspection): Instant =>
   inspection.inspectedAt ?? inspection.enteredAt;
 
 /** The latest inspection of the duty's vehicle, whoever made it. */
-export function findDutyInspection(duty: Duty, inspections: DutyInspection[]): DutyInspection | undefined {
+export function findDutyInspection(
+  duty: Pick<Duty, 'vehicleId' | 'date' | 'firstActivityAt'>,
+  inspections: DutyInspection[],
+): DutyInspection | undefined {
   const isNearStart = (timestamp: Instant | null): boolean =>
     timestamp !== null && Math.abs(Date.parse(timestamp) - Date.parse(duty.firstActivityAt)) < 2 * HOUR_MS;
   const matches = inspections.filter(

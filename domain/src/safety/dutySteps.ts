@@ -13,6 +13,7 @@ import {
   isRollCallMissing,
   isSameDayOrWithin,
 } from './duties';
+import { listWorkingTimeWarnings, type WorkingTimeWarning } from './workingTime';
 
 const RECENT_HOURS = 2;
 
@@ -54,6 +55,9 @@ export interface DutyProgress {
   records: StepRecords;
   /** Undefined once the duty is complete. */
   nextStep: DutyStep | undefined;
+  /** The duty is long over but its trip was never ended. */
+  isOverdue: boolean;
+  warnings: WorkingTimeWarning[];
 }
 
 function getNextStep(records: StepRecords): DutyStep | undefined {
@@ -79,6 +83,13 @@ function findCurrentDuty(duties: Duty[], now: Instant): Duty | undefined {
   return latest && isCurrent(latest, now) ? latest : undefined;
 }
 
+function listDutyWarnings(duty: Duty, duties: Duty[], now: Instant): WorkingTimeWarning[] {
+  const end = duty.trips.some(({ endAt }) => endAt === null) ? now : duty.lastActivityAt;
+  // A pause between two duties of one day is a break, not the daily rest period.
+  const previous = duties.findLast(({ date }) => date < duty.date);
+  return listWorkingTimeWarnings({ start: duty.firstActivityAt, end }, previous?.lastActivityAt);
+}
+
 /** Where `driverUserId` is in the day's steps at `now`. */
 export function getDutyProgress(
   {
@@ -94,10 +105,19 @@ export function getDutyProgress(
     date === getJstDay(now) ||
     (inspectedAt !== null && inspectedAt <= now && isSameDayOrWithin(inspectedAt, now, RECENT_HOURS));
 
-  const duty = findCurrentDuty(groupDuties(rollCalls.filter(isOwn), trips.filter(isOwn)), now);
+  const duties = groupDuties(rollCalls.filter(isOwn), trips.filter(isOwn));
+  const duty = findCurrentDuty(duties, now);
+  const isOverdue = duty !== undefined && !canEndAt(duty, now);
   const inspection = duty
     ? findDutyInspection(duty, inspections)
     : sortBy(inspections.filter(isOwn).filter(isFresh), getInspectionTime).at(-1);
   const records = getStepRecords(duty, inspection);
-  return { duty, vehicleId: (duty ?? inspection)?.vehicleId, records, nextStep: getNextStep(records) };
+  return {
+    duty,
+    vehicleId: (duty ?? inspection)?.vehicleId,
+    records,
+    nextStep: getNextStep(records),
+    isOverdue,
+    warnings: duty && !isOverdue ? listDutyWarnings(duty, duties, now) : [],
+  };
 }

@@ -18,3 +18,13 @@ export function getRefresherDueDay(manager: Appointment): Day | null {
   );
   return addYears(latestDay, REFRESHER_INTERVAL_YEARS);
 }
+
+/** The course, or a refresher after it, must fall in the two years before the appointment. */
+export function isQualified(manager: Appointment & Pick<SafetyManager, 'courseCompletedOn'>): boolean {
+  const { appointedOn, courseCompletedOn, refreshers, isOperationsManager } = manager;
+  if (isOperationsManager) return true;
+  if (!courseCompletedOn) return false;
+  const earliestDay = addYears(appointedOn, -REFRESHER_INTERVAL_YEARS);
+  const courseDays = [courseCompletedOn, ...refreshers.map(({ completedOn }) => completedOn)];
+  return courseDays.some((day) => day >= earliestDay && day <= appointedOn);
+}

@@ -1,4 +1,6 @@
 import type { Trip } from '../contract/safety/trips';
+import { sumBy } from '../money';
+import { countHoursBetween } from './workingTime';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -30,3 +32,14 @@ export function formatTimeRange(startTime: string | null, endTime: string | null
 
 export const getLastReadingKm = ({ startKm, endKm }: Pick<Trip, 'startKm' | 'endKm'>): number =>
   endKm ?? startKm;
+
+/** The hours of the ended `trips` less their rests, to two decimal places. */
+export function calculateWorkedHours(trips: Pick<Trip, 'startAt' | 'endAt' | 'rests'>[]): number {
+  const hours = sumBy(trips, ({ startAt, endAt, rests }) =>
+    endAt
+      ? countHoursBetween(startAt, endAt) -
+        sumBy(rests, (rest) => countMinutes(rest.startTime, rest.endTime)) / 60
+      : 0,
+  );
+  return Number(Math.max(0, hours).toFixed(2));
+}

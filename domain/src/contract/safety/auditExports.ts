@@ -6,6 +6,9 @@ import { BUSINESS_PATH, fileReply } from '../route';
 export const DUTY_RECORD_TYPES = ['roll_call', 'inspection', 'trip'] as const;
 export type DutyRecordType = (typeof DUTY_RECORD_TYPES)[number];
 
+export const isDutyRecordType = (type: unknown): type is DutyRecordType =>
+  DUTY_RECORD_TYPES.some((name) => name === type);
+
 /** Only an admin can export the types after `DUTY_RECORD_TYPES`. */
 export const AUDIT_TYPES = [...DUTY_RECORD_TYPES, 'safety_manager', 'driver_register', 'accident'] as const;
 export type AuditType = (typeof AUDIT_TYPES)[number];

@@ -66,7 +66,7 @@ function formatGuidance(entry: DriverRegister['guidance'][number]): string {
   const heading = [formatSlashedDay(date), time, GUIDANCE_LABELS[kind], hours && `${hours}時間`];
   return joinLines(
     heading.filter(Boolean).join(' '),
-    `場所: ${place}　指導者: ${instructor}`,
+    `場所: ${place}／指導者: ${instructor}`,
     `内容: ${content}`,
   );
 }

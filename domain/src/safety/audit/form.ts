@@ -24,6 +24,8 @@ export interface AuditHeader {
   /** Empty when no safety manager names an office. */
   officeName: string;
   period: Period;
+  /** Printed offline from the records that a phone holds. */
+  isPartial?: boolean;
 }
 
 export interface AuditForm<Item> {
@@ -43,8 +45,11 @@ export function formatTimestamp(timestamp: Instant | null | undefined): string {
   return timestamp ? `${formatSlashedDay(getJstDay(timestamp))} ${getJstTime(timestamp)}` : '';
 }
 
-export function formatOperator({ businessName, officeName }: AuditHeader): string {
-  return officeName ? `事業者名: ${businessName}　営業所: ${officeName}` : `事業者名: ${businessName}`;
+export function formatOperator({ businessName, officeName, isPartial }: AuditHeader): string {
+  return joinLines(
+    isPartial && '※端末に保存されている記録のみ（訂正・削除の履歴を除く）',
+    `事業者名: ${businessName}${officeName && `／営業所: ${officeName}`}`,
+  );
 }
 
 export function describeChange<Item>(fields: AuditField<Item>[], { before, after }: Change): string {

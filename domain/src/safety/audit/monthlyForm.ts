@@ -37,11 +37,11 @@ export function defineMonthlyForm<Item extends RecordValues<DutyRecord>>(
     buildBlocks: (records, header) =>
       [...groupBy(sortBy(records, getSheetKey), getSheetKey).values()].flatMap((sheetRecords): Block[] => {
         const [first] = sheetRecords;
-        const heading = `${title}　${getYear(first.date)}年${getMonthNumber(first.date)}月`;
+        const heading = `${title}（${getYear(first.date)}年${getMonthNumber(first.date)}月）`;
         return [
           { type: 'pageBreak' },
           { type: 'text', size: 'large', bold: true, text: heading },
-          { type: 'text', text: `${formatOperator(header)}　${label}: ${first[nameField]}` },
+          { type: 'text', text: `${formatOperator(header)}／${label}: ${first[nameField]}` },
           { type: 'table', dense: true, columns, rows: layout.buildRows(sheetRecords) },
           ...(legend ? [{ type: 'text', size: 'small', text: legend } as const] : []),
           ...buildChangeBlocks(fields, sheetRecords),

@@ -9,6 +9,7 @@ const STEPS = [
   { key: 'issuer', icon: 'id-card-outline', screen: 'Issuer' },
   { key: 'vehicle', icon: 'car-outline', screen: 'VehicleForm' },
   { key: 'client', icon: 'business-outline', screen: 'ClientForm' },
+  { key: 'rollCall', icon: 'shield-checkmark-outline', screen: 'RollCallForm' },
 ] as const;
 
 export function FirstStepsCard({ isHiddenWhenDone }: { isHiddenWhenDone?: boolean }): ReactNode {

@@ -9,4 +9,6 @@ export const t = defineMessages('firstSteps', {
   'vehicle.hint': ['点呼や点検の記録に使います', 'Roll-calls and inspections need one'],
   client: ['取引先を登録する', 'Add your first client'],
   'client.hint': ['請求書の宛先になります', 'Invoices are addressed to a client'],
+  rollCall: ['はじめての点呼を記録する', 'Record your first roll-call'],
+  'rollCall.hint': ['ひとりでも自分の点呼を記録できます', 'You can conduct your own if you work alone'],
 });

@@ -31,8 +31,4 @@ export const t = defineMessages('queue', {
     '未送信の記録が{{recordCount}}件あります。この端末に残り、同じアカウントで次にログインしたときに送信されます。',
     'Unsent records: {{recordCount}}. They stay on this phone and are sent when you next sign in with this account.',
   ],
-  'type.roll_call': ['点呼', 'Roll-call'],
-  'type.inspection': ['日常点検', 'Inspection'],
-  'type.trip': ['運行記録', 'Trip'],
-  'type.work_record': ['稼働記録', 'Work record'],
 });

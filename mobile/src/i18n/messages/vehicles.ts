@@ -15,4 +15,11 @@ export const t = defineMessages('vehicles', {
   plateHint: ['例: 品川 480 り 12-34', 'For example 品川 480 り 12-34'],
   model: ['車種', 'Model'],
   odometer: ['走行距離', 'Odometer'],
+  shaken: ['車検', '車検'],
+  insurance: ['保険', 'Insurance'],
+  shakenExpiresOn: ['車検の満了日', '車検 expires on'],
+  insuranceExpiresOn: ['保険の満了日', 'Insurance expires on'],
+  expiryHint: ['満了日が近づくとお知らせします。', 'You are reminded before each date.'],
+  expiresSoon: ['{{subject}}は{{day}}に満了します。', '{{subject}} expires on {{day}}.'],
+  expired: ['{{subject}}は{{day}}で切れています。', '{{subject}} expired on {{day}}.'],
 });

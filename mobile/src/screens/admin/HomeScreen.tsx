@@ -5,12 +5,15 @@ import { FirstStepsCard } from '../../features/home/FirstStepsCard';
 import { Greeting } from '../../features/home/Greeting';
 import { QuickAdd } from '../../features/home/QuickAdd';
 import { ReceivablesCard } from '../../features/home/ReceivablesCard';
+import { NotificationBell } from '../../features/notifications/NotificationBell';
+import { TodayCard } from '../../features/safety/TodayCard';
 import { tCommon } from '../../i18n/messages/common';
 
 export function HomeScreen(): ReactNode {
   return (
-    <Screen title={tCommon('tabHome')} isRefreshable>
+    <Screen title={tCommon('tabHome')} isRefreshable headerRight={<NotificationBell />}>
       <Greeting />
+      <TodayCard />
       <FirstStepsCard isHiddenWhenDone />
       <DashboardView />
       <QuickAdd />

@@ -15,6 +15,7 @@ import { type QueuedRecord, useUnsentRecords } from '../../features/queue/useQue
 import { formatInstant } from '../../i18n/format';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/queue';
+import { t as tSafety } from '../../i18n/messages/safety';
 import { requestConfirmation } from '../../store/confirmation';
 import { useTheme } from '../../theme/useTheme';
 
@@ -55,7 +56,7 @@ function RejectedRecordActions({ record: { id, type, isDeleted } }: { record: Qu
 }
 
 function UnsentRecordCard({ record }: { record: QueuedRecord }): ReactNode {
-  const name = t(`type.${record.type}`);
+  const name = tSafety(`type.${record.type}`);
   return (
     <Card>
       <Row>

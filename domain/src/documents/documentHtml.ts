@@ -48,7 +48,7 @@ function renderRow(cells: Cell[], columns: Column[]): Html {
   </tr>`;
 }
 
-function buildHeaderRows(columns: (Column & { group?: string })[]): Cell[][] {
+function buildHeaderRows(columns: Column[]): Cell[][] {
   const groups: { text: string; span: number }[] = [];
   for (const { group = '' } of columns) {
     const previous = groups.at(-1);

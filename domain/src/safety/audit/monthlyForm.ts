@@ -14,7 +14,7 @@ interface MonthlyLayout<Item> {
   title: string;
   fields: AuditField<Item>[];
   subject: keyof typeof SUBJECTS;
-  columns: (Column & { group?: string })[];
+  columns: Column[];
   buildRows(records: Audited<Item>[]): Cell[][];
   legend?: string;
 }

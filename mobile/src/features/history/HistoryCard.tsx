@@ -10,17 +10,23 @@ import { formatInstant } from '../../i18n/format';
 import { findHistoryName, t } from '../../i18n/messages/history';
 import { getCategoryOptions } from '../expenses/options';
 
+const TIMESTAMP_FIELD = /(^at|At)$/;
+
 function formatValue(field: string, value: unknown): string {
   if (typeof value === 'number') return formatNumber(value);
   if (field === 'category')
     return getCategoryOptions().find((option) => option.value === value)?.label ?? '—';
-  return String(value || '—');
+  if (typeof value === 'boolean') return findHistoryName(`value.${value}`) ?? '';
+  if (!value) return '—';
+  if (TIMESTAMP_FIELD.test(field)) return formatInstant(String(value));
+  return findHistoryName(`${field}.${String(value)}`) ?? String(value);
 }
 
 function listChangedFields({ before, after }: HistoryEntry): DetailRow[] {
   return Object.entries(after ?? {}).flatMap(([field, value]) => {
     const label = findHistoryName(`field.${field}`);
-    if (!label || value === before[field]) return [];
+    if (!label || JSON.stringify(value) === JSON.stringify(before[field])) return [];
+    if (Array.isArray(value)) return { label, value: t('changed') };
     return { label, value: `${formatValue(field, before[field])} → ${formatValue(field, value)}` };
   });
 }

@@ -9,14 +9,14 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n/messages/safety';
-import { useMembership } from '../../store/session';
+import { useIsFormerMember } from '../../store/session';
 import { useOpenStepForm } from './stepNavigation';
 
 /** One duty, with a button for each record that it lacks. */
 export function DutySummaryCard({ duty }: { duty: DutySummary }): ReactNode {
   const navigation = useNavigation();
   const openStepForm = useOpenStepForm();
-  const isEditable = useMembership()?.status === 'active';
+  const isEditable = !useIsFormerMember();
   const { date, driverUserId, driverName, missingSteps } = duty;
   const isComplete = missingSteps.length === 0;
 

@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { formatInstant } from '../../i18n/format';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/safety';
-import { useMembership } from '../../store/session';
+import { useIsFormerMember } from '../../store/session';
 import { RejectionNotice } from '../queue/QueueStatus';
 import { useQueueEditor } from '../queue/useQueueEditor';
 import { DutyRecordCard } from './DutyRecordCard';
@@ -31,7 +31,7 @@ export function RecordDetailScreen<Type extends DutyRecordType>({
   const navigation = useNavigation();
   const { record, query } = useDutyRecord(type, id);
   const { deletion } = useQueueEditor(type, id);
-  const isEditable = useMembership()?.status === 'active';
+  const isEditable = !useIsFormerMember();
   const title = t(`type.${type}`);
   if (!record) {
     return (

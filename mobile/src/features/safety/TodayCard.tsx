@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { formatShortDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/safety';
 import { useCurrentMinute } from '../../services/clock';
-import { useAccount, useMembership } from '../../store/session';
+import { useAccount, useIsFormerMember } from '../../store/session';
 import { QueueBanner } from '../queue/QueueStatus';
 import { ExpiryNotices } from '../vehicles/ExpiryNotices';
 import { useVehicles } from '../vehicles/useVehicles';
@@ -111,7 +111,7 @@ function DutyCard(): ReactNode {
 /** The user's next step today. On Driver Home it also links to the driver's records. */
 export function TodayCard(): ReactNode {
   const navigation = useNavigation();
-  const isActive = useMembership()?.status === 'active';
+  const isActive = !useIsFormerMember();
   const { isLoading } = useRecentRecordsQuery();
   const hasRecordsLink = useRoute().name === 'DriverHome';
   const openRecords = (): void => navigation.navigate('SafetyHome');

@@ -7,6 +7,7 @@ import { QuickAdd } from '../../features/home/QuickAdd';
 import { ReceivablesCard } from '../../features/home/ReceivablesCard';
 import { NotificationBell } from '../../features/notifications/NotificationBell';
 import { TodayCard } from '../../features/safety/TodayCard';
+import { TodayBoardCard } from '../../features/team/TodayBoardCard';
 import { tCommon } from '../../i18n/messages/common';
 
 export function HomeScreen(): ReactNode {
@@ -14,6 +15,7 @@ export function HomeScreen(): ReactNode {
     <Screen title={tCommon('tabHome')} isRefreshable headerRight={<NotificationBell />}>
       <Greeting />
       <TodayCard />
+      <TodayBoardCard />
       <FirstStepsCard isHiddenWhenDone />
       <DashboardView />
       <QuickAdd />

@@ -18,7 +18,7 @@ import { RECORD_TYPES } from '../../features/safety/recordTypes';
 import { useLocalRecords } from '../../features/safety/useLocalRecords';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/safety';
-import { useMembership } from '../../store/session';
+import { useIsFormerMember } from '../../store/session';
 import type { ScreenProps } from '../../types/navigation';
 
 const isActiveFilter = (filter: RecordFilter): boolean => Object.values(filter).some(Boolean);
@@ -29,7 +29,7 @@ function RecordList({
   children,
 }: PropsWithChildren<{ type: DutyRecordType; filter: RecordFilter }>): ReactNode {
   const navigation = useNavigation();
-  const isEditable = useMembership()?.status === 'active';
+  const isEditable = !useIsFormerMember();
   const { routes, icon, formScreen, detailScreen } = RECORD_TYPES[type];
   const query = useApiList(routes.list, {
     query: {

@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
+import { registerAccountExport } from './api/pages/accountExport';
 import { registerContractPages } from './api/pages/contracts';
 import { registerInvitationPages } from './api/pages/invitations';
 import { registerEndpoints } from './api/register';
@@ -60,5 +61,6 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   registerEndpoints(app, createAuthorizer(services), endpoints);
   await registerInvitationPages(app, services);
   await registerContractPages(app, services);
+  registerAccountExport(app, services);
   return app;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { computeSha256 } from '../core/secrets';
 
@@ -8,7 +9,8 @@ export interface FileStore {
   save(businessId: string, bytes: Uint8Array, extension: string): Promise<string>;
   /** Takes only a path that `save` returned, never one from a request. */
   read(path: string): Promise<Buffer>;
-  /** Takes a file's path, or a business's id for all its files. */
+  /** The paths of all files of a business. */
+  list(businessId: string): Promise<string[]>;
   remove(path: string): Promise<void>;
 }
 
@@ -28,6 +30,11 @@ export function createDiskFileStore(root: string): FileStore {
       return path;
     },
     read: (path) => readFile(join(root, path)),
-    remove: (path) => rm(join(root, path), { recursive: true, force: true }),
+    async list(businessId) {
+      const directory = join(root, businessId);
+      const names = existsSync(directory) ? await readdir(directory) : [];
+      return names.filter((name) => !name.endsWith('.tmp')).map((name) => `${businessId}/${name}`);
+    },
+    remove: (path) => rm(join(root, path), { force: true }),
   };
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '@hakobicho/domain/dates';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, ne, sql } from 'drizzle-orm';
 import type { Db } from '../database/connection';
 import { prepareQuery } from '../database/prepared';
 import { sessions, users } from '../models/accounts';
@@ -50,6 +50,10 @@ export async function touchSession(db: Db, tokenHash: string, lastUsedAt: Instan
 
 export async function deleteSession(db: Db, tokenHash: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteOtherSessions(db: Db, userId: string, currentTokenHash: string): Promise<void> {
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, currentTokenHash)));
 }
 
 export async function deleteSessionsUnusedSince(db: Db, timestamp: Instant): Promise<void> {

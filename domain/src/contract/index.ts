@@ -1,3 +1,4 @@
+import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { businessRoutes } from './businesses';
 import { clientRoutes } from './clients';
@@ -23,6 +24,7 @@ import { vehicleRoutes } from './vehicles';
 
 const groups: RouteGroup[] = [
   authRoutes,
+  accountRoutes,
   businessRoutes,
   memberRoutes,
   clientRoutes,

@@ -1,4 +1,5 @@
 import type { Endpoint } from '../endpoint';
+import { accountEndpoints } from './account';
 import { authEndpoints } from './auth';
 import { businessEndpoints } from './businesses';
 import { clientEndpoints } from './clients';
@@ -21,6 +22,7 @@ import { vehicleEndpoints } from './vehicles';
 
 export const endpoints: Endpoint[] = [
   ...authEndpoints,
+  ...accountEndpoints,
   ...businessEndpoints,
   ...clientEndpoints,
   ...vehicleEndpoints,

@@ -5,6 +5,7 @@ import { generateToken, computeSha256 } from '../../core/secrets';
 import { deleteExpiredCodes } from '../../repositories/mailedCodes';
 import {
   type Caller,
+  deleteOtherSessions,
   deleteSession,
   deleteSessionsUnusedSince,
   findCaller,
@@ -35,6 +36,10 @@ export async function resumeSession(
 }
 
 export const endSession = ({ db, tokenHash }: UserContext): Promise<void> => deleteSession(db, tokenHash);
+
+export function endOtherSessions({ db, user, tokenHash }: UserContext): Promise<void> {
+  return deleteOtherSessions(db, user.id, tokenHash);
+}
 
 export async function deleteExpiredSecrets({ db, now }: Services): Promise<void> {
   await deleteSessionsUnusedSince(db, addMilliseconds(now(), -MAX_IDLE_MS));

@@ -12,6 +12,7 @@ export const fieldErrorMessages = {
   not_whole: ['整数で入力してください', 'Enter a whole number'],
   not_number: ['数字で入力してください', 'Enter a number'],
   not_email: ['メールアドレスの形式が正しくありません', 'Enter a valid e-mail address'],
+  not_own_email: ['このアカウントのメールアドレスと一致しません', 'This is not the address of this account'],
   not_date: ['正しい日付を入力してください', 'Enter a valid date'],
   not_time: ['8:30 のように入力してください', 'Enter a time such as 8:30'],
   not_code: ['6桁の数字を入力してください', 'Enter the six digits'],

@@ -1,3 +1,4 @@
+import { t as tAccount } from '../../i18n/messages/account';
 import { t as tHelp } from '../../i18n/messages/help';
 import { t as tHistory } from '../../i18n/messages/history';
 import { t as tPrivacy } from '../../i18n/messages/privacy';
@@ -5,6 +6,8 @@ import { t as tSettings } from '../../i18n/messages/settings';
 import { t as tTerms } from '../../i18n/messages/terms';
 import { HistoryScreen } from '../../screens/admin/HistoryScreen';
 import { HomeScreen } from '../../screens/admin/HomeScreen';
+import { AccountDataScreen } from '../../screens/common/AccountDataScreen';
+import { DeleteAccountScreen } from '../../screens/common/DeleteAccountScreen';
 import { HelpScreen } from '../../screens/common/HelpScreen';
 import { MenuScreen } from '../../screens/common/MenuScreen';
 import { PrivacyScreen } from '../../screens/common/PrivacyScreen';
@@ -20,6 +23,8 @@ declare module '../../types/navigation' {
     History: undefined;
     Profile: undefined;
     Settings: undefined;
+    AccountData: undefined;
+    DeleteAccount: undefined;
     Help: undefined;
     Terms: undefined;
     Privacy: undefined;
@@ -43,6 +48,13 @@ export const generalArea: Area = {
       audience: 'everyone',
       menu: { group: 'account', icon: 'color-palette-outline', getLabel: () => tSettings('title') },
     },
+    AccountData: {
+      component: AccountDataScreen,
+      path: 'account',
+      audience: 'user',
+      menu: { group: 'account', icon: 'shield-outline', getLabel: () => tAccount('title') },
+    },
+    DeleteAccount: { component: DeleteAccountScreen, path: 'account/delete', audience: 'user' },
     Help: {
       component: HelpScreen,
       path: 'help',

@@ -1,0 +1,36 @@
+import type { UserContext } from '../../core/context';
+import { createFieldError } from '../../core/errors';
+import { runInTransaction } from '../../database/connection';
+import { type Scope, withBusinessLock } from '../../database/scope';
+import { deleteBusiness, deleteUser } from '../../repositories/accountDeletion';
+import { listUserMemberships, markMemberRemoved } from '../../repositories/memberships';
+import { softDeleteFutureShifts } from '../../repositories/shifts';
+
+export async function deleteAccount(context: UserContext, confirmedEmail: string): Promise<void> {
+  const { user, files } = context;
+  if (confirmedEmail !== user.email) throw createFieldError('email', 'not_own_email');
+  const now = context.now().toISOString();
+
+  async function leaveBusiness(scope: Scope): Promise<void> {
+    await markMemberRemoved(scope, user.id, now);
+    await softDeleteFutureShifts(scope, user.id, now);
+  }
+
+  const retainedPathsByBusiness = new Map<string, string[]>();
+  await runInTransaction(context.db, async (db) => {
+    for (const { business, role, status } of await listUserMemberships(db, user.id)) {
+      const scope = { db, businessId: business.id };
+      if (role === 'admin')
+        retainedPathsByBusiness.set(business.id, await withBusinessLock(scope, deleteBusiness));
+      else if (status === 'active') await withBusinessLock(scope, leaveBusiness);
+    }
+    await deleteUser(db, user);
+  });
+
+  // Files are removed after the commit, so a rollback leaves every record with its file.
+  for (const [businessId, retainedPaths] of retainedPathsByBusiness) {
+    for (const path of await files.list(businessId)) {
+      if (!retainedPaths.includes(path)) await files.remove(path);
+    }
+  }
+}

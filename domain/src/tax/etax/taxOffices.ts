@@ -1,4 +1,4 @@
-import codeByName from './taxOfficeCodes.json';
+import codeByName from './taxOfficeCodes.json' with { type: 'json' };
 
 export const TAX_OFFICES = Object.entries(codeByName).map(([name, code]) => ({ code, name }));
 

@@ -26,6 +26,7 @@ export const taxErrorMessages = {
     '「1,000万円を超えたか」の答えと合っていません',
     'This contradicts your answer about ¥10 million',
   ],
+  tax_choice: ['どれかを選んでください。「わからない」でも進めます', 'Choose one. “Don’t know” is fine'],
   tax_one_spouse: ['配偶者は1人だけ入力できます', 'Enter only one spouse'],
   tax_family_worker_limit: [
     '事業専従者は{{value}}人まで入力できます',

@@ -241,6 +241,7 @@ CREATE TABLE "expenses" (
 	"is_asset" boolean DEFAULT false NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
 	"source" text DEFAULT 'manual' NOT NULL,
+	"receipt_id" uuid,
 	"receipt_path" text,
 	CONSTRAINT "expenses_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
@@ -479,6 +480,19 @@ CREATE TABLE "remitters" (
 	"bank_account" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "receipts" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"path" text NOT NULL,
+	"is_recognized" boolean NOT NULL,
+	"printed_vendor" text,
+	"phone_number" text,
+	"expires_at" timestamp with time zone,
+	CONSTRAINT "receipts_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "accidents" (
 	"business_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -708,6 +722,7 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips.driver_user_id" FOREIGN KEY ("business
 ALTER TABLE "trips" ADD CONSTRAINT "trips.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses.vehicle_id" FOREIGN KEY ("business_id","vehicle_id") REFERENCES "public"."vehicles"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses.receipt_id" FOREIGN KEY ("business_id","receipt_id") REFERENCES "public"."receipts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_history" ADD CONSTRAINT "record_history_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_history" ADD CONSTRAINT "record_history.user_id" FOREIGN KEY ("business_id","user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incomes" ADD CONSTRAINT "incomes_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -737,6 +752,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "payees" ADD CONSTRAINT "payees_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payees" ADD CONSTRAINT "payees.user_id" FOREIGN KEY ("business_id","user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remitters" ADD CONSTRAINT "remitters_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accidents" ADD CONSTRAINT "accidents_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_registers" ADD CONSTRAINT "driver_registers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safety_managers" ADD CONSTRAINT "safety_managers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -792,6 +808,7 @@ CREATE INDEX "ledger_entries_business_id_document_date_index" ON "ledger_entries
 CREATE INDEX "ledger_entries_business_id_work_date_index" ON "ledger_entries" USING btree ("business_id","work_date");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "receipts_expires_at_index" ON "receipts" USING btree ("expires_at") WHERE "receipts"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "shifts_business_id_start_id_index" ON "shifts" USING btree ("business_id","start","id");--> statement-breakpoint
 CREATE INDEX "shifts_business_id_driver_user_id_start_index" ON "shifts" USING btree ("business_id","driver_user_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_business_id_series_id_index" ON "shifts" USING btree ("business_id","series_id");--> statement-breakpoint

@@ -2,6 +2,7 @@ import { EXPENSE_SOURCES } from '@hakobicho/domain/contract/expenses';
 import { EXPENSE_CATEGORIES } from '@hakobicho/domain/expenses/categories';
 import type { TaxRate } from '@hakobicho/domain/money';
 import { boolean, date, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { receipts } from './receipts';
 import { recordColumns, recordPrimaryKey, tenantForeignKey } from './records';
 import { vehicles } from './vehicles';
 
@@ -23,11 +24,13 @@ export const expenses = pgTable(
     isAsset: boolean().notNull().default(false),
     note: text().notNull().default(''),
     source: text({ enum: EXPENSE_SOURCES }).notNull().default('manual'),
+    receiptId: uuid(),
     receiptPath: text(),
   },
   (table) => [
     recordPrimaryKey(table),
     tenantForeignKey(table, table.vehicleId, vehicles),
+    tenantForeignKey(table, table.receiptId, receipts),
     index().on(table.businessId, table.date, table.createdAt, table.id),
   ],
 );

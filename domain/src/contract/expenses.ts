@@ -30,6 +30,8 @@ export const expenseInput = z
     isAsset: z.boolean().default(false),
     note: optionalText(500),
     source: z.enum(EXPENSE_SOURCES).default('manual'),
+    /** An uploaded receipt, whose photo the expense keeps. An update without it keeps the current photo. */
+    receiptId: id.nullish(),
   })
   .refine(({ tax, amount }) => isPossibleTax(tax ?? 0, amount), reportOnField('tax', 'tax_too_large'))
   .refine(
@@ -58,6 +60,7 @@ const expense = z.object({
   isAsset: z.boolean(),
   note: z.string(),
   source: z.enum(EXPENSE_SOURCES),
+  receiptId: z.string().nullish(),
   receiptPath: z.string().nullable(),
 });
 export type Expense = z.output<typeof expense>;

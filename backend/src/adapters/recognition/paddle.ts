@@ -5,6 +5,7 @@ import {
   DetectionService,
   type Image,
   normalizeInputToRgb,
+  type OrtInferenceSession,
   type OrtModule,
   RecognitionService,
 } from 'paddleocr';
@@ -32,11 +33,15 @@ const SESSION_OPTIONS: ort.InferenceSession.SessionOptions = {
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 };
 
+async function createSession(modelPath: string): Promise<OrtInferenceSession> {
+  return (await ort.InferenceSession.create(modelPath, SESSION_OPTIONS)) as OrtInferenceSession;
+}
+
 export async function loadPaddleEngine(paths: ModelPaths): Promise<PaddleEngine> {
   const runtime = ort as unknown as OrtModule;
   const [detectionSession, recognitionSession, dictionary] = await Promise.all([
-    ort.InferenceSession.create(paths.detectionPath, SESSION_OPTIONS),
-    ort.InferenceSession.create(paths.recognitionPath, SESSION_OPTIONS),
+    createSession(paths.detectionPath),
+    createSession(paths.recognitionPath),
     readFile(paths.dictionaryPath, 'utf8'),
   ]);
   const detection = new DetectionService(runtime, detectionSession, {

@@ -8,6 +8,8 @@ export type JapaneseLineReader = (crop: Image) => Promise<TextBox['japanese']>;
 
 const LINE_HEIGHT = 56;
 const MARGIN = 12;
+/** Requesting `debug` keeps the engine's diagnostics off stderr. */
+const OUTPUT_FORMATS = { text: true, debug: true };
 
 /** The packaged PaddleOCR model is Chinese and has no kana, so names are read again with Tesseract. */
 export async function loadJapaneseLineReader(): Promise<JapaneseLineReader> {
@@ -25,7 +27,11 @@ export async function loadJapaneseLineReader(): Promise<JapaneseLineReader> {
       .png()
       .toBuffer();
     const margins = { top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN, background: 'white' };
-    const { data: page } = await worker.recognize(await sharp(line).extend(margins).toBuffer());
+    const { data: page } = await worker.recognize(
+      await sharp(line).extend(margins).toBuffer(),
+      {},
+      OUTPUT_FORMATS,
+    );
     return { text: page.text.trim(), confidence: page.confidence / 100 };
   };
 }

@@ -1,3 +1,4 @@
 import type { PeriodicJob } from '../../core/context';
+import { deleteExpiredReceipts } from './photos';
 
-export const receiptPeriodicJobs: PeriodicJob[] = [];
+export const receiptPeriodicJobs: PeriodicJob[] = [deleteExpiredReceipts];

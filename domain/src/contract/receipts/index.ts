@@ -1,5 +1,6 @@
 import type { RouteGroup } from '../route';
+import { receiptRoutes } from './receipts';
 
-export const receiptRouteGroups: RouteGroup[] = [];
+export const receiptRouteGroups: RouteGroup[] = [receiptRoutes];
 
-export const RECEIPT_ERROR_STATUS = {} as const;
+export const RECEIPT_ERROR_STATUS = { receipt_not_image: 422, receipt_too_many_pixels: 413 } as const;

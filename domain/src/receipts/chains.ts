@@ -1,0 +1,77 @@
+import type { ExpenseCategory } from '../expenses/categories';
+import { CHAINS_BY_CATEGORY } from './chainTable';
+import type { Extracted } from './extracted';
+import { toMatchKey } from './ocrText';
+
+export interface Chain {
+  name: string;
+  category: ExpenseCategory;
+}
+
+const SPELLINGS = Object.entries(CHAINS_BY_CATEGORY).flatMap(([category, entries]) =>
+  entries.split(/,\s+/).flatMap((entry) => {
+    const spellings = entry.split('|');
+    const chain: Chain = { name: spellings[0] ?? entry, category: category as ExpenseCategory };
+    return spellings.map((spelling) => ({ chain, key: toMatchKey(spelling) }));
+  }),
+);
+
+const MIN_FUZZY_KEY_LENGTH = 5;
+const LONG_KEY_LENGTH = 7;
+
+/** The fewest edits that turn `key` into some substring of `text` (Sellers' algorithm). */
+function getSubstringDistance(key: string, text: string): number {
+  let previousRow = new Array<number>(text.length + 1).fill(0);
+  for (const [keyIndex, keyCharacter] of [...key].entries()) {
+    const row = [keyIndex + 1];
+    for (let index = 0; index < text.length; index++) {
+      const substitution = (previousRow[index] ?? 0) + Number(text[index] !== keyCharacter);
+      row.push(Math.min(substitution, (previousRow[index + 1] ?? 0) + 1, (row[index] ?? 0) + 1));
+    }
+    previousRow = row;
+  }
+  return Math.min(...previousRow);
+}
+
+/** Returns the edit distance, or undefined when `text` does not name `key`. */
+function matchSpelling(key: string, text: string): number | undefined {
+  // A short key also occurs inside other words, as イオン does in ライオン.
+  if (key.length < MIN_FUZZY_KEY_LENGTH) {
+    const isWholeWord =
+      text.startsWith(key) && !/^([a-z]{2}|[ア-ン]{2})|^.[市町区]/.test(text.slice(key.length - 1));
+    return isWholeWord ? 0 : undefined;
+  }
+  // Kanji are read reliably, and one of them is all that separates 東日本 from 西日本.
+  if (/\p{Script=Han}/u.test(key)) return text.includes(key) ? 0 : undefined;
+  const distance = getSubstringDistance(key, text);
+  const isAlone = text.length >= key.length && text.length <= key.length + 3;
+  const maxDistance = Number(key.length >= LONG_KEY_LENGTH) + Number(isAlone);
+  return distance <= maxDistance ? distance : undefined;
+}
+
+/** The chain that `texts` name. An exact match beats a near one, then an earlier text, then a longer spelling. */
+export function findChain(texts: string[]): Extracted<Chain> | undefined {
+  const matches = texts
+    .map((text) => toMatchKey(text.replace(/株式会社|\(株\)/, '')))
+    .flatMap((text, index) =>
+      SPELLINGS.flatMap(({ chain, key }) => {
+        const distance = matchSpelling(key, text);
+        return distance === undefined ? [] : { chain, distance, index, length: key.length };
+      }),
+    )
+    .sort(
+      (first, second) =>
+        first.distance - second.distance || first.index - second.index || second.length - first.length,
+    );
+  const [best] = matches;
+  if (!best) return undefined;
+  // A logo may name only the group, as NEXCO does, and a later line the company.
+  const company = matches.find(({ chain }) => chain !== best.chain && chain.name.startsWith(best.chain.name));
+  return { value: (company ?? best).chain, isDoubtful: best.distance > 0 };
+}
+
+/** For a typed name, which has no OCR errors to allow for. */
+export function findChainByName(name: string): Chain | undefined {
+  const text = toMatchKey(name);
+  return SPELLINGS.find(({ key }) => text.includes(key) && matchSpelling(key, text) === 0)?.chain;
+}

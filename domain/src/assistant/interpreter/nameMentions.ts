@@ -1,0 +1,97 @@
+import { distance } from 'fastest-levenshtein';
+import type { NameField } from '../gaps';
+import { findCategory } from './categories';
+import {
+  type Alias,
+  CORPORATE_FORM,
+  foldCharacters,
+  getCoreKey,
+  listAliases,
+  TRADE_SUFFIX,
+} from './nameAliases';
+import { type Span, toSpan } from './spans';
+
+export interface NameMention extends Span {
+  /** The known name, or else the words as typed. */
+  name: string;
+  isKnown: boolean;
+}
+
+const NAME_CHARACTER = '(?:(?![月年週円分])[\\p{sc=Han}\\p{sc=Katakana}ーA-Za-z])';
+const COMPANY_NAME = new RegExp(
+  `(?:(?![今昨本]日|(?<=[今昨本\\d])日)${NAME_CHARACTER}){1,20}(?:${TRADE_SUFFIX.source}|${CORPORATE_FORM.source})(?![料費代業]|保険|収入|会社)` +
+    `|(?:${CORPORATE_FORM.source}) ?${NAME_CHARACTER}{1,20}` +
+    `|^\\p{sc=Hiragana}{2,6}(?<!の)(?:${TRADE_SUFFIX.source})`,
+  'u',
+);
+const HONORED_NAME = new RegExp(`${NAME_CHARACTER}{2,20}(?=さん|さま|様|くん|御中)`, 'u');
+const COMMON_NOUN = /客|皆|疲|苦労|ドライバー|運転手|取引先|得意|荷主|元請|業者|会社$|屋$|スタッフ/;
+
+/** `names` from the most to the least similar to `typedName`. */
+export function rankNames(typedName: string, names: string[]): { name: string; editDistance: number }[] {
+  const typedKey = getCoreKey(typedName);
+  return names
+    .map((name) => ({ name, editDistance: distance(typedKey, getCoreKey(name)) }))
+    .sort((first, second) => first.editDistance - second.editDistance);
+}
+
+/** Accepts one wrong character, unless it is in the leading kanji: 山川運送 is not 山田運送. */
+function correctTypo(typedName: string, names: string[]): string | undefined {
+  const [nearest, rival] = rankNames(typedName, names).filter(({ editDistance }) => editDistance <= 1);
+  if (!nearest || rival) return undefined;
+  const typedKey = getCoreKey(typedName);
+  const hasSameStart = getCoreKey(nearest.name).startsWith(typedKey.slice(0, 2));
+  return hasSameStart || /^\p{sc=Hiragana}{3}/u.test(typedKey) ? nearest.name : undefined;
+}
+
+/** The aliases that occur in `text`, longest first. Spaces inside a name are ignored. */
+function findAliases(text: string, aliases: Alias[]): (Alias & Span)[] {
+  const characters = [...foldCharacters(text).matchAll(/[^\s・]/g)];
+  const compactText = characters.map(([character]) => character).join('');
+  const splitsWord = (index: number): boolean => index > 0 && /^([a-z]{2}|\d\d)/i.test(text.slice(index - 1));
+  return aliases
+    .flatMap((alias) => {
+      const index = compactText.indexOf(alias.key);
+      const [first, last] = [characters[index], characters[index + alias.key.length - 1]];
+      if (!first || !last || splitsWord(first.index) || splitsWord(last.index + 1)) return [];
+      return [{ ...alias, start: first.index, end: last.index + 1 }];
+    })
+    .filter(({ isShortForm, start, end }) => !isShortForm || !findCategory(text.slice(start, end)))
+    .sort((first, second) => second.key.length - first.key.length);
+}
+
+function findNameLikeSpan(text: string, field: NameField): Span | undefined {
+  if (field === 'vehicle') return undefined;
+  const company = field === 'client' ? COMPANY_NAME.exec(text) : null;
+  if (company) return toSpan(company);
+  const honored = HONORED_NAME.exec(text);
+  return honored && !COMMON_NOUN.test(honored[0]) ? toSpan(honored) : undefined;
+}
+
+/** Finds which of `names` the NFKC `text` refers to, or else the words that look like such a name. */
+export function findNameMention(text: string, field: NameField, names: string[]): NameMention | undefined {
+  function toMention({ start, end }: Span, knownName: string | undefined): NameMention {
+    return { start, end, name: knownName ?? text.slice(start, end), isKnown: knownName !== undefined };
+  }
+  const resolveLoosely = (span: Span): NameMention =>
+    toMention(span, correctTypo(text.slice(span.start, span.end), names));
+
+  const matches = findAliases(
+    text,
+    names.flatMap((name) => listAliases(field, name)),
+  );
+  const [longest] = matches;
+  if (!longest) {
+    const span = findNameLikeSpan(text, field);
+    return span && resolveLoosely(span);
+  }
+  const tied = matches.filter(({ key }) => key === longest.key);
+  const exact = tied.filter(({ isShortForm }) => !isShortForm);
+  const [best = longest, rival] = exact.length > 0 ? exact : tied;
+  if (field === 'client' && best.isShortForm) {
+    // 山田 followed by another trade word may be another company.
+    const ending = new RegExp(`^(${TRADE_SUFFIX.source}|[ァ-ー]+)`).exec(text.slice(best.end))?.[0];
+    if (ending) return resolveLoosely({ start: best.start, end: best.end + ending.length });
+  }
+  return toMention(best, rival ? undefined : best.name);
+}

@@ -1,0 +1,72 @@
+import type { Metric } from '../../contract/assistant/blocks';
+import { getMonth, getMonthPeriod, type Period } from '../../dates';
+import { getDayPeriod } from '../periods';
+import { type ExportRecords, type Filters, isDraftCall, isFigureCall, type ToolCall } from '../tools';
+import { CUES } from './cues';
+import { getOverallPeriod, type ParsedRequest } from './request';
+import { findKey, RECORD_WORDS } from './vocabulary';
+
+const METRIC_RECORDS: Record<Metric, ExportRecords> = {
+  sales: 'sales',
+  expenses: 'expenses',
+  profit: 'summary',
+  distance: 'trips',
+  deliveries: 'work_records',
+  hours: 'work_records',
+};
+
+function getCallPeriod(call: ToolCall | undefined): Period | undefined {
+  return call && !isDraftCall(call) && 'from' in call ? { from: call.from, to: call.to } : undefined;
+}
+
+function getCallRecords(call: ToolCall | undefined): ExportRecords | undefined {
+  if (isFigureCall(call)) return METRIC_RECORDS[call.metric];
+  if (call?.intent === 'missing_roll_calls') return 'roll_calls';
+  return call?.intent === 'export' ? call.records : undefined;
+}
+
+function getCallFilters(call: ToolCall | undefined): Filters {
+  if (!isFigureCall(call) && call?.intent !== 'export') return {};
+  return { client: call.client, driver: call.driver, vehicle: call.vehicle, category: call.category };
+}
+
+export function buildExportCall(request: ParsedRequest, previous: ToolCall | undefined): ToolCall<'export'> {
+  const { words, names, category, today } = request;
+  const statedRecords = findKey(RECORD_WORDS, words) ?? (category && 'expenses');
+  const statedFormat = findKey({ csv: CUES.csv, pdf: CUES.pdf }, words);
+  const isElliptical =
+    !statedRecords || !CUES.file.test(words) || CUES.followUp.test(words) || /も/.test(words);
+  const isAnswer = previous?.intent === 'export' && !previous.records;
+  const context = isElliptical || isAnswer ? previous : undefined;
+  const records = statedRecords ?? getCallRecords(context);
+  const isAuditForm = records === 'roll_calls' || records === 'inspections' || records === 'trips';
+  const defaultFormat = isAuditForm ? 'pdf' : 'csv';
+  return {
+    intent: 'export',
+    records,
+    format: statedFormat ?? (context?.intent === 'export' ? context.format : defaultFormat),
+    ...(getOverallPeriod(request) ?? getCallPeriod(context) ?? getMonthPeriod(getMonth(today))),
+    ...(!statedRecords && getCallFilters(context)),
+    ...names,
+    ...(records === 'expenses' && category && { category }),
+  };
+}
+
+export function buildMissingRollCallsCall(
+  request: ParsedRequest,
+  previous: ToolCall | undefined,
+): ToolCall<'missing_roll_calls'> {
+  const { words, names, today } = request;
+  const context =
+    previous?.intent === 'missing_roll_calls' && !RECORD_WORDS.roll_calls.test(words) ? previous : undefined;
+  const defaultPeriod = /まだ|\byet\b/i.test(words) ? getDayPeriod(today) : getMonthPeriod(getMonth(today));
+  return {
+    intent: 'missing_roll_calls',
+    ...(getOverallPeriod(request) ?? getCallPeriod(context) ?? defaultPeriod),
+    driver: names.driver ?? context?.driver,
+  };
+}
+
+export function buildUnpaidCall({ names, words }: ParsedRequest): ToolCall<'unpaid'> {
+  return { intent: 'unpaid', client: names.client, isOverdueOnly: CUES.overdue.test(words) };
+}

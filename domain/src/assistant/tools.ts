@@ -132,3 +132,13 @@ export function isFigureCall(call: ToolCall | undefined): call is FigureCall {
 export function isDraftCall(call: ToolCall | undefined): call is DraftCall {
   return call !== undefined && 'isRevision' in TOOL_SCHEMAS[call.intent].shape;
 }
+
+/** Undefined for an unknown `intent`, invalid `input`, or a period that ends before it starts. */
+export function parseToolCall(intent: string, input: unknown): ToolCall | undefined {
+  if (!Object.hasOwn(TOOL_SCHEMAS, intent)) return undefined;
+  const { data } = TOOL_SCHEMAS[intent as Intent].safeParse(input);
+  if (!data) return undefined;
+  const call = { ...data, intent } as ToolCall;
+  if ('from' in call && call.from && call.to && call.from > call.to) return undefined;
+  return call.intent === 'compare' && call.againstFrom > call.againstTo ? undefined : call;
+}

@@ -98,7 +98,7 @@ export function buildFigureCall(request: ParsedRequest, previous: FigureCall | u
       const inherited =
         context?.intent === 'breakdown' && dimensions.includes(context.by) ? context.by : undefined;
       const asksWho = /誰|だれ|\bwho\b/i.test(words) && dimensions.includes('driver');
-      const by = findDimension(request) ?? (asksWho ? 'driver' : (inherited ?? dimensions[0]));
+      const by = findDimension(request) ?? (asksWho ? 'driver' : (inherited ?? dimensions[0] ?? 'category'));
       if (!presentation && query[by]) return { intent: 'total', ...query, ...period };
       return { intent: 'breakdown', ...query, ...period, by, ...(context?.[by] && { [by]: undefined }) };
     }

@@ -17,10 +17,7 @@ export const DEFAULT_DESCRIPTION = '配送料';
 const MIN_UNMARKED_PRICE = 100;
 const UNIT =
   '個口?|件|日間?|回|便|台|本|枚|箱|人|名|点|時間|ヶ月|往復|ケース|コース|キロ|リットル|リッター|こ(?![のれ])|(?:km|l|h|lit(?:er|re)s?|hours?|parcels?|packages?|deliveries|trips?|runs?|boxes|items?|units?)(?![a-z])';
-const NUMBER = new RegExp(
-  `(?<![\\d.])(\\d+(?:\\.\\d+)?)(?![\\d%時割号番]|\\.\\d)(円)?|(?<![\\d.])\\d+(?:\\.\\d+)?(?=時間)`,
-  'g',
-);
+const NUMBER = /(?<![\d.])\d{1,15}(?:\.\d+)?(?![\d%割号番]|\.\d|時(?!間))円?/g;
 const LEADING_UNIT = new RegExp(`^ ?(?:${UNIT})分?`, 'i');
 const SEPARATOR = /と(?!して)|[、,。+]|それから|および|プラス|\b(?:and|plus)\b/i;
 const NOUN = /[\p{sc=Han}\p{sc=Katakana}ー]+(?:[きみりえち](?![ょゃゅ])[\p{sc=Han}]*)*/gu;

@@ -16,6 +16,8 @@ const tableRow = z.object({
   cells: z.array(z.string()),
   /** A second line under the first cell. */
   note: z.string().optional(),
+  /** Between 0 and 1, drawn as a bar. */
+  share: z.number().optional(),
   isAlert: z.boolean().optional(),
   invoiceId: z.string().optional(),
 });

@@ -1,0 +1,60 @@
+import { NAME_FIELDS } from '@hakobicho/domain/assistant/gaps';
+import { isDraftCall, type ToolCall } from '@hakobicho/domain/assistant/tools';
+import { isFeatureInPlan } from '@hakobicho/domain/plans';
+import { type Answer, askForName, buildText, type ToolContext } from '../answer';
+import { answerAddExpense } from './addExpense';
+import { answerBreakdown } from './breakdown';
+import { answerCompare } from './compare';
+import { answerDraftInvoice } from './draftInvoice';
+import { answerDraftNotice } from './draftNotice';
+import { answerExport } from './export';
+import { answerHelp } from './help';
+import { answerMissingRollCalls } from './missingRollCalls';
+import { answerRecordPayment } from './recordPayment';
+import { answerTotal } from './total';
+import { answerTrend } from './trend';
+import { answerUnpaid } from './unpaid';
+
+function dispatchCall(context: ToolContext, call: ToolCall): Answer | Promise<Answer> {
+  switch (call.intent) {
+    case 'total':
+      return answerTotal(context, call);
+    case 'trend':
+      return answerTrend(context, call);
+    case 'breakdown':
+      return answerBreakdown(context, call);
+    case 'compare':
+      return answerCompare(context, call);
+    case 'unpaid':
+      return answerUnpaid(context, call);
+    case 'missing_roll_calls':
+      return answerMissingRollCalls(context, call);
+    case 'export':
+      return answerExport(context, call);
+    case 'add_expense':
+      return answerAddExpense(context, call);
+    case 'draft_invoice':
+      return answerDraftInvoice(context, call);
+    case 'record_payment':
+      return answerRecordPayment(context, call);
+    case 'draft_notice':
+      return answerDraftNotice(context, call);
+    case 'help':
+      return answerHelp(context, call);
+  }
+}
+
+export async function runTool(context: ToolContext, call: ToolCall): Promise<Answer> {
+  const { gap, localize, plan } = context;
+  // Drafting a notice writes nothing, so only mailing it is gated.
+  if (isDraftCall(call) && call.intent !== 'draft_notice' && !isFeatureInPlan(plan, 'assistant_writes')) {
+    const text = localize(
+      'アシスタントからの作成・登録は有料プランの機能です。「お金」タブからの手入力は、フリープランでも使えます。',
+      'Creating records through the assistant needs a paid plan. Entering them from the Money tab is free.',
+    );
+    return { blocks: [buildText(text), { type: 'upgrade' }] };
+  }
+  const unresolvedField = NAME_FIELDS.find((field) => field === gap?.field);
+  if (unresolvedField && !isDraftCall(call)) return { blocks: askForName(context, unresolvedField) };
+  return dispatchCall(context, call);
+}

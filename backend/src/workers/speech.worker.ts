@@ -1,0 +1,21 @@
+import workerpool from 'workerpool';
+import { createAudioDecoder } from '../adapters/speech/audioDecoder';
+import { loadSpeechEngine, type SpeechEngine } from '../adapters/speech/engine';
+import type { SpeechJob, SpeechResult } from '../adapters/speech/transcriber';
+
+/** -40 dBFS. The engine invents characters for audio that never gets this loud. */
+const MIN_PEAK_AMPLITUDE = 0.01;
+
+const decodeAudio = await createAudioDecoder();
+let recognizeSpeech: SpeechEngine | undefined;
+
+function run(job: SpeechJob): SpeechResult {
+  const samples = decodeAudio(job.audio);
+  if (!samples) return { isDecodable: false };
+  if (samples.every((sample) => Math.abs(sample) < MIN_PEAK_AMPLITUDE))
+    return { isDecodable: true, text: '' };
+  recognizeSpeech ??= loadSpeechEngine(job);
+  return { isDecodable: true, text: recognizeSpeech(samples) };
+}
+
+workerpool.worker({ run });

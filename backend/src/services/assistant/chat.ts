@@ -13,6 +13,7 @@ import {
 } from '../../repositories/chat';
 import type { Answer, ToolContext } from './answer';
 import { getKnownNames, loadDirectory } from './directory';
+import { LOCALIZERS } from './format';
 import { getReplyTo } from './history';
 import { chooseToolCall } from './interpreters';
 import { cancelAction } from './pendingActions';
@@ -71,7 +72,7 @@ export async function sendChatMessage(context: BusinessContext, request: ChatReq
     today,
     directory,
     gap: findGap(call, knownNames),
-    localize: (japanese, english) => (request.language === 'ja' ? japanese : english),
+    ...LOCALIZERS[request.language],
   };
   const answer = await runTool(toolContext, call);
 

@@ -7,7 +7,7 @@ import { toPdfFile } from '../../adapters/pdf';
 import type { BusinessContext } from '../../core/context';
 import { AppError } from '../../core/errors';
 import { getBusiness } from '../../repositories/businesses';
-import { buildAuditExport } from '../safety/auditExport';
+import { exportAuditFile } from '../safety/auditExport';
 import { type ExportTable, TABLE_LOADERS } from './exportTables';
 import { RECORD_LABELS } from './labels';
 
@@ -50,7 +50,7 @@ export async function buildExportFile(context: BusinessContext, query: ExportQue
   const { records, format, from, to, driverUserId = null } = query;
   const name = getExportName(query);
   if (records === 'roll_calls' || records === 'inspections' || records === 'trips') {
-    const file = await buildAuditExport(context, {
+    const file = await exportAuditFile(context, {
       type: AUDIT_TYPES[records],
       from,
       to,

@@ -1,11 +1,17 @@
 import { isMoneyMetric } from '@hakobicho/domain/assistant/metrics';
 import { countMonths, isWholeMonths } from '@hakobicho/domain/assistant/periods';
 import type { Metric } from '@hakobicho/domain/contract/assistant/blocks';
+import type { Language } from '@hakobicho/domain/contract/auth';
 import { formatPeriod, getMonthNumber, getYear, type Month, type Period } from '@hakobicho/domain/dates';
 import { formatNumber, formatYen } from '@hakobicho/domain/money';
 import type { ToolContext } from './answer';
 
 type Localizer = Pick<ToolContext, 'localize'>;
+
+export const LOCALIZERS: Record<Language, Localizer> = {
+  ja: { localize: (japanese) => japanese },
+  en: { localize: (_, english) => english },
+};
 
 const ENGLISH_MONTH = new Intl.DateTimeFormat('en-US', { month: 'short', timeZone: 'UTC' });
 

@@ -7,7 +7,7 @@ import {
 } from '@hakobicho/domain/assistant/tools';
 import { type Answer, buildChoices, buildText, type ToolContext } from '../answer';
 import { getExportName } from '../exportFiles';
-import { formatPeriodName } from '../format';
+import { formatPeriodName, LOCALIZERS } from '../format';
 import { RECORD_LABELS } from '../labels';
 import { resolveConditions } from './conditions';
 
@@ -37,11 +37,7 @@ export function answerExport(context: ToolContext, call: ToolCall<'export'>): An
 
   const { query, description, warnings } = resolveConditions(context, call, RECORD_FILTERS[records]);
   // Documents are always Japanese.
-  const printed = resolveConditions(
-    { ...context, localize: (japanese) => japanese },
-    call,
-    RECORD_FILTERS[records],
-  );
+  const printed = resolveConditions({ ...context, ...LOCALIZERS.ja }, call, RECORD_FILTERS[records]);
   const exportQuery = { ...query, records, format, conditions: printed.description };
   const [period, label] = [formatPeriodName(context, call), localize(...RECORD_LABELS[records])];
   const text = localize(

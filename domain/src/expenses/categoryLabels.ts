@@ -1,0 +1,25 @@
+import type { ExpenseCategory } from './categories';
+
+export const CATEGORY_LABELS: Record<ExpenseCategory, readonly [japanese: string, english: string]> = {
+  fuel: ['燃料費', 'Fuel'],
+  toll: ['高速代', 'Tolls'],
+  parking: ['駐車料金', 'Parking'],
+  travel: ['電車・タクシー・宿泊', 'Travel'],
+  repair: ['整備・修理', 'Repairs'],
+  lease: ['車両リース料', 'Vehicle lease'],
+  garage: ['月極駐車場', 'Garage rent'],
+  insurance: ['自動車保険', 'Vehicle insurance'],
+  vehicle_tax: ['軽自動車税・重量税', 'Vehicle tax'],
+  interest: ['ローンの利息', 'Loan interest'],
+  phone: ['通信費', 'Phone'],
+  supplies: ['消耗品・備品', 'Supplies'],
+  outsourcing: ['外注費', 'Outsourcing'],
+  fees: ['手数料・ロイヤリティ', 'Fees and royalty'],
+  entertainment: ['接待交際費', 'Entertainment'],
+  cargo_insurance: ['貨物保険', 'Cargo insurance'],
+  taxes: ['事業税・印紙など', 'Business taxes'],
+  wages: ['給料', 'Wages'],
+  other: ['その他', 'Other'],
+  social_insurance: ['国保・年金（所得控除）', 'Health insurance and pension'],
+  private: ['経費外（反則金・元本など）', 'Private (fines, principal)'],
+};

@@ -1,0 +1,85 @@
+import type { ChatMessage } from '@hakobicho/domain/contract/assistant/chat';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { FlatList } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
+import { Box, Row } from '../../components/Box';
+import { Notice } from '../../components/Notice';
+import { CONTENT_CLASSES } from '../../components/Screen';
+import { Spinner } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n/messages/assistant';
+import { tCommon } from '../../i18n/messages/common';
+import { useTheme } from '../../theme/useTheme';
+import { REPLY_BUBBLE_CLASSES } from './blocks/BlockView';
+import { MessageView, RequestBubble } from './MessageView';
+import type { Chat } from './useChat';
+
+function RetryNotice({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
+  return (
+    <Notice
+      tone="danger"
+      message={getErrorMessage(error)}
+      action={{ label: tCommon('retry'), onPress: onRetry }}
+    />
+  );
+}
+
+function UnansweredRequest({
+  text,
+  error,
+  onRetry,
+}: NonNullable<Chat['unanswered']> & { onRetry: () => void }): ReactNode {
+  return (
+    <Box className="gap-3">
+      <RequestBubble text={text} />
+      {error ? (
+        <RetryNotice error={error} onRetry={onRetry} />
+      ) : (
+        <Row className={[REPLY_BUBBLE_CLASSES, 'gap-2']}>
+          <Spinner />
+          <Text variant="caption">{t('answering')}</Text>
+        </Row>
+      )}
+    </Box>
+  );
+}
+
+export function MessageList({ chat }: { chat: Chat }): ReactNode {
+  const { history, messages, unanswered, isSending, sendRequest } = chat;
+  const { toStyle } = useTheme();
+  const listRef = useRef<FlatList<ChatMessage>>(null);
+
+  useEffect(() => {
+    if (isSending) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isSending]);
+
+  function loadOlderMessages(): void {
+    if (history.hasNextPage && !history.isFetching && !history.isError) void history.fetchNextPage();
+  }
+
+  // The list is inverted, so its header is at the bottom of the screen.
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={messages}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <MessageView message={item} onChoose={index === 0 && !isSending ? sendRequest : undefined} />
+      )}
+      onEndReached={loadOlderMessages}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={toStyle(CONTENT_CLASSES, 'grow justify-end')}
+      ListHeaderComponent={
+        unanswered && <UnansweredRequest {...unanswered} onRetry={() => sendRequest(unanswered.text)} />
+      }
+      ListFooterComponent={
+        <Box>
+          {history.isFetchingNextPage && <Spinner />}
+          {history.error && <RetryNotice error={history.error} onRetry={history.refetch} />}
+        </Box>
+      }
+    />
+  );
+}

@@ -8,7 +8,7 @@ import type { Scope } from '../database/scope';
 import { assignments } from '../models/assignments';
 import { invoices } from '../models/invoices';
 import { ledgerEntries } from '../models/ledger';
-import { type WorkRecordRow, workRecords } from '../models/workRecords';
+import { workRecords } from '../models/workRecords';
 import { filterLedger, filterWork, matchOptional, WORK_ASSIGNMENT_JOIN } from './assistantFigures';
 import { filterByTenant } from './records';
 
@@ -69,7 +69,9 @@ export function listWorkRows(
   scope: Scope,
   query: RecordQuery,
   limit: number,
-): Promise<Pick<WorkRecordRow, 'date' | 'driverUserId' | 'deliveries' | 'hours' | 'note'>[]> {
+): Promise<
+  Pick<typeof workRecords.$inferSelect, 'date' | 'driverUserId' | 'deliveries' | 'hours' | 'note'>[]
+> {
   const { date, driverUserId, deliveries, hours, note } = workRecords;
   return scope.db
     .select({ date, driverUserId, deliveries, hours, note })

@@ -1,4 +1,5 @@
 import type { NameField } from '../gaps';
+import { spellLetters, toRomaji } from './transliteration';
 
 // prettier-ignore
 const KANJI_VARIANTS: Record<string, string> = {
@@ -54,13 +55,14 @@ function listShortForms(field: NameField, name: string): string[] {
   return [/\d+-\d+$/.exec(core)?.[0] ?? '', ...model.split(' ')];
 }
 
-/** `key` as written, with its first word in kana, and all in kana. */
+/** `key` as written, partly or wholly in kana, and in romaji. */
 function listSpellings(key: string): string[] {
   const toReading = (word: string): string => READINGS[word] ?? word;
   const firstWordInKana = key.replace(READABLE_WORD, (word, index: number) =>
     index === 0 ? toReading(word) : word,
   );
-  return [key, firstWordInKana, key.replace(READABLE_WORD, toReading)];
+  const kana = key.replace(READABLE_WORD, toReading);
+  return [key, firstWordInKana, kana, toRomaji(kana), spellLetters(key), spellLetters(kana)];
 }
 
 export interface Alias {

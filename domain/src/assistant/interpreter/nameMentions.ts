@@ -1,6 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 import type { NameField } from '../gaps';
 import { findCategory } from './categories';
+import { CUES } from './cues';
+import { translateEnglishDates } from './englishDates';
 import {
   type Alias,
   CORPORATE_FORM,
@@ -10,6 +12,7 @@ import {
   TRADE_SUFFIX,
 } from './nameAliases';
 import { type Span, toSpan } from './spans';
+import { findKey, METRIC_NOUNS } from './vocabulary';
 
 export interface NameMention extends Span {
   /** The known name, or else the words as typed. */
@@ -25,6 +28,7 @@ const COMPANY_NAME = new RegExp(
   'u',
 );
 const HONORED_NAME = new RegExp(`${NAME_CHARACTER}{2,20}(?=さん|さま|様|くん|御中)`, 'u');
+const ENGLISH_NAME = /(?<=\b(?:to|for|from|did) )[A-Z][a-z]{2,}(?: [A-Z][a-z]+)*/;
 const COMMON_NOUN = /客|皆|疲|苦労|ドライバー|運転手|取引先|得意|荷主|元請|業者|会社$|屋$|スタッフ/;
 
 /** `names` from the most to the least similar to `typedName`. */
@@ -60,12 +64,19 @@ function findAliases(text: string, aliases: Alias[]): (Alias & Span)[] {
     .sort((first, second) => second.key.length - first.key.length);
 }
 
+function isVocabulary(words: string): boolean {
+  const isDate = translateEnglishDates(words) !== words;
+  return isDate || CUES.file.test(words) || Boolean(findCategory(words) ?? findKey(METRIC_NOUNS, words));
+}
+
 function findNameLikeSpan(text: string, field: NameField): Span | undefined {
   if (field === 'vehicle') return undefined;
   const company = field === 'client' ? COMPANY_NAME.exec(text) : null;
   if (company) return toSpan(company);
   const honored = HONORED_NAME.exec(text);
-  return honored && !COMMON_NOUN.test(honored[0]) ? toSpan(honored) : undefined;
+  if (honored && !COMMON_NOUN.test(honored[0])) return toSpan(honored);
+  const english = ENGLISH_NAME.exec(text);
+  return english && !isVocabulary(english[0]) ? toSpan(english) : undefined;
 }
 
 /** Finds which of `names` the NFKC `text` refers to, or else the words that look like such a name. */

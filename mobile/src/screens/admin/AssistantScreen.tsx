@@ -59,9 +59,11 @@ export function AssistantScreen(): ReactNode {
       footer={<Composer isSending={isSending} onSend={sendRequest} />}
     >
       {renderContent()}
-      <Sheet title={t('suggestions')} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
-        <Suggestions onSelect={sendSuggestion} disabled={isSuggestionDisabled} />
-      </Sheet>
+      {isSheetVisible && (
+        <Sheet title={t('suggestions')} onClose={() => setIsSheetVisible(false)}>
+          <Suggestions onSelect={sendSuggestion} disabled={isSuggestionDisabled} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

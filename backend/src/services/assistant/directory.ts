@@ -1,4 +1,5 @@
 import type { KnownNames, NameField } from '@hakobicho/domain/assistant/gaps';
+import { groupBy } from '@hakobicho/domain/collections';
 import type { Scope } from '../../database/scope';
 import { listNamedRecords, type NamedRecord } from '../../repositories/assistantDirectory';
 
@@ -6,11 +7,9 @@ import { listNamedRecords, type NamedRecord } from '../../repositories/assistant
 export type Directory = Record<NameField, NamedRecord[]>;
 
 function numberDuplicateNames(records: NamedRecord[]): NamedRecord[] {
-  const recordsByName = new Map<string, NamedRecord[]>();
-  for (const record of records)
-    recordsByName.set(record.name, [...(recordsByName.get(record.name) ?? []), record]);
+  const recordsByName = groupBy(records, ({ name }) => name);
   return records.map((record) => {
-    const namesakes = recordsByName.get(record.name) ?? [];
+    const namesakes = recordsByName.get(record.name) ?? [record];
     if (namesakes.length === 1) return record;
     const qualifier = `${namesakes.indexOf(record) + 1} ${record.detail.replace(/\s+/g, ' ')}`.trim();
     return { ...record, name: `${record.name}（${qualifier}）` };

@@ -7,15 +7,24 @@ import { toPdfFile } from '../../adapters/pdf';
 import type { BusinessContext } from '../../core/context';
 import { AppError } from '../../core/errors';
 import { getBusiness } from '../../repositories/businesses';
-import { exportAuditFile } from '../safety/auditExport';
+import { buildExportFile as buildAuditFile, planExport } from '../safety/auditExport';
 import { type ExportTable, TABLE_LOADERS } from './exportTables';
 import { RECORD_LABELS } from './labels';
 
-const MAX_ROW_COUNTS = { csv: 100_000, pdf: 10_000 };
+/** A larger file would not arrive within the app's request timeout. */
+const MAX_ROW_COUNTS = { csv: 100_000, pdf: 5000 };
 const AUDIT_TYPES = { roll_calls: 'roll_call', inspections: 'inspection', trips: 'trip' } as const;
 
 export function getExportName({ records, from, to }: ExportQuery): string {
   return `${RECORD_LABELS[records][0]}_${from}_${to}`;
+}
+
+function assertWithinLimit(format: ExportQuery['format'], rowCount: number): void {
+  if (rowCount <= MAX_ROW_COUNTS[format]) return;
+  throw new AppError(
+    'assistant_export_too_large',
+    `A ${format} export is limited to ${MAX_ROW_COUNTS[format]} rows`,
+  );
 }
 
 function buildTableDocument(query: ExportQuery, businessName: string, table: ExportTable): PrintedDocument {
@@ -50,24 +59,17 @@ export async function buildExportFile(context: BusinessContext, query: ExportQue
   const { records, format, from, to, driverUserId = null } = query;
   const name = getExportName(query);
   if (records === 'roll_calls' || records === 'inspections' || records === 'trips') {
-    const file = await exportAuditFile(context, {
-      type: AUDIT_TYPES[records],
-      from,
-      to,
-      format,
-      driverUserId,
-    });
-    return { ...file, name: `${name}.${format}` };
+    const plan = await planExport(context, { type: AUDIT_TYPES[records], from, to, format, driverUserId });
+    assertWithinLimit(format, plan.recordCount);
+    return { ...(await buildAuditFile(context, plan)), name: `${name}.${format}` };
   }
 
-  const maxRowCount = MAX_ROW_COUNTS[format];
-  const table: ExportTable = await TABLE_LOADERS[records](context, query, maxRowCount + 1);
-  if (table.rows.length > maxRowCount)
-    throw new AppError('assistant_export_too_large', `A ${format} export is limited to ${maxRowCount} rows`);
+  const table: ExportTable = await TABLE_LOADERS[records](context, query, MAX_ROW_COUNTS[format] + 1);
+  assertWithinLimit(format, table.rows.length);
   if (format === 'csv') {
     const header = [...Object.keys(table.textColumns), ...table.numberColumns];
     return toCsvFile(name, [header, ...table.rows.map(({ texts, numbers }) => [...texts, ...numbers])]);
   }
   const business = await getBusiness(context);
-  return toPdfFile(name, await context.pdf.render(buildTableDocument(query, business.name, table)));
+  return toPdfFile(name, await context.pdf.renderReport(buildTableDocument(query, business.name, table)));
 }

@@ -28,7 +28,10 @@ const MONTH = `\\d{1,2}ヶ月前|\\d{1,2}月|${Object.keys({ ...MONTH_OFFSETS, .
 const DAY = `\\d{1,2}日(?!間)|${Object.keys(DAY_RANGES).join('|')}`;
 
 export const YEAR_PATTERN = new RegExp(`(?<!\\d)(${YEAR})(?:の?1年間?)?`, 'g');
-export const MONTH_PATTERN = new RegExp(`(?<!\\d)(?:(${YEAR})[の ]?)?(${MONTH})(?:の?(${DAY}))?`, 'g');
+export const MONTH_PATTERN = new RegExp(
+  `(?<!\\d)(?:(${YEAR})(?:の暮れ)?[の、 ]?)?(${MONTH})(?:の?(${DAY}))?`,
+  'g',
+);
 
 function parseYear(expression: string, today: Day): number {
   const offset = YEAR_OFFSETS[expression];

@@ -39,6 +39,9 @@ function findPeriodPair(request: ParsedRequest, contextPeriod: Period | undefine
 
   const period = first ?? contextPeriod ?? getMonthPeriod(getMonth(today));
   if (/昨対|前年/.test(text)) return [period, shiftByMonths(period, -12)];
+  // 11月から12月で増えた compares the two ends of the range.
+  if (first && /月から.*月(で|にかけ|は)/.test(text))
+    return [getMonthPeriod(getMonth(first.to)), getMonthPeriod(getMonth(first.from))];
   const isBaseline = /■(と|より|比|に比|から|に対)|(with|to|than|vs\.?|versus|against|from) ■/i.test(words);
   if (first && isBaseline && periodMentions.length === 1) {
     const current = contextPeriod ?? getCurrentPeriodLike(first, today);

@@ -1,7 +1,7 @@
 import type { Metric } from '../../contract/assistant/blocks';
 import { getMonth, getMonthPeriod, getYear, type Period } from '../../dates';
 import { METRIC_DIMENSIONS } from '../metrics';
-import { getMonthsEndingAt } from '../periods';
+import { getMonthsEndingAt, getPrecedingPeriod, shiftByMonths } from '../periods';
 import type { Dimension, FigureCall, Filters, Interval } from '../tools';
 import { findComparedPeriods } from './comparisons';
 import { CUES } from './cues';
@@ -27,9 +27,10 @@ const findDimension = ({ words, repeatedField }: ParsedRequest): Dimension | und
 /** The kind of answer that the request asks for in so many words. */
 export function findPresentation(request: ParsedRequest): FigureCall['intent'] | undefined {
   const { words, periods, repeatedField } = request;
-  const isCompared = CUES.compare.test(words);
+  // 増減をグラフで asks for a chart over time.
+  const isCompared = (CUES.chart.test(words) ? CUES.explicitCompare : CUES.compare).test(words);
   if (findKey(INTERVAL_WORDS, words)) return 'trend';
-  const isSplit = CUES.breakdown.test(words) || /どの(?!くらい|ぐらい|位)/.test(words);
+  const isSplit = CUES.breakdown.test(words) || /どの(?!くらい|ぐらい|位)|で(まとめ|集計)|単位/.test(words);
   if (repeatedField || (findDimension(request) && (isSplit || (isCompared && periods.length < 2))))
     return 'breakdown';
   if (isCompared && (periods.length === 2 || !CUES.trend.test(words)))
@@ -71,12 +72,22 @@ function getDefaultTrendPeriod({ today }: ParsedRequest, interval: Interval | un
   return getMonthsEndingAt(getMonth(today), interval === 'day' ? 1 : 6);
 }
 
+/** In a follow-up, 前の月 and 前の年 are relative to the previous answer. */
+function findStatedPeriod(request: ParsedRequest, previous: FigureCall | undefined): Period | undefined {
+  const isRelative = request.periods.length === 1 && !CUES.compare.test(request.words);
+  const unit = isRelative ? /前([月年週])/.exec(request.text)?.[1] : undefined;
+  if (!previous || !unit) return getOverallPeriod(request);
+  return unit === '年' ? shiftByMonths(previous, -12) : getPrecedingPeriod(previous);
+}
+
 /** Builds a query for figures. An elliptical request takes what it leaves out from `previous`. */
 export function buildFigureCall(request: ParsedRequest, previous: FigureCall | undefined): FigureCall {
   const { words, today } = request;
   const statedMetric = findMetric(request);
-  const statedPeriod = getOverallPeriod(request);
-  const isElliptical = statedMetric ? !statedPeriod && CUES.followUp.test(words) : true;
+  const statedPeriod = findStatedPeriod(request, previous);
+  const isElliptical = statedMetric
+    ? !statedPeriod && (CUES.followUp.test(words) || /^(\p{sc=Han}+|\w+)\??$/u.test(words))
+    : true;
   const context = isElliptical ? previous : undefined;
   const contextPeriod = context && { from: context.from, to: context.to };
 

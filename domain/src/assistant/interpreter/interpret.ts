@@ -39,6 +39,16 @@ function reviseDraft(request: ParsedRequest, draft: DraftCall): DraftCall {
   }
 }
 
+function isDateReply(request: ParsedRequest, draft: DraftCall): boolean {
+  const namesDateField = /日付|期限|期日|払い|発行日|入金日|\b(date|dated|due|was)\b/i.test(request.words);
+  return (
+    draft.intent === 'draft_notice' ||
+    namesDateField ||
+    CUES.correction.test(request.words) ||
+    isFragment(request)
+  );
+}
+
 function continuesDraft(
   request: ParsedRequest,
   topic: Topic | undefined,
@@ -48,7 +58,8 @@ function continuesDraft(
   const { words, names, category } = request;
   // 山本運輸にも starts a second draft.
   if (/■(さん|様)?(に|から)も/.test(words)) return false;
-  if (!topic) return true;
+  // A date in an unrelated remark, such as 明日は休みだ, must not change the draft.
+  if (!topic) return request.periods.length === 0 || hasPrice(words) || isDateReply(request, draft);
   const isOpen = hasGap || CUES.correction.test(words);
   if (topic === draft.intent)
     return isOpen || (!category && !names.client && /にして|\basset\b/i.test(words));

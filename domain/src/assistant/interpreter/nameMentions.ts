@@ -28,6 +28,8 @@ const COMPANY_NAME = new RegExp(
   'u',
 );
 const HONORED_NAME = new RegExp(`${NAME_CHARACTER}{2,20}(?=さん|さま|様|くん|御中)`, 'u');
+const NAME_ENDING =
+  /^(?![様宛殿分今先去昨来未]|御中|一昨|令和|請求|入金|配送料|催促)(\p{sc=Han}{2}|[ァ-ー]+)/u;
 const ENGLISH_NAME = /(?<=\b(?:to|for|from|did) )[A-Z][a-z]{2,}(?: [A-Z][a-z]+)*/;
 const COMMON_NOUN = /客|皆|疲|苦労|ドライバー|運転手|取引先|得意|荷主|元請|業者|会社$|屋$|スタッフ/;
 
@@ -101,8 +103,9 @@ export function findNameMention(text: string, field: NameField, names: string[])
   const [best = longest, rival] = exact.length > 0 ? exact : tied;
   if (field === 'client' && best.isShortForm) {
     // 山田 followed by another trade word may be another company.
-    const ending = new RegExp(`^(${TRADE_SUFFIX.source}|[ァ-ー]+)`).exec(text.slice(best.end))?.[0];
-    if (ending) return resolveLoosely({ start: best.start, end: best.end + ending.length });
+    const ending = NAME_ENDING.exec(text.slice(best.end))?.[0];
+    if (ending && !isVocabulary(ending))
+      return resolveLoosely({ start: best.start, end: best.end + ending.length });
   }
   return toMention(best, rival ? undefined : best.name);
 }

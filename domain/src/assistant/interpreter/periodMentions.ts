@@ -79,5 +79,7 @@ export function findPeriodMentions(text: string, today: Day): PeriodMention[] {
         : resolveSingle(text, expression, today, previous),
     );
   });
-  return mentions;
+  // In 今月の売上、今日まで, today is no second period.
+  const isAsOfToday = ({ start }: Span): boolean => /^今日(まで|の?時点|現在)/.test(text.slice(start));
+  return mentions.length > 1 ? mentions.filter((mention) => !isAsOfToday(mention)) : mentions;
 }

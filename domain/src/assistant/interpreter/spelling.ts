@@ -3,6 +3,7 @@
 const SPELLINGS: Record<string, RegExp> = {
   一昨日: /おととい|おとつい/g, 一昨年: /おととし/g, 先々月: /せんせんげつ|先先月|前々月/g, 先々週: /せんせんしゅう|先先週/g,
   今日: /きょう|本日|今朝|けさ|今夜/g, 昨日: /きのう|昨夜|昨晩/g, 明日: /あした/g, 明後日: /あさって/g,
+  '1月1日': /元日|元旦/g, '12月31日': /大晦日|大みそか/g, 月別: /1[ヶケかカヵ]月(ずつ|ごと)/g,
   今週: /こんしゅう/g, 先週: /せんしゅう/g, 来週: /らいしゅう/g,
   今月: /こんげつ|コンゲツ|当月/g, 先月: /せんげつ|センゲツ/g, 再来月: /翌々月/g, 来月: /らいげつ|翌月/g,
   今年: /ことし|本年度?|今年度|今期/g, 去年: /きょねん|さくねん|(?<!一)昨年度?|前年度|前期/g,
@@ -21,11 +22,14 @@ const SPELLINGS: Record<string, RegExp> = {
   '〜': /[~–—]/g, '×': /[*✕]|(?<![a-z])x(?= ?\d)|(かける|掛ける)(?= ?\d)/gi,
 };
 
-const FILLER = /えー+っ?と|えっと|ええと|あのー+|うーん/g;
+const FILLER = /えー+っ?と|えっと|ええと|あのー+|うーん|(すみ|すい|申し訳あり|申し訳ござい)ません/g;
+/** 教えてもらえませんか is a plain request, while 払ってもらえない is a complaint. */
+const POLITE_ENDING =
+  /(?<=[てで])(?<!(払っ|入金し)て|込んで)(もらえ|いただけ|頂け|くれ|ください)(ない|ません|ます|る)(でしょう|です)?(かな|か)?\??|(?<=登録|記録|作成|お願い)でき(る|ます)(かな|か)?\??/g;
 
 export function normalizeSpelling(text: string): string {
   return Object.entries(SPELLINGS).reduce(
     (result, [spelling, variants]) => result.replace(variants, spelling),
-    text.replace(FILLER, ''),
+    text.replace(FILLER, '').replace(POLITE_ENDING, ''),
   );
 }

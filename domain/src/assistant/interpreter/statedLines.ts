@@ -96,6 +96,9 @@ export function parseStatedLines(text: string): StatedLine[] {
     const runningTotal = sumBy(lines, (line) => calculatePrice(line.qty, line.unitPrice));
     if (index > 0 && price === runningTotal && /合?計|=|total|^で$/i.test(before)) return;
 
+    // Tax is calculated from the lines, so a stated tax is not one of them.
+    if (index > 0 && /消費税[はが ]?$/.test(before)) return;
+
     const label = before.split(SEPARATOR).at(-1) ?? '';
     const isDiscount =
       /値引|割引|マイナス|discount|[-▲]$/i.test(label) || /^ ?(の?値引|引き|discount)/i.test(after);

@@ -13,15 +13,17 @@ function isQuestion({ words }: ParsedRequest): boolean {
 
 function isNotice({ words, category }: ParsedRequest): boolean {
   const kind = findKey(NOTICE_WORDS, words);
+  if (/必要な|すべき|ほうがいい/.test(words)) return false;
   if (CUES.notice.test(words))
     return kind !== undefined || !(CUES.invoice.test(words) || CUES.file.test(words) || category);
   return (
     kind !== undefined &&
-    /\b(write|tell (?!me)|let .* know|draft an? (price|clos))|文を|ように?(言|頼|お願)/i.test(words)
+    /\b(write|tell (?!me)|let .* know|draft an? (price|clos))|文を|って言|ように?(言|頼|お願)/i.test(words)
   );
 }
 
 function isMissingRollCalls({ words }: ParsedRequest): boolean {
+  if (/点呼を?(登録|記録|入力)(して(?!な|い|る)|したい|する)/.test(words)) return false;
   if (!RECORD_WORDS.roll_calls.test(words) || CUES.csv.test(words) || CUES.pdf.test(words)) return false;
   return CUES.missing.test(words) || !(CUES.file.test(words) || /記録|簿|\b(records?|logs?)\b/i.test(words));
 }
@@ -39,9 +41,14 @@ function isPayment(request: ParsedRequest): boolean {
   if (!CUES.payment.test(words) || /経費/.test(words)) return false;
   if (category && !names.client && !/入金/.test(words)) return false;
   // 山田運送に振り込んだ is money going out, and 振込期限 belongs to an invoice.
-  if (/に.*振り込[んみ]|(入金|振込)(期限|期日)|\bpayment due\b/i.test(words)) return false;
+  if (/に.*振り込[んみ]|(入金|振込)(期限|期日)|までに?(入金|振込)|\bpayment due\b/i.test(words)) return false;
   if (CUES.invoice.test(words) && CUES.create.test(words) && !CUES.record.test(words)) return false;
-  if (CUES.unpaid.test(words)) return false;
+  if (
+    CUES.unpaid.test(words.replace(/未(入金|払い?|回収)(だった|分|の)/, '')) ||
+    CUES.pastQuestion.test(words)
+  )
+    return false;
+  if (CUES.unpaid.test(words) && !hasPrice(words)) return false;
   if (CUES.record.test(words)) return !CUES.question.test(words);
   const hasPayer =
     Boolean(names.client ?? invoiceNumber) && !findKey(METRIC_NOUNS, words) && !/from ■/i.test(words);
@@ -52,6 +59,7 @@ function isPayment(request: ParsedRequest): boolean {
 function isInvoice(request: ParsedRequest): boolean {
   const { words, names } = request;
   if (/未請求|請求漏れ|請求してい?ない|\bun(billed|invoiced)\b/i.test(words)) return true;
+  if (names.client && hasPrice(words) && /配送料|運賃|運送料|チャーター|宅配|日当/.test(words)) return true;
   if (
     !CUES.invoice.test(words) ||
     /(phone|mobile|gas|fuel|repair|internet|insurance) bill|請求が(来|き|届)/i.test(words)
@@ -69,6 +77,7 @@ function isExpense(request: ParsedRequest): boolean {
   const { words, category } = request;
   const hasSubject =
     category !== undefined || METRIC_NOUNS.expenses.test(words) || /レシート|領収書/.test(words);
+  if (CUES.pastQuestion.test(words) || CUES.plan.test(words)) return false;
   const isCommand = CUES.record.test(words) && !CUES.question.test(words);
   if (!hasPrice(words)) {
     const isReport = /(払っ|買っ|給油し|入れ)た$/.test(words) && !isQuestion(request);
@@ -79,7 +88,9 @@ function isExpense(request: ParsedRequest): boolean {
 }
 
 function isUnpaid({ words }: ParsedRequest): boolean {
-  return CUES.unpaid.test(words) && !(hasPrice(words) && CUES.create.test(words));
+  return (
+    (CUES.unpaid.test(words) || /催促|督促/.test(words)) && !(hasPrice(words) && CUES.create.test(words))
+  );
 }
 
 /** A question about payments or invoices that names no figure, such as 山田運送から入金あった？ */
@@ -91,6 +102,7 @@ function isPaymentStatus({ words }: ParsedRequest): boolean {
 
 function isFigures(request: ParsedRequest): boolean {
   const { words } = request;
+  if (CUES.plan.test(words)) return false;
   if (findMetric(request) || CUES.overview.test(words)) return true;
   // Question words alone, as in あなたは誰, ask for no figure.
   const withoutQuestionWords = words.replace(

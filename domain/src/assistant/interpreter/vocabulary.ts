@@ -13,8 +13,8 @@ export const METRIC_NOUNS: Record<Metric, RegExp> = {
   profit:
     /利益|儲|粗利|純益|損益|収支|黒字|赤字|手取り|手残り|所得(?!税)|\b(profit\w*|net income|bottom line|margin|loss|p&l|take[ -]home)\b/i,
   sales:
-    /売上|収入|収益|[月年日][商収]|水揚げ|請求(総?額|金額)|\b(sales|revenues?|turnover|income|earnings|takings)\b/i,
-  expenses: /経費|支出|出費|費用|コスト|\b(expenses?|costs?|spending|expenditures?|outgoings)\b/i,
+    /売上|収入|収益|[月年日][商収]|水揚げ|の上がり|取引[額高]|報酬|請求(総?額|金額)|\b(sales|revenues?|turnover|income|earnings|takings)\b/i,
+  expenses: /経費|出てい?った|支出|出費|費用|コスト|\b(expenses?|costs?|spending|expenditures?|outgoings)\b/i,
   distance: /距離|走行|何キロ|なんキロ|キロ数|何km|\b(distance|mileage|kilomet\w+|kms?|miles)\b/i,
   hours: /時間|\bhours?\b/i,
   deliveries: /個数|件数|何個|何件|なんこ|配達|配送数|配完|\b(deliveries|parcels|packages)\b/i,
@@ -35,8 +35,10 @@ export const DIMENSION_NOUNS: Record<Dimension, RegExp> = {
   client:
     /取引先|得意先?|顧客|客先?|荷主|請求先|元請け?|会社|相手先?|\b(clients?|customers?|compan(y|ies))\b/i,
   category: /科目|費目|項目|種類|種別|用途|カテゴリー?|ジャンル|\b(categor(y|ies)|types?)\b/i,
-  driver: /ドライバー?|運転[手者]|配達員|スタッフ|メンバー|担当者?|個?人(?=別|ごと)|\b(drivers?|person)\b/i,
-  vehicle: /車[両輌]|(?<![駐洗電動傭台])車(?![検庫])|クルマ|\b(vehicles?|vans?|cars?|trucks?)\b/i,
+  driver:
+    /ドライバー?|運転[手者]|配達員|スタッフ|メンバー|担当者?|[一1]人(ひとり|一人|ずつ)|みんな|個?人(?=別|ごと)|\b(drivers?|person)\b/i,
+  vehicle:
+    /車[両輌]|(?<![駐洗電動傭台])車(?![検庫])|クルマ|1台(ずつ|ごと)|\b(vehicles?|vans?|cars?|trucks?)\b/i,
 };
 
 export const INTERVAL_WORDS: Record<Interval, RegExp> = {
@@ -62,7 +64,8 @@ export const NOTICE_WORDS: Record<NoticeKind, RegExp> = {
   address_change: /移転|住所|引っ?越|\b(address|moving|moved|relocat\w+)\b/i,
   price_change:
     /値上|値下|改定|(料金|運賃|単価|価格|値段).{0,8}(変更|変わ|見直|上げ|上が|アップ)|\b(prices?|pricing|rates?|fares?)\b/i,
-  closure: /休業|休み|休む|休暇|休止|連休|運休|\b(clos(ure|ed|ing)|holidays?|vacation|(days?|time) off)\b/i,
+  closure:
+    /休業|休み|休む|休暇|休止|連休|年末年始|お盆|ゴールデンウィーク|運休|\b(clos(ure|ed|ing)|holidays?|vacation|(days?|time) off)\b/i,
   thanks: /お礼|御礼|礼状|感謝|\bthank/i,
   apology: /詫び|おわび|謝罪|\bapolog/i,
   payment_reminder:

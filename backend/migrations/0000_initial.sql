@@ -78,6 +78,37 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_business_id_user_id_pk" PRIMARY KEY("business_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"request_id" uuid,
+	"tool_call" jsonb,
+	"file_source" jsonb,
+	CONSTRAINT "chat_messages_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "chat_messages_businessId_requestId_unique" UNIQUE("business_id","request_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pending_actions" (
+	"business_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"message_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"payload" jsonb NOT NULL,
+	"status" text DEFAULT 'proposed' NOT NULL,
+	"is_complete" boolean NOT NULL,
+	"failure_code" text,
+	"record_id" uuid,
+	CONSTRAINT "pending_actions_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "pending_actions_businessId_messageId_unique" UNIQUE("business_id","message_id")
+);
+--> statement-breakpoint
 CREATE TABLE "clients" (
 	"business_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -708,6 +739,10 @@ ALTER TABLE "audit_export_jobs" ADD CONSTRAINT "audit_export_jobs_business_id_bu
 ALTER TABLE "audit_export_jobs" ADD CONSTRAINT "audit_export_jobs.user_id" FOREIGN KEY ("business_id","user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages.user_id" FOREIGN KEY ("business_id","user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_actions" ADD CONSTRAINT "pending_actions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_actions" ADD CONSTRAINT "pending_actions.message_id" FOREIGN KEY ("business_id","message_id") REFERENCES "public"."chat_messages"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections.driver_user_id" FOREIGN KEY ("business_id","driver_user_id") REFERENCES "public"."memberships"("business_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -774,6 +809,7 @@ ALTER TABLE "work_records" ADD CONSTRAINT "work_records.income_id" FOREIGN KEY (
 ALTER TABLE "work_records" ADD CONSTRAINT "work_records.statement_id" FOREIGN KEY ("business_id","statement_id") REFERENCES "public"."payment_statements"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_business_id_user_id_created_at_id_index" ON "chat_messages" USING btree ("business_id","user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "clients_business_id_name_id_index" ON "clients" USING btree ("business_id","name","id");--> statement-breakpoint
 CREATE INDEX "contracts_business_id_created_at_id_index" ON "contracts" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "contracts_counterparty_email_sent_at_public_id_index" ON "contracts" USING btree ("counterparty_email","sent_at","public_id");--> statement-breakpoint

@@ -13,11 +13,11 @@ export const CATEGORY_WORDS: Record<ExpenseCategory, RegExp> = {
   garage: /月極|月ぎめ|月決め|車庫|ガレージ|地代|家賃|\b(garage|monthly parking)\b/i,
   lease: /リース|レンタカー|レンタル|\b(leas(e|ing)|rental)\b/i,
   interest: /利息|利子|金利|\binterest\b/i,
-  parking: /駐車|パーキング|コインパ|タイムズ|\bparking\b/i,
+  parking: /駐車|パーキング|コインパ|\bparking\b/i,
   toll: /高速|有料道路|通行料|首都高|(?<![a-z])ETC(?![a-z.])|\b(tolls?|highway|expressway)\b/i,
   repair:
     /修理|修繕|整備|車検|オイル|タイヤ|スタッドレス|パンク|(?<!モバイル)バッテリー|ワイパー|ブレーキ|板金|メンテ|点検[代費料]|\b(repairs?|maintenance|oil|t[iy]res?|brakes?|servicing)\b/i,
-  fuel: /ガソリン|ガス代|ガソ代|給油|燃料|軽油|レギュラー|ハイオク|満タン|(?<!スマホ)スタンド|ENEOS|エネオス|出光|コスモ石油|リットル|リッター|油代|\b(fuel|gas|gasoline|petrol|diesel|refuel\w*|fill(ed)?[ -]up)\b/i,
+  fuel: /ガソリン|ガス代|ガソ代|給油|燃料|軽油|レギュラー|ハイオク|満タン|(?<!スマホ)スタンド|リットル|リッター|油代|\b(fuel|gas|gasoline|petrol|diesel|refuel\w*|fill(ed)?[ -]up)\b/i,
   supplies:
     /消耗品|備品|軍手|手袋|台車|テープ|文房具|文具|事務用品|用紙|インク|[段ダ]ン?ボール|梱包|作業[着服]|安全靴|工具|ロープ|ホルダー|充電器|ケーブル|パソコン|プリンター?|ドラレコ|ドライブレコーダー|カーナビ|ボールペン|\b(supplies|gloves|stationery|tape|trolley|equipment|laptop)\b/i,
   phone:
@@ -32,4 +32,13 @@ export const CATEGORY_WORDS: Record<ExpenseCategory, RegExp> = {
   other: /雑費|その他|洗車|\b(misc\w*|car wash|other)\b/i,
 };
 
-export const findCategory = (text: string): ExpenseCategory | undefined => findKey(CATEGORY_WORDS, text);
+/** Chains whose name implies the category when the request gives none. */
+const VENDOR_NAMES: Partial<Record<ExpenseCategory, RegExp>> = {
+  fuel: /ENEOS|エネオス|出光|コスモ石油|宇佐美/i,
+  parking: /タイムズ|リパーク/,
+  toll: /NEXCO|ネクスコ/i,
+};
+
+export function findCategory(text: string): ExpenseCategory | undefined {
+  return findKey(CATEGORY_WORDS, text) ?? findKey(VENDOR_NAMES, text);
+}

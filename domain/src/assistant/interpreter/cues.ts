@@ -1,7 +1,7 @@
 /** Words that signal what the user wants done. */
 export const CUES = {
   declined:
-    /(?<!て|てい|忘れ)ないで(?!す|しょ)|(登録|記録|計上|請求|作成|経費に)は?し(ない|ません)|作らない|(?<!じゃ|で)なくても?(いい|よい|良い|大丈夫|結構)|するな|不要|いらない|要らない|やめ[てるとま]|中止|キャンセル(?!料)|なしで?$|^いいえ|\b(don'?t|do not|never ?mind|cancel|no need|forget it|stop)\b/i,
+    /(?<!て|てい|忘れ)ないで(?!す|しょ)|(登録|記録|計上|請求|作成|経費に)は?し(ない|ません)|作らない|(登録|入力|計上)済み?(です|だ|$)|\bi already\b|(?<!じゃ|で)なくても?(いい|よい|良い|大丈夫|結構)|するな|不要|いらない|要らない|やめ[てるとま]|中止|キャンセル(?!料)|なしで?$|^いいえ|\b(don'?t|do not|never ?mind|cancel|no need|forget it|stop)\b/i,
   destructive:
     /消し(?=[てたと])|消す|消去|けして|削除|取り?消|無効|破棄|リセット|初期化|\b(delete|remove|erase|void|wipe|undo|reset)\b/i,
   correction:
@@ -27,18 +27,18 @@ export const CUES = {
   spent: /払っ|払い|買っ|購入|かかっ|かかり|使っ|\b(paid|spent|bought)\b/i,
 
   notice:
-    /催促|督促|リマイン|お知らせ|に.*知らせ|案内|通知|文面|文章|文書|手紙|メール|挨拶|礼状|お礼|詫び|連絡|伝え|値上|改定|\b(remind\w*|notice|letter|announce\w*|notify|e-?mail|chase|note to|message|apology|inform)\b/i,
+    /催促|督促|リマイン|お知らせ|に.*知らせ|案内|通知|告知|アナウンス|文面|文章|文書|手紙|メール|挨拶|礼状|お礼|詫び|連絡|伝え|値上|改定|\b(remind\w*|notice|letter|announce\w*|notify|e-?mail|chase|note to|message|apology|inform)\b/i,
   file: /csv|pdf|エクセル|excel|xlsx|スプレッドシート|ダウンロード|出力|書き出|エクスポート|印刷|プリントア?|ファイル|記録簿|帳票|監査|表計算|データ[がをで]?(ほし|欲し|ちょうだい|ください|出)|\b(export|download|print|spreadsheet|file)\b/i,
   csv: /csv|エクセル|excel|xlsx|スプレッドシート|表計算|spreadsheet/i,
   pdf: /pdf|印刷|プリント|紙|\bprint/i,
   missing:
     /漏れ|抜け|忘れ|不備|欠け|されて|未|まだ|ない|ません|済|\b(miss\w*|forg[eo]t\w*|skip\w*|without|yet|not|gaps?)\b|n't/i,
-  invoice: /請求|インボイス|\b(invoice|bill)\b/i,
+  invoice: /請求|インボイス|\b(invoice|bill)\b|\bcharge ■/i,
   unbilled: /未請求|請求漏れ|請求し(てい?ない|忘れ)|稼働|実績|\b(unbilled|uninvoiced|work)\b/i,
   payment:
-    /入金|着金|振り?込(?!手数料|先)|受け?取|受領|回収|もらっ|貰っ|支払われ|払ってくれ|消し?込|から.*(入っ|支払)|■.*(が|から).*払|\b(payments?|receiv\w+|deposit\w*|transferred|got paid|paid (me|us)|as paid)\b|■ (has |just )?(paid|sent)|\bfrom ■/i,
+    /入金|着金|振り?込(?!手数料|先)|受け?取|受領|回収|もら[っい]|貰[っい]|いただ(き|い)|頂(き|い)|■.*円が? ?入[っり]|支払われ|払ってくれ|消し?込|から.*(入っ|支払)|■.*(が|から).*払|\b(payments?|receiv\w+|deposit\w*|transferred|got paid|paid (me|us)|as paid)\b|■ (has |just )?(paid|sent)|\bfrom ■/i,
   unpaid:
-    /未入金|未回収|ツケ|残高|残金|取りっぱぐれ|取りこぼし|これから入|入る予定|未払|未収|未納|未決済|売掛|滞納|延滞|滞って|(入金|支払い?|振込|回収)(待ち|予定|漏れ|状況)|(入金|払|振り?込|回収|もらって|代金|お金).{0,10}(ない|ません|まだ|遅れ|遅い)|(期限|期日).{0,3}(切れ|過ぎ|すぎ|超|越)|\b(unpaid|overdue|outstanding|owe[sd]?|owing|receivables?|past due|late|awaiting|unsettled)\b|(n't|not|yet to) (\w+ )?pa(id|y)/i,
+    /未入金|未回収|ツケ|残高|残金|取りっぱぐれ|取りこぼし|これから入|入る予定|未払|未収|未納|未決済|売掛|滞納|延滞|滞って|(入金|支払い?|振込|回収)(待ち|予定|漏れ|状況)|請求.*(残って|入ってい?ない)|(入金|払|振り?込|回収|もらって|代金|お金).{0,10}(ない|ません|まだ|遅れ|遅い)|(期限|期日).{0,3}(切れ|過ぎ|すぎ|超|越)|\b(unpaid|overdue|outstanding|owe[sd]?|owing|receivables?|past due|late|awaiting|unsettled)\b|(n't|not|yet to) (\w+ )?pa(id|y)/i,
   overdue: /滞納|延滞|遅れ|(期限|期日).{0,3}(切れ|過ぎ|すぎ|超|越)|\b(overdue|past due|late)\b/i,
 
   compare:
@@ -46,7 +46,7 @@ export const CUES = {
   explicitCompare: /比較|比べ|対比|より|(?<![a-z])vs(?![a-z])|\b(compar\w+|versus|against|than)\b/i,
   yearOnYear: /前年同[月期週]|昨対|(去年|前年|1年前)の?同じ?(時期|期間|[月期週])/,
   trend:
-    /推移|変遷|動いて|トレンド|傾向|変化|動き|移り変わり|時系列|流れ|\b(trends?|trending|over time|history)\b/i,
+    /推移|変遷|上がり下がり|浮き沈み|変動|動いて|トレンド|傾向|変化|動き|移り変わり|時系列|流れ|\b(trends?|trending|over time|history)\b/i,
   chart: /グラフ|チャート|図[でに]|可視化|\b(chart|graph|plot|visuali[sz]e)\b/i,
   breakdown:
     /内訳|(?<!税)別|ごと|毎(?!度)|ずつ|ひとり|一人一人|円グラフ|多い|多かっ|ランキング|順(?!調)|一番|最も|最多|上位|トップ|ベスト|割合|比率|構成|それぞれ|分け|各|何に|なにに|どこ|誰|だれ|中身|\b(break\w*|broken|split|pie|by|per|each|top|most|biggest|largest|best|rank\w*|which|who|where)\b/i,

@@ -1,6 +1,6 @@
 import { formatNumber } from '../../money';
 import type { ToolCall } from '../tools';
-import { CATEGORY_WORDS, findCategory } from './categories';
+import { CATEGORY_WORDS } from './categories';
 import type { ParsedRequest } from './request';
 import { hasPrice, parseSingleAmount } from './statedLines';
 import { findKey, NOTICE_WORDS } from './vocabulary';
@@ -24,7 +24,8 @@ function findVendor(original: string): string | undefined {
     .map(([, vendor = '']) => vendor)
     .find(
       (vendor) =>
-        !NOT_A_VENDOR.test(vendor) && (!findCategory(vendor) || /(タイムズ|スタンド|館|店|屋)$/.test(vendor)),
+        !NOT_A_VENDOR.test(vendor) &&
+        (!findKey(CATEGORY_WORDS, vendor) || /(スタンド|館|店|屋)$/.test(vendor)),
     );
 }
 

@@ -28,15 +28,20 @@ const findDimension = ({ words, repeatedField }: ParsedRequest): Dimension | und
 export function findPresentation(request: ParsedRequest): FigureCall['intent'] | undefined {
   const { words, periods, repeatedField } = request;
   // 増減をグラフで asks for a chart over time.
-  const isCompared = (CUES.chart.test(words) ? CUES.explicitCompare : CUES.compare).test(words);
+  const isOverTime = CUES.chart.test(words) || /(直近|過去|ここ|この)\d+[ヶ年]|半年/.test(request.text);
+  const isCompared = (isOverTime ? CUES.explicitCompare : CUES.compare).test(words);
   if (findKey(INTERVAL_WORDS, words)) return 'trend';
-  const isSplit = CUES.breakdown.test(words) || /どの(?!くらい|ぐらい|位)|で(まとめ|集計)|単位/.test(words);
+  const isSplit =
+    CUES.breakdown.test(words) ||
+    /どの(?!くらい|ぐらい|位)|で(まとめ|集計)|単位|[いた][\p{sc=Han}ァ-ー]+(は|って|を教えて)?\??$/u.test(
+      words,
+    );
   if (repeatedField || (findDimension(request) && (isSplit || (isCompared && periods.length < 2))))
     return 'breakdown';
   if (isCompared && (periods.length === 2 || !CUES.trend.test(words)))
     return periods.length > 2 ? 'trend' : 'compare';
   if (periods.length === 2 && !/合計|合わせ|total|combined/i.test(words)) return 'compare';
-  if (CUES.trend.test(words)) return 'trend';
+  if (CUES.trend.test(words) || CUES.compare.test(words)) return 'trend';
   if (CUES.breakdown.test(words.replace(/\bby ■/i, ''))) return 'breakdown';
   if (CUES.chart.test(words)) return 'trend';
   return /合計|総額|トータル|\btotal\b/i.test(words) ? 'total' : undefined;

@@ -9,7 +9,7 @@ import { buildExportCall, buildMissingRollCallsCall, buildUnpaidCall } from './r
 import { type ParsedRequest, parseRequest } from './request';
 import { hasPrice } from './statedLines';
 import { findTopic, type Topic } from './topics';
-import { findKey, METRIC_NOUNS, RECORD_WORDS } from './vocabulary';
+import { findKey, METRIC_NOUNS, NOTICE_WORDS, RECORD_WORDS } from './vocabulary';
 
 export interface Conversation {
   today: Day;
@@ -60,6 +60,10 @@ function continuesDraft(
   if (/■(さん|様)?(に|から)も/.test(words)) return false;
   // A date in an unrelated remark, such as 明日は休みだ, must not change the draft.
   if (!topic) return request.periods.length === 0 || hasPrice(words) || isDateReply(request, draft);
+  if (topic === 'draft_notice' && draft.intent === 'draft_notice') {
+    const isSameKind = !draft.kind || draft.kind === findKey(NOTICE_WORDS, words);
+    return isSameKind && (hasGap || !names.client || !draft.client);
+  }
   const isOpen = hasGap || CUES.correction.test(words);
   if (topic === draft.intent)
     return isOpen || (!category && !names.client && /にして|\basset\b/i.test(words));
@@ -107,11 +111,11 @@ function findFollowUpTopic(
 ): Topic | undefined {
   const { words } = request;
   if (previous?.intent === 'export' && findKey(RECORD_WORDS, words) && !hasPrice(words)) {
-    const isOtherRequest = CUES.question.test(words) || CUES.missing.test(words) || /作/.test(words);
+    const isOtherRequest = CUES.missing.test(words) || /作|いくら|教え|\bhow m/i.test(words);
     if (!isOtherRequest && (!previous.records || /も|\b(too|also|same)\b/i.test(words))) return 'export';
   }
-  if (topic || !previous || previous.intent === 'help') return topic;
-  if (isDraftCall(previous)) return request.names.client ? previous.intent : undefined;
+  if ((topic && !isFragment(request)) || !previous || previous.intent === 'help') return topic;
+  if (isDraftCall(previous)) return topic ?? (request.names.client ? previous.intent : undefined);
   if (!isFragment(request)) return undefined;
   return isFigureCall(previous) ? 'figures' : previous.intent;
 }

@@ -22,7 +22,7 @@ const LEADING_UNIT = new RegExp(`^ ?(?:${UNIT})分?`, 'i');
 const SEPARATOR = /と(?!して)|[、,。+]|それから|および|プラス|\b(?:and|plus)\b/i;
 const NOUN = /[\p{sc=Han}\p{sc=Katakana}ー]+(?:[きみりえち](?![ょゃゅ])[\p{sc=Han}]*)*/gu;
 const NOT_A_DESCRIPTION =
-  /請求書?|インボイス|税込み?|税抜き?|税別|内税|外税|消費税|軽減|税率|単価|金額|合計|作成|作り?|発行|下書き|支払|期限|期日|御中|プラス|変更|追加|^[様宛分円払付出送願計当]て?$|^宛|当たり/g;
+  /請求書?|インボイス|税込み?|税抜き?|税別|内税|外税|消費税|軽減|税率|単価|金額|合計|作成|作り?|発行|下書き|支払|期限|期日|御中|プラス|変更|追加|^[様宛分円払付出送願計当]て?$|^宛|[個件日]?当たり|^時間$/g;
 const ENGLISH_DESCRIPTION =
   /\bfor (?:an? |the )?([a-z][a-z -]*?)(?= ?(?:$|[,.\d■]|\b(?:and|plus|due|to|at|with|including)\b))/i;
 
@@ -33,6 +33,8 @@ function findNumberTokens(text: string): NumberToken[] {
     const [before, after] = [text.slice(0, start), text.slice(end)];
     if (match[0].endsWith('円') || /(@|単価) ?$/.test(before)) return [{ ...token, isPrice: true }];
     const unit = LEADING_UNIT.exec(after)?.[0];
+    // In 1個160円, the quantity only says what the price is for.
+    if (unit && token.value === 1) return [];
     if (unit) return [{ ...token, end: end + unit.length, isPrice: false }];
     if (/[\d円] ?× ?$/.test(before) || /^ ?(× ?\d+円|@|at )/.test(after))
       return [{ ...token, isPrice: false }];
@@ -50,8 +52,7 @@ function groupTokens(text: string): LineTokens[] {
 
   function continuesLine(line: LineTokens, token: NumberToken, next: NumberToken | undefined): boolean {
     if (token.isPrice) return line.price === undefined;
-    // In 1個160円で1200個, the first quantity only says what the price is for.
-    if (line.quantity !== undefined && line.quantity !== 1) return false;
+    if (line.quantity !== undefined) return false;
     const belongsToNext = next?.isPrice && !SEPARATOR.test(text.slice(token.end, next.start));
     return !(belongsToNext && SEPARATOR.test(text.slice(line.end, token.start)));
   }

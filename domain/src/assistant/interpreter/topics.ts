@@ -28,8 +28,9 @@ function isMissingRollCalls({ words }: ParsedRequest): boolean {
   return CUES.missing.test(words) || !(CUES.file.test(words) || /記録|簿|\b(records?|logs?)\b/i.test(words));
 }
 
-function isExport({ words }: ParsedRequest): boolean {
-  if (hasPrice(words)) return false;
+function isExport({ words, periods }: ParsedRequest): boolean {
+  const isNewInvoice = periods.length === 0 && /請求書を.*(作|発行)/.test(words);
+  if (hasPrice(words) || isNewInvoice) return false;
   return (
     CUES.file.test(words) ||
     /(点呼|点検|運行|乗務|業務)の?(記録|簿|表)|日報|\b(call|inspection|trip) (records?|logs?)\b/i.test(words)

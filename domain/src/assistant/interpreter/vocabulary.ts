@@ -22,13 +22,13 @@ export const METRIC_NOUNS: Record<Metric, RegExp> = {
 
 /** Weaker evidence than a noun or an expense category. */
 export const METRIC_VERBS: Record<Metric, RegExp> = {
-  profit: /残っ|残る|残り|\b(left over|clear(ed)?|net)\b/i,
+  profit: /プラス|マイナス|残っ|残る|残り|\b(left over|clear(ed)?|net)\b/i,
   distance: /走っ|走り|走れ|\b(how far|dr[io]ven?)\b/i,
   deliveries: /配っ|配り|運ん|届け|荷物|\bdeliver\w*/i,
   hours: /働い|働き|稼働|勤務|労働|\b(how long|work(ed)?)\b/i,
   expenses: /使っ|使い(?!方)|かかっ|掛かっ|かかり|払っ|支払|\b(spen[dt]|pa(y|id))\b/i,
   sales:
-    /稼[いぎげぐ]|売れ|売っ|請求|\b(earn\w*|(i|we) (make|made)|sell|sold|bill(ed)?|invoiced?|br(ing|ought) in)\b/i,
+    /稼[いぎげぐ]|入ってき|\bmy take\b|売れ|売っ|請求|\b(earn\w*|(i|we) (make|made)|sell|sold|bill(ed)?|invoiced?|br(ing|ought) in)\b/i,
 };
 
 export const DIMENSION_NOUNS: Record<Dimension, RegExp> = {

@@ -1,5 +1,5 @@
 import { type Dashboard, dashboardRoutes } from '@hakobicho/domain/contract/dashboard';
-import { getMonth, getToday } from '@hakobicho/domain/dates';
+import { getMonth, getToday, type Month } from '@hakobicho/domain/dates';
 import { formatYen } from '@hakobicho/domain/money';
 import { type ReactNode, useState } from 'react';
 import { useApiQuery } from '../../api/queries';
@@ -65,9 +65,9 @@ function TrendCard({ months }: Pick<Dashboard, 'months'>): ReactNode {
   );
 }
 
-export function DashboardView(): ReactNode {
+export function DashboardView({ initialMonth }: { initialMonth?: Month }): ReactNode {
   const currentMonth = getMonth(getToday());
-  const [month, setMonth] = useState(currentMonth);
+  const [month, setMonth] = useState(initialMonth ?? currentMonth);
   const query = useApiQuery(
     dashboardRoutes.get,
     { query: { month } },

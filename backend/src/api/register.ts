@@ -40,15 +40,13 @@ function buildRouteSchema(route: Route): FastifySchema {
 }
 
 async function readUpload(request: FastifyRequest, { maxBytes }: Route): Promise<Uint8Array> {
-  const { RequestFileTooLargeError } = request.server.multipartErrors;
-  try {
-    const part = await request.file({ limits: { files: 1, fileSize: maxBytes } });
-    if (part) return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof RequestFileTooLargeError)
-      throw new AppError('too_large', `The limit is ${maxBytes} bytes`);
-  }
-  throw createFieldError('file', 'required');
+  // Malformed multipart data is reported as a missing file.
+  const options = { limits: { files: 1, fileSize: maxBytes }, throwFileSizeLimit: false };
+  const part = await request.file(options).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated) throw new AppError('too_large', `File exceeds the limit of ${maxBytes} bytes`);
+  if (!bytes) throw createFieldError('file', 'required');
+  return bytes;
 }
 
 export function sendFile(reply: FastifyReply, { name, contentType, bytes }: FileReply): FastifyReply {

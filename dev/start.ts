@@ -34,6 +34,7 @@ Invitations to try:
   http://localhost:${appPort}/join/${SAMPLE_INVITATIONS.pending.token}  register as ${SAMPLE_INVITATIONS.pending.email}
   http://localhost:${appPort}/join/${SAMPLE_INVITATIONS.expired.token}  expired
 
+Voice input needs a model: set SPEECH_MODEL_URL and run "npm run speech:model" (docs/assistant.md).
 Press Ctrl-C to stop.
 `;
 

@@ -3,9 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{domain,backend,dev}/test/**/*.test.ts'],
-    setupFiles: ['domain/test/setup.ts'],
-    // The API forks its TypeScript workers with the parent's execArgv.
-    execArgv: ['--import', 'tsx'],
+    setupFiles: ['domain/test/setup.ts', 'backend/test/support/setup.ts'],
     // Far from Japan, so that any use of the local time zone fails a test.
     env: { TZ: 'America/Los_Angeles' },
     testTimeout: 60_000,

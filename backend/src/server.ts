@@ -6,6 +6,7 @@ import { createStoreVerifier } from './adapters/stores/verifier';
 import { createReceiptRecognizer } from './adapters/recognition/recognizer';
 import { createTranscriber } from './adapters/speech/transcriber';
 import { createLanguageModelClient } from './adapters/languageModel';
+import { createSpreadsheetReader } from './adapters/spreadsheet/reader';
 import { buildApp } from './app';
 import type { Services } from './core/context';
 import { createLogger } from './core/log';
@@ -32,6 +33,7 @@ export async function startServer(
   const pool = openPool(settings, log);
   const workers = {
     pdf: createPdfRenderer(),
+    spreadsheetReader: createSpreadsheetReader(),
     receiptRecognizer: createReceiptRecognizer(environment),
     transcriber: createTranscriber(environment),
   };

@@ -10,6 +10,7 @@ import type { StoreVerifier } from '../adapters/stores/verifier';
 import type { ReceiptRecognizer } from '../adapters/recognition/recognizer';
 import type { Transcriber } from '../adapters/speech/transcriber';
 import type { LanguageModelClient } from '../adapters/languageModel';
+import type { SpreadsheetReader } from '../adapters/spreadsheet/reader';
 import type { Db } from '../database/connection';
 import type { RateLimits } from '../database/rateLimits';
 import type { Settings } from './settings';
@@ -24,6 +25,7 @@ export interface Services {
   mailer: Mailer;
   files: FileStore;
   pdf: PdfRenderer;
+  spreadsheetReader: SpreadsheetReader;
   stores: StoreVerifier;
   receiptRecognizer: ReceiptRecognizer;
   transcriber: Transcriber;

@@ -9,16 +9,10 @@ import { invitations } from '../models/invitations';
 import { notifications } from '../models/notifications';
 import { payees } from '../models/payees';
 
-/** Deletes a business with its records, except signed contracts. Returns the paths of their PDFs. */
-export async function deleteBusiness({ db, businessId }: Scope): Promise<string[]> {
-  const isOwnContract = eq(contracts.businessId, businessId);
+/** Deletes a business with its records, except signed contracts, which the counterparty keeps. */
+export async function deleteBusiness({ db, businessId }: Scope): Promise<void> {
   await db.delete(businesses).where(eq(businesses.id, businessId));
-  await db.delete(contracts).where(and(isOwnContract, ne(contracts.status, 'signed')));
-  const signedContracts = await db
-    .select({ pdfPath: contracts.pdfPath })
-    .from(contracts)
-    .where(isOwnContract);
-  return signedContracts.flatMap(({ pdfPath }) => pdfPath ?? []);
+  await db.delete(contracts).where(and(eq(contracts.businessId, businessId), ne(contracts.status, 'signed')));
 }
 
 /** While another business's records reference the user, the row stays with only its display name. */

@@ -76,7 +76,7 @@ export const time = normalizeInput(
 /** Accepts any UTC offset and outputs UTC, so timestamps compare as strings. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(isInRange, { error: 'not_date', abort: true })
+  .refine((value) => value >= '1970' && value < '2100', { error: 'not_date', abort: true })
   .overwrite((value) => new Date(value).toISOString());
 export const month = z
   .string()

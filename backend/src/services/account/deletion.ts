@@ -16,21 +16,18 @@ export async function deleteAccount(context: UserContext, confirmedEmail: string
     await softDeleteFutureShifts(scope, user.id, now);
   }
 
-  const retainedPathsByBusiness = new Map<string, string[]>();
+  const memberships = await listUserMemberships(context.db, user.id);
   await runInTransaction(context.db, async (db) => {
-    for (const { business, role, status } of await listUserMemberships(db, user.id)) {
+    for (const { business, role, status } of memberships) {
       const scope = { db, businessId: business.id };
-      if (role === 'admin')
-        retainedPathsByBusiness.set(business.id, await withBusinessLock(scope, deleteBusiness));
-      else if (status === 'active') await withBusinessLock(scope, leaveBusiness);
+      if (status === 'active')
+        await withBusinessLock(scope, role === 'admin' ? deleteBusiness : leaveBusiness);
     }
     await deleteUser(db, user);
   });
 
   // Files are removed after the commit, so a rollback leaves every record with its file.
-  for (const [businessId, retainedPaths] of retainedPathsByBusiness) {
-    for (const path of await files.list(businessId)) {
-      if (!retainedPaths.includes(path)) await files.remove(path);
-    }
+  for (const { business } of memberships.filter(({ role }) => role === 'admin')) {
+    for (const path of await files.list(business.id)) await files.remove(path);
   }
 }

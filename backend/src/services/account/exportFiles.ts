@@ -35,14 +35,19 @@ export async function* generateExportFiles(
   user: User,
 ): AsyncGenerator<ArchiveEntry> {
   const filePaths = new Set<string>();
+  function collectPdfPaths({ rows }: ExportedTable): void {
+    for (const row of rows) if (typeof row.pdf_path === 'string') filePaths.add(row.pdf_path);
+  }
+
   for await (const table of readPersonalTables(db, user)) {
     yield* toTableEntries('personal', table);
-    for (const row of table.rows) if (typeof row.pdf_path === 'string') filePaths.add(row.pdf_path);
+    collectPdfPaths(table);
   }
   for (const { role, business } of await listUserMemberships(db, user.id)) {
     if (role !== 'admin') continue;
     for await (const table of readBusinessTables({ db, businessId: business.id })) {
       yield* toTableEntries(`businesses/${business.id}`, table);
+      collectPdfPaths(table);
     }
     for (const path of await files.list(business.id)) filePaths.add(path);
   }

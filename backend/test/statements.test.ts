@@ -48,6 +48,15 @@ describe('a draft statement', () => {
     expect(terms.deductions).toMatchObject([{ kind: 'lease', amount: 35_000 }]);
   });
 
+  it("does not revert the driver's terms when it is saved again", async () => {
+    const params = { userId: driver.user.id };
+    const lease = { kind: 'lease', amount: 35_000, isRecurring: true };
+    const draft = await createDraftStatement(owner, driver, { deductions: [lease] });
+    await owner.call(payeeRoutes.setTerms, { params, body: { deductions: [{ ...lease, amount: 38_000 }] } });
+    await owner.call(routes.update, { ...selectById(draft), body: draft });
+    expect((await owner.call(payeeRoutes.terms, { params })).deductions).toMatchObject([{ amount: 38_000 }]);
+  });
+
   it('cannot be sent while deductions exceed the pay', async () => {
     const draft = await createDraftStatement(owner, driver, {
       deductions: [{ kind: 'advance', amount: 400_000 }],

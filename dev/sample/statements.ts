@@ -1,3 +1,4 @@
+import { findBankingDay } from '@hakobicho/backend/adapters/bankDirectory';
 import { payeeRoutes } from '@hakobicho/domain/contract/monthEnd/payees';
 import { statementRoutes } from '@hakobicho/domain/contract/monthEnd/statements';
 import { transferRoutes } from '@hakobicho/domain/contract/monthEnd/transfers';
@@ -33,7 +34,9 @@ async function createPaidStatement(owner: Actor, driver: Actor, month: Month, li
   const body = { driverUserId, periodStart: from, periodEnd: to, issueDate: to, lines, deductions };
   const { id, dueDate } = await owner.call(statementRoutes.create, { body });
   await owner.call(statementRoutes.send, { params: { id } });
-  await owner.call(transferRoutes.markPaid, { body: { statementIds: [id], date: dueDate } });
+  await owner.call(transferRoutes.markPaid, {
+    body: { statementIds: [id], date: findBankingDay(dueDate, -1) },
+  });
 }
 
 /** Gives the statements the timestamps of their own month, and removes the notifications sent today. */

@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import type { BankAccount, BankEntry } from '@hakobicho/domain/contract/monthEnd/bankAccounts';
-import { type Day, getWeekday } from '@hakobicho/domain/dates';
+import { addDays, type Day, getWeekday } from '@hakobicho/domain/dates';
 import type { NamedAccount } from '@hakobicho/domain/monthEnd/zenginFile';
 import { toZenginName } from '@hakobicho/domain/monthEnd/zenginName';
 import holidays from '@holiday-jp/holiday_jp';
@@ -59,4 +59,9 @@ export function isBankingDay(day: Day): boolean {
     !YEAR_END_HOLIDAYS.includes(day.slice(5)) &&
     !holidays.isHoliday(day)
   );
+}
+
+/** `start` itself, or the nearest banking day in the direction of `step`. */
+export function findBankingDay(start: Day, step: 1 | -1): Day {
+  return isBankingDay(start) ? start : findBankingDay(addDays(start, step), step);
 }

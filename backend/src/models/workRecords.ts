@@ -41,5 +41,11 @@ export const workRecords = pgTable(
     index().on(table.businessId, table.invoiceId),
     index().on(table.businessId, table.incomeId),
     index().on(table.businessId, table.statementId),
+    index('work_records_unbilled_index')
+      .on(table.businessId, table.date)
+      .where(sql`bill_amount is null`),
+    index('work_records_unpaid_index')
+      .on(table.businessId, table.date)
+      .where(sql`pay_amount is null`),
   ],
 );

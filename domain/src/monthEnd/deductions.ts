@@ -55,17 +55,19 @@ export function resolveDeductions(deductions: readonly DeductionInput[], netPay:
   }));
 }
 
-/** A deduction of `statementDeductions` replaces, or if not recurring removes, the one with its kind and note. */
-export function mergeRecurringDeductions(
-  recurring: readonly DeductionInput[],
-  statementDeductions: readonly DeductionInput[],
-): DeductionInput[] {
-  const isOnStatement = ({ kind, note }: DeductionInput): boolean =>
-    statementDeductions.some((deduction) => deduction.kind === kind && deduction.note === note);
-  return [
-    ...statementDeductions.filter(({ isRecurring }) => isRecurring),
-    ...recurring.filter((deduction) => !isOnStatement(deduction)),
-  ];
+interface DeductionIdentity {
+  kind: DeductionKind;
+  note?: string;
+}
+
+/** The `deductions` whose kind and note match none of `excluded`. */
+export function excludeDeductions<Item extends DeductionIdentity>(
+  deductions: readonly Item[],
+  excluded: readonly DeductionIdentity[],
+): Item[] {
+  return deductions.filter(
+    ({ kind, note }) => !excluded.some((other) => other.kind === kind && other.note === note),
+  );
 }
 
 export function formatDeduction(

@@ -1,9 +1,10 @@
-import { MAX_DEDUCTIONS } from '@hakobicho/domain/contract/monthEnd/deductions';
+import { isDeepStrictEqual } from 'node:util';
+import { type DeductionInput, MAX_DEDUCTIONS } from '@hakobicho/domain/contract/monthEnd/deductions';
 import type { StatementFilter, StatementInput } from '@hakobicho/domain/contract/monthEnd/statements';
 import type { FileReply } from '@hakobicho/domain/contract/route';
 import { getJstDay } from '@hakobicho/domain/dates';
 import { formatYen } from '@hakobicho/domain/money';
-import { mergeRecurringDeductions } from '@hakobicho/domain/monthEnd/deductions';
+import { excludeDeductions } from '@hakobicho/domain/monthEnd/deductions';
 import { completeStatement } from '@hakobicho/domain/monthEnd/statement';
 import { buildStatementDocument } from '@hakobicho/domain/monthEnd/statementDocument';
 import { toPdfFile } from '../../adapters/pdf';
@@ -11,7 +12,7 @@ import type { BusinessContext } from '../../core/context';
 import { AppError, createFieldError, createNotFoundError } from '../../core/errors';
 import type { StatementRow } from '../../models/statements';
 import { getBusiness } from '../../repositories/businesses';
-import { savePayee } from '../../repositories/payees';
+import { type Payee, savePayee } from '../../repositories/payees';
 import { statementRepository } from '../../repositories/statements';
 import { countLinkedWork, releaseWork } from '../../repositories/workLinks';
 import { createRecordService, type RecordService } from '../records';
@@ -25,6 +26,23 @@ const FILTER_CONDITIONS: Record<StatementFilter, object> = {
   void: { isVoid: true },
 };
 
+/** Skips unchanged deductions, so that saving an older draft does not revert the driver's terms. */
+async function saveRecurringDeductions(
+  context: BusinessContext,
+  payee: Payee,
+  deductions: DeductionInput[],
+  previousDeductions: DeductionInput[] = [],
+): Promise<void> {
+  const changed = deductions.filter(
+    (deduction) =>
+      deduction.isRecurring && !previousDeductions.some((previous) => isDeepStrictEqual(previous, deduction)),
+  );
+  if (changed.length === 0) return;
+  const recurring = [...excludeDeductions(payee.deductions, changed), ...changed];
+  if (recurring.length > MAX_DEDUCTIONS) throw createFieldError('deductions', `too_many:${MAX_DEDUCTIONS}`);
+  await savePayee(context, payee.userId, { deductions: recurring });
+}
+
 const draftService = createRecordService({
   type: 'statement',
   repository: statementRepository,
@@ -34,10 +52,7 @@ const draftService = createRecordService({
       throw createFieldError('driverUserId', 'work_linked');
 
     const payee = await getPayee(context, input.driverUserId);
-    const recurringDeductions = mergeRecurringDeductions(payee.deductions, input.deductions);
-    if (recurringDeductions.length > MAX_DEDUCTIONS)
-      throw createFieldError('deductions', `too_many:${MAX_DEDUCTIONS}`);
-    await savePayee(context, payee.userId, { deductions: recurringDeductions });
+    await saveRecurringDeductions(context, payee, input.deductions, before?.deductions);
     return { ...completeStatement(input, payee, getJstDay(context.now())), driverName: payee.displayName };
   },
   assertVisible(context, statement) {

@@ -1,10 +1,10 @@
 import type { PendingTransfers, TransferInput } from '@hakobicho/domain/contract/monthEnd/transfers';
 import type { FileReply } from '@hakobicho/domain/contract/route';
-import { addDays, type Day, getJstDay } from '@hakobicho/domain/dates';
+import { type Day, getJstDay } from '@hakobicho/domain/dates';
 import { buildStatementEntries } from '@hakobicho/domain/monthEnd/statementEntries';
 import { buildZenginText } from '@hakobicho/domain/monthEnd/zenginFile';
 import iconv from 'iconv-lite';
-import { addInstitutionNames, isBankingDay } from '../../adapters/bankDirectory';
+import { addInstitutionNames, findBankingDay, isBankingDay } from '../../adapters/bankDirectory';
 import type { BusinessContext } from '../../core/context';
 import { AppError, createFieldError } from '../../core/errors';
 import { withBusinessLock } from '../../database/scope';
@@ -15,10 +15,6 @@ import { listUnpaidStatements, statementRepository } from '../../repositories/st
 import { appendHistory } from '../history';
 import { notifyDrivers } from './notifications';
 import { getStatementLabel } from './statements';
-
-function findBankingDay(start: Day, step: 1 | -1): Day {
-  return isBankingDay(start) ? start : findBankingDay(addDays(start, step), step);
-}
 
 export async function getPendingTransfers(context: BusinessContext): Promise<PendingTransfers> {
   const statements = await listUnpaidStatements(context);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DEDUCTION_KINDS } from '../../monthEnd/deductions';
+import { DEDUCTION_KINDS, excludeDeductions } from '../../monthEnd/deductions';
 import { allowBlank, decimal, optionalText, reportOnField, wholeNumber } from '../fields';
 
 export const MAX_DEDUCTIONS = 20;
@@ -27,7 +27,17 @@ export const deductionInput = z
   .refine(({ note }) => !BANK_FEE.test(note), reportOnField('note', 'deduction_is_bank_fee'));
 export type DeductionInput = z.output<typeof deductionInput>;
 
-export const deductionsInput = z.array(deductionInput).max(MAX_DEDUCTIONS);
+export const deductionsInput = z
+  .array(deductionInput)
+  .max(MAX_DEDUCTIONS, { abort: true })
+  // Kind and note identify a recurring deduction.
+  .superRefine((deductions, context) => {
+    for (const [index, item] of deductions.entries()) {
+      const earlierRecurring = deductions.slice(0, index).filter(({ isRecurring }) => isRecurring);
+      if (item.isRecurring && excludeDeductions([item], earlierRecurring).length === 0)
+        context.addIssue({ code: 'custom', path: [index, 'note'], message: 'deduction_repeated' });
+    }
+  });
 
 export const deduction = z.object({
   kind: z.enum(DEDUCTION_KINDS),

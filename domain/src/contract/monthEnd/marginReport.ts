@@ -9,6 +9,9 @@ const figures = z.object({
   /** Royalty and lease charged to drivers. */
   charges: z.number(),
   margin: z.number(),
+  /** The parts of `sales` and `pay` that come from work on no issued or sent document yet. */
+  pendingSales: z.number(),
+  pendingPay: z.number(),
 });
 export type MarginFigures = z.output<typeof figures>;
 

@@ -14,6 +14,8 @@ import { StatCard } from '../../components/StatCard';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n/messages/monthEnd';
 
+const ROW_FIGURES = ['sales', 'pendingSales', 'pay', 'pendingPay', 'charges'] as const;
+
 function formatMarginShare({ sales, margin }: MarginFigures): string | undefined {
   return sales > 0 ? t('marginShare', { percent: Math.round((margin * 100) / sales) }) : undefined;
 }
@@ -31,7 +33,7 @@ function MarginSection({
     <Section title={title}>
       {rows.map((row) => {
         const marginShare = row.id === null ? undefined : formatMarginShare(row);
-        const figures = (['sales', 'pay', 'charges'] as const).filter((figure) => row[figure] !== 0);
+        const figures = ROW_FIGURES.filter((figure) => row[figure] !== 0);
         return (
           <Card key={row.id}>
             <Row>
@@ -46,7 +48,7 @@ function MarginSection({
               rows={[
                 ...figures.map((figure) => ({
                   label: t(figure),
-                  value: formatYen(figure === 'pay' ? -row.pay : row[figure]),
+                  value: formatYen(row[figure]),
                 })),
                 { label: t('margin'), value: formatYen(row.margin), isTotal: true },
               ]}

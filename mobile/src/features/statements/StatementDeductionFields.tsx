@@ -16,8 +16,14 @@ import { t } from '../../i18n/messages/statements';
 type DeductionValues = z.input<typeof deductionInput>;
 
 const BLANK_DEDUCTIONS: DeductionValues[] = [
-  { kind: 'royalty', percent: '', amount: null, isRecurring: true },
-  ...DEDUCTION_KINDS.map((kind) => ({ kind, percent: null, amount: '', isRecurring: kind !== 'advance' })),
+  { kind: 'royalty', note: '', percent: '', amount: null, isRecurring: true },
+  ...DEDUCTION_KINDS.map((kind) => ({
+    kind,
+    note: '',
+    percent: null,
+    amount: '',
+    isRecurring: kind !== 'advance',
+  })),
 ];
 
 const getDeductionTitle = ({ kind, percent }: DeductionValues): string =>
@@ -63,6 +69,7 @@ export function StatementDeductionFields({ hasRecurringField }: { hasRecurringFi
                 control={control}
                 name={`deductions.${index}.isRecurring`}
                 label={t('isRecurring')}
+                hint={t('isRecurringHint')}
               />
             )}
           </RemovableCard>

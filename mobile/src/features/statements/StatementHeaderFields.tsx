@@ -1,4 +1,4 @@
-import { payeeRoutes } from '@hakobicho/domain/contract/monthEnd/payees';
+import { payeeRoutes, type PayTerms } from '@hakobicho/domain/contract/monthEnd/payees';
 import type { statementInput } from '@hakobicho/domain/contract/monthEnd/statements';
 import { getToday } from '@hakobicho/domain/dates';
 import {
@@ -7,8 +7,9 @@ import {
   getLastClosedPeriod,
   type Terms,
 } from '@hakobicho/domain/invoicing/terms';
+import { excludeDeductions } from '@hakobicho/domain/monthEnd/deductions';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { callApi } from '../../api/client';
 import { useAction } from '../../api/mutations';
@@ -33,6 +34,7 @@ export function StatementHeaderFields({ form, isNew }: Props): ReactNode {
   const { control, getValues, setValue, getFieldState } = form;
   const drivers = useMembers().data?.filter(({ role }) => role === 'driver');
   const [periodStart, dueDate, lines] = useWatch({ control, name: ['periodStart', 'dueDate', 'lines'] });
+  const [appliedTerms, setAppliedTerms] = useState<PayTerms>({ ...DEFAULT_TERMS, deductions: [] });
   const isProposed = (field: 'periodStart' | 'periodEnd' | 'dueDate'): boolean =>
     isNew && !getFieldState(field).isDirty;
 
@@ -41,17 +43,22 @@ export function StatementHeaderFields({ form, isNew }: Props): ReactNode {
       setValue('dueDate', calculateDueDate(terms, getValues('periodEnd'), getToday()));
   }
 
-  const termsLoading = useAction(async (userId: string) => {
-    const terms = await callApi(payeeRoutes.terms, { params: { userId } });
-    if (getValues('driverUserId') !== userId) return terms;
+  /** Replaces the previous driver's proposals, and keeps what the user entered. */
+  function applyTerms(terms: PayTerms): void {
     if (isProposed('periodStart') && isProposed('periodEnd')) {
       const { from, to } = getLastClosedPeriod(terms.closingDay, getToday());
       setValue('periodStart', from);
       setValue('periodEnd', to);
     }
     proposeDueDate(terms);
-    setValue('deductions', terms.deductions);
-    return terms;
+    const entered = excludeDeductions(getValues('deductions') ?? [], appliedTerms.deductions);
+    setValue('deductions', [...excludeDeductions(terms.deductions, entered), ...entered]);
+    setAppliedTerms(terms);
+  }
+
+  const termsLoading = useAction(async (userId: string) => {
+    const terms = await callApi(payeeRoutes.terms, { params: { userId } });
+    if (getValues('driverUserId') === userId) applyTerms(terms);
   });
 
   return (
@@ -69,7 +76,7 @@ export function StatementHeaderFields({ form, isNew }: Props): ReactNode {
         label={t('driver')}
         isRequired
         options={(drivers ?? []).map(({ userId, displayName }) => ({ value: userId, label: displayName }))}
-        onSelect={termsLoading.mutate}
+        onSelect={isNew ? termsLoading.mutate : undefined}
       />
       <FieldRow>
         <DateField
@@ -84,7 +91,7 @@ export function StatementHeaderFields({ form, isNew }: Props): ReactNode {
           name="periodEnd"
           label={t('periodEnd')}
           isRequired
-          onSelect={() => proposeDueDate(termsLoading.data ?? DEFAULT_TERMS)}
+          onSelect={() => proposeDueDate(appliedTerms)}
           className="flex-1"
         />
       </FieldRow>

@@ -41,6 +41,10 @@ export const monthEndErrorMessages = {
     '振込手数料は、合意があっても報酬から差し引けません',
     'The law bars deducting the transfer fee, even by agreement',
   ],
+  deduction_repeated: [
+    '同じ種類の控除があります。メモで区別してください',
+    'Add a note that tells this from the other one of its kind',
+  ],
   bank_digit_count: ['{{value}}桁の数字で入力してください', 'Enter {{value}} digits'],
   bank_account_number: [
     '7桁以内の数字で入力してください（ゆうちょ銀行は振込用の口座番号）',

@@ -88,12 +88,14 @@ export const t = defineMessages('monthEnd', {
   noClient: ['取引先の指定なし', 'No client'],
   noDriver: ['ドライバーの指定なし', 'No driver'],
   reportHint: [
-    '発行・送付済みの書類を、稼働日で集計しています。税抜で、立替金は含みません。',
-    'Issued and sent documents by day of work, before tax and without tolls.',
+    '稼働日で集計した税抜の金額です。立替金は含みません。',
+    'By day of work, before tax and without tolls.',
   ],
+  pendingSales: ['うち未請求', 'Of which not billed yet'],
+  pendingPay: ['うち明細の送付前', 'Of which not sent yet'],
   reportEmptyTitle: ['この期間の実績はありません', 'Nothing in this period'],
   reportEmptyHint: [
-    '請求書の発行や支払明細の送付が済むと、ここに集計されます。',
-    'Figures appear once invoices are issued or statements are sent.',
+    '案件を選んだ稼働や、発行した書類がここに集計されます。',
+    'Work with an assignment and issued documents are summed here.',
   ],
 });

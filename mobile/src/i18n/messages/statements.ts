@@ -68,7 +68,8 @@ export const t = defineMessages('statements', {
   untaxed: ['消費税の対象外', 'Untaxed'],
   amount: ['金額', 'Amount'],
   percent: ['報酬（税抜）に対する割合', 'Share of the pay before tax'],
-  isRecurring: ['このドライバーから毎回差し引く', 'Repeat for this driver'],
+  isRecurring: ['次回からもこの内容で差し引く', 'Use this on later statements too'],
+  isRecurringHint: ['外すと、今回だけの内容になります。', 'Otherwise it applies to this statement only.'],
 
   pdf: ['支払明細書のPDF', 'Statement PDF'],
   send: ['送付する', 'Send'],
@@ -132,6 +133,7 @@ export const t = defineMessages('statements', {
 
   payTerms: ['支払条件と控除', 'Pay terms and deductions'],
   recurringDeductions: ['毎回の控除', 'Recurring deductions'],
+  recurringHint: ['これから作る支払明細に、自動で入ります。', 'These are added to each new statement.'],
   termsLate: [
     'この条件では、支払期日がフリーランス法の60日を超えます。',
     'These terms exceed the 60 days that the Freelance Act allows.',

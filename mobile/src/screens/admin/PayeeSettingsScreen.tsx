@@ -12,6 +12,7 @@ import { FormLoader } from '../../components/form/RecordLoader';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { MenuGroup, type MenuRow } from '../../components/MenuGroup';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { TermsFields } from '../../features/clients/TermsFields';
 import { StatementDeductionFields } from '../../features/statements/StatementDeductionFields';
 import { useMemberNames } from '../../features/team/useMembers';
@@ -48,6 +49,7 @@ function PayTermsForm({ userId, terms }: { userId: string; terms: PayTerms }): R
           </Card>
         </Section>
         <Section title={t('recurringDeductions')}>
+          <Text variant="caption">{t('recurringHint')}</Text>
           <StatementDeductionFields />
         </Section>
       </FormProvider>

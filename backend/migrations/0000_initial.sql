@@ -857,4 +857,6 @@ CREATE INDEX "work_records_business_id_date_created_at_id_index" ON "work_record
 CREATE INDEX "work_records_business_id_driver_user_id_date_index" ON "work_records" USING btree ("business_id","driver_user_id","date");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_invoice_id_index" ON "work_records" USING btree ("business_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "work_records_business_id_income_id_index" ON "work_records" USING btree ("business_id","income_id");--> statement-breakpoint
-CREATE INDEX "work_records_business_id_statement_id_index" ON "work_records" USING btree ("business_id","statement_id");
+CREATE INDEX "work_records_business_id_statement_id_index" ON "work_records" USING btree ("business_id","statement_id");--> statement-breakpoint
+CREATE INDEX "work_records_unbilled_index" ON "work_records" USING btree ("business_id","date") WHERE bill_amount is null;--> statement-breakpoint
+CREATE INDEX "work_records_unpaid_index" ON "work_records" USING btree ("business_id","date") WHERE pay_amount is null;

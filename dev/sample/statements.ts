@@ -4,7 +4,6 @@ import { statementRoutes } from '@hakobicho/domain/contract/monthEnd/statements'
 import { transferRoutes } from '@hakobicho/domain/contract/monthEnd/transfers';
 import type { RequestOf } from '@hakobicho/domain/contract/route';
 import { addMonths, getMonthPeriod, type Month } from '@hakobicho/domain/dates';
-import { sql } from 'drizzle-orm';
 import type { Actor } from '../actors';
 import type { Sample } from './business';
 import {
@@ -41,14 +40,11 @@ async function createPaidStatement(owner: Actor, driver: Actor, month: Month, li
 
 /** Gives the statements the timestamps of their own month, and removes the notifications sent today. */
 async function backdateStatements({ server, owner }: Sample): Promise<void> {
-  const { db } = server.services;
-  await db.execute(sql`
+  await server.services.db.execute(`
     update payment_statements
-    set sent_at = issue_date + time with time zone '19:00+09', confirmed_at = issue_date + 1 + time with time zone '20:15+09'
-    where business_id = ${owner.businessId}`);
-  await db.execute(
-    sql`delete from notifications where business_id = ${owner.businessId} and type like 'statement%'`,
-  );
+    set sent_at = issue_date + timetz '19:00+09', confirmed_at = issue_date + 1 + timetz '20:15+09'
+    where business_id = '${owner.businessId}';
+    delete from notifications where business_id = '${owner.businessId}' and type like 'statement%'`);
 }
 
 export async function seedPastStatements(sample: Sample): Promise<void> {

@@ -1,7 +1,7 @@
-import Big from 'big.js';
+import { groupBy } from '../collections';
 import type { InvoiceLine } from '../contract/invoices';
 import { type Day, getDayNumber, getMonthNumber, getYear, type Period } from '../dates';
-import { STANDARD_RATE, UNTAXED } from '../money';
+import { STANDARD_RATE, sumBy, UNTAXED } from '../money';
 import { findRate, QUANTITY_FIELDS, type Rate, type WorkUnit } from './rates';
 
 const UNIT_LABELS: Record<WorkUnit, string> = { parcel: '個建', day: '日当', hour: '時間制', run: '便建' };
@@ -47,11 +47,18 @@ export function priceWork(
 }
 
 function toDailyLines({ date, description, qty, unitPrice, tolls }: PricedWork): InvoiceLine[] {
-  const days = { workFrom: date, workTo: date };
   const lines: InvoiceLine[] = [];
-  if (qty > 0) lines.push({ ...days, description, qty, unitPrice, taxRate: STANDARD_RATE });
+  if (qty > 0)
+    lines.push({ workFrom: date, workTo: date, description, qty, unitPrice, taxRate: STANDARD_RATE });
   if (tolls > 0)
-    lines.push({ ...days, description: TOLL_DESCRIPTION, qty: 1, unitPrice: tolls, taxRate: UNTAXED });
+    lines.push({
+      workFrom: date,
+      workTo: date,
+      description: TOLL_DESCRIPTION,
+      qty: 1,
+      unitPrice: tolls,
+      taxRate: UNTAXED,
+    });
   return lines;
 }
 
@@ -77,10 +84,12 @@ export function getWorkPeriod(lines: readonly InvoiceLine[]): Period {
   return mergePeriods(lines.map(({ workFrom, workTo }) => ({ from: workFrom, to: workTo })));
 }
 
-function mergeLines(first: InvoiceLine, second: InvoiceLine): InvoiceLine {
-  const { from: workFrom, to: workTo } = getWorkPeriod([first, second]);
-  if (isTollLine(first)) return { ...first, workFrom, workTo, unitPrice: first.unitPrice + second.unitPrice };
-  return { ...first, workFrom, workTo, qty: new Big(first.qty).plus(second.qty).toNumber() };
+function mergeLines(lines: [InvoiceLine, ...InvoiceLine[]]): InvoiceLine {
+  const { from: workFrom, to: workTo } = getWorkPeriod(lines);
+  const line = { ...lines[0], workFrom, workTo };
+  if (isTollLine(line)) return { ...line, unitPrice: sumBy(lines, ({ unitPrice }) => unitPrice) };
+  // Rounding to the precision of `qty` removes the floating-point error of the sum.
+  return { ...line, qty: Number(sumBy(lines, ({ qty }) => qty).toFixed(3)) };
 }
 
 /** One line for each assignment, rate, billing period and year, then the tolls. */
@@ -89,12 +98,9 @@ export function buildWorkLines(
   closingDay: number,
   existingLines: readonly InvoiceLine[] = [],
 ): InvoiceLine[] {
-  const linesByKey = new Map<string, InvoiceLine>();
-  for (const line of [...existingLines, ...work.flatMap(toDailyLines)]) {
-    const key = getMergeKey(line, closingDay);
-    const previous = linesByKey.get(key);
-    linesByKey.set(key, previous ? mergeLines(previous, line) : line);
-  }
-  const lines = [...linesByKey.values()];
+  const groups = groupBy([...existingLines, ...work.flatMap(toDailyLines)], (line) =>
+    getMergeKey(line, closingDay),
+  );
+  const lines = [...groups.values()].map(mergeLines);
   return [...lines.filter((line) => !isTollLine(line)), ...lines.filter(isTollLine)];
 }

@@ -12,6 +12,7 @@ import { completeDraft } from '@hakobicho/domain/invoicing/draft';
 import { formatInvoiceNumber } from '@hakobicho/domain/invoicing/status';
 import { randomUUID } from 'expo-crypto';
 import { InMemoryApi } from './inMemoryApi';
+import { handleWorkRoutes } from './workApi';
 
 /** An in-memory API holding one user with one business. */
 export function createBusinessApi({ role = 'admin', plan = 'free' } = {}) {
@@ -65,5 +66,15 @@ export function createBusinessApi({ role = 'admin', plan = 'free' } = {}) {
       number: formatInvoiceNumber(getYear(draft.issueDate), issuedCount),
     });
   });
-  return { api, account, business, clients, vehicles, incomes, expenses, invoices };
+  return {
+    api,
+    account,
+    business,
+    clients,
+    vehicles,
+    incomes,
+    expenses,
+    invoices,
+    ...handleWorkRoutes(api, account),
+  };
 }

@@ -1,3 +1,4 @@
+import { sortBy } from '@hakobicho/domain/collections';
 import type { AssignmentInput } from '@hakobicho/domain/contract/monthEnd/assignments';
 import type { BusinessContext } from '../../core/context';
 import { createFieldError } from '../../core/errors';
@@ -29,10 +30,7 @@ export const assignmentService = {
     repository: assignmentRepository,
     async toValues(context, input: AssignmentInput, before) {
       if (before) await assertClientAndUnitChangeable(context, before, input);
-      const rates = input.rates.toSorted((first, second) =>
-        (first.from ?? '') < (second.from ?? '') ? -1 : 1,
-      );
-      return { ...input, rates };
+      return { ...input, rates: sortBy(input.rates, ({ from }) => from ?? '') };
     },
   }),
   ...createArchiveService(assignmentRepository),

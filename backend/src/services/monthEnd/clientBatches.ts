@@ -32,12 +32,11 @@ export async function buildClientBatches(
   getPeriod: (closingDay: number) => Period,
 ): Promise<ClientBatch[]> {
   const assignments = await getAssignmentsWithClients(scope);
-  const openWork = unbilledRecords.map((record) => {
-    const assignment = requireFound(assignments.get(record.assignmentId));
-    return { ...priceWork(record, assignment, 'billRate'), client: assignment.client };
-  });
-  return [...groupBy(openWork, ({ client }) => client.id).values()].flatMap((clientWork) => {
-    const { client } = clientWork[0];
+  const getAssignment = ({ assignmentId }: OpenWorkRow) => requireFound(assignments.get(assignmentId));
+  const recordsByClient = groupBy(unbilledRecords, (record) => getAssignment(record).clientId);
+  return [...recordsByClient.values()].flatMap((records) => {
+    const { client } = getAssignment(records[0]);
+    const clientWork = records.map((record) => priceWork(record, getAssignment(record), 'billRate'));
     const batch = buildWorkBatch(clientWork, getPeriod(client.closingDay), client.closingDay);
     return batch ? { ...batch, client } : [];
   });

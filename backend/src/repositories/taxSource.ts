@@ -1,4 +1,4 @@
-import { getMonthPeriod, toInstant } from '@hakobicho/domain/dates';
+import { getMonthPeriod, type Month, toInstant } from '@hakobicho/domain/dates';
 import type {
   AnnualTotal,
   PostedEntry,
@@ -7,12 +7,16 @@ import type {
   YearEndInvoice,
 } from '@hakobicho/domain/tax/source';
 import { getYearPeriod } from '@hakobicho/domain/tax/years';
-import { and, between, eq, gte, isNotNull, lt, ne, or, sql, sum } from 'drizzle-orm';
+import { and, between, eq, gte, isNotNull, isNull, lt, ne, or, sql, sum } from 'drizzle-orm';
 import type { Scope } from '../database/scope';
+import { memberships } from '../models/businesses';
 import { clients } from '../models/clients';
+import { trips } from '../models/dutyRecords';
+import { incomes } from '../models/incomes';
 import { invoices } from '../models/invoices';
 import { ledgerEntries } from '../models/ledger';
-import { trips } from '../models/dutyRecords';
+import { statements } from '../models/statements';
+import { workRecords } from '../models/workRecords';
 import { filterByTenant } from './records';
 
 export function listYearEntries({ db, businessId }: Scope, year: number): Promise<PostedEntry[]> {
@@ -98,6 +102,39 @@ export function listYearEndInvoices(scope: Scope, year: number): Promise<YearEnd
       ),
     )
     .orderBy(issueDate, number, invoices.id);
+}
+
+export async function listUnclosedMonths(scope: Scope, year: number): Promise<Month[]> {
+  const { from, to } = getYearPeriod(year);
+  const { businessId, date } = workRecords;
+  const month = sql<Month>`to_char(${date}, 'YYYY-MM')`;
+  const isUnbilled = or(
+    and(isNull(workRecords.invoiceId), isNull(workRecords.incomeId)),
+    eq(incomes.isDraft, true),
+  );
+  const isUnpaid = and(eq(memberships.role, 'driver'), isNull(statements.sentAt));
+  const rows = await scope.db
+    .selectDistinct({ month })
+    .from(workRecords)
+    .innerJoin(
+      memberships,
+      and(eq(memberships.businessId, businessId), eq(memberships.userId, workRecords.driverUserId)),
+    )
+    .leftJoin(incomes, and(eq(incomes.businessId, businessId), eq(incomes.id, workRecords.incomeId)))
+    .leftJoin(
+      statements,
+      and(eq(statements.businessId, businessId), eq(statements.id, workRecords.statementId)),
+    )
+    .where(
+      and(
+        filterByTenant(scope, workRecords),
+        between(date, from, to),
+        isNotNull(workRecords.assignmentId),
+        or(isUnbilled, isUnpaid),
+      ),
+    )
+    .orderBy(month);
+  return rows.map((row) => row.month);
 }
 
 export function listClientAddresses(scope: Scope): Promise<TaxSource['clients']> {

@@ -47,5 +47,7 @@ export interface TaxSource {
   mileage: VehicleMileage[];
   /** Drafts, and invoices issued in the following January. */
   yearEndInvoices: YearEndInvoice[];
+  /** Months with work records that are not yet on an issued invoice, income or driver statement. */
+  unclosedMonths: Month[];
   clients: { name: string; address: string }[];
 }

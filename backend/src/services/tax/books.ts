@@ -11,7 +11,10 @@ import { toCsvFile } from '../../adapters/csv';
 import { toPdfFile } from '../../adapters/pdf';
 import { toYayoiFile } from '../../adapters/yayoi';
 import type { BusinessContext } from '../../core/context';
+import { AppError } from '../../core/errors';
 import { calculateYear } from './returns';
+
+const MAX_JOURNAL_PDF_ROWS = 60_000;
 
 export async function getBooksSummary(context: BusinessContext, year: TaxYear): Promise<BooksSummary> {
   return buildBooksSummary(await calculateYear(context, year));
@@ -32,6 +35,11 @@ export async function exportBook(
     case 'journal_yayoi':
       return toYayoiFile(`${namePrefix}仕訳_弥生形式`, buildYayoiRows(rows));
     case 'journal_pdf':
+      if (rows.length > MAX_JOURNAL_PDF_ROWS)
+        throw new AppError(
+          'tax_journal_too_large',
+          `Row count ${rows.length} exceeds ${MAX_JOURNAL_PDF_ROWS}`,
+        );
       return toPdfFile(`${namePrefix}仕訳帳`, await context.pdf.render(buildJournalDocument(header, rows)));
     case 'ledger_pdf': {
       const document = buildGeneralLedgerDocument(header, buildGeneralLedger(rows, books.opening));

@@ -12,6 +12,7 @@ import { listTaxReturns } from '../../repositories/taxReturns';
 import {
   listClientAddresses,
   listEarlierTotals,
+  listUnclosedMonths,
   listVehicleMileage,
   listYearEndInvoices,
   listYearEntries,
@@ -51,6 +52,7 @@ export async function loadTaxSource(
       .map((row) => row.year),
     mileage: await listVehicleMileage(context, year),
     yearEndInvoices: await listYearEndInvoices(context, year),
+    unclosedMonths: await listUnclosedMonths(context, year),
     clients: await listClientAddresses(context),
   };
   return { source, taxReturn };

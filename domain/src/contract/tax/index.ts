@@ -10,5 +10,6 @@ export const TAX_ERROR_STATUS = {
   tax_interview_incomplete: 409,
   tax_etax_unavailable: 409,
   tax_method_unconfirmed: 409,
+  tax_journal_too_large: 413,
   tax_asset_from_expense: 409,
 } as const;

@@ -1,6 +1,7 @@
 import type { Day } from '../../dates';
 import type { ExpenseCategory } from '../../expenses/categories';
-import { groupBy, sumAmounts } from '../collections';
+import { groupBy } from '../../collections';
+import { sumAmounts } from '../collections';
 import type { FilingSettings } from '../filing/settings';
 import { applyPercent } from '../rules/arithmetic';
 import { isVehicleCost } from './accounts';

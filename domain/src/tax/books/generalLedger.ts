@@ -1,5 +1,6 @@
 import type { Day } from '../../dates';
-import { groupBy, sumAmounts } from '../collections';
+import { groupBy } from '../../collections';
+import { sumAmounts } from '../collections';
 import { BOOK_ACCOUNTS, type BookAccount, getDebitSign } from './accounts';
 import type { Balances } from './books';
 import type { JournalRow } from './journalRows';

@@ -1,5 +1,6 @@
 import { UNTAXED } from '../../money';
-import { groupBy, sumAmounts } from '../collections';
+import { groupBy } from '../../collections';
+import { sumAmounts } from '../collections';
 import type { ConsumptionStatus } from '../filing/consumptionStatus';
 import { FULL_CREDIT, getTransitionalPercent, isSmallPurchase } from '../rules/purchaseCredit';
 import type { PostedEntry } from '../source';

@@ -1,5 +1,6 @@
 import { sumBy } from '../../money';
-import { groupBy, sumAmounts } from '../collections';
+import { groupBy } from '../../collections';
+import { sumAmounts } from '../collections';
 import {
   ASSET_ACCOUNTS,
   type BookAccount,

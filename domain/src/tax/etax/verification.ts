@@ -1,6 +1,6 @@
 import { REIWA_OFFSET } from '../../dates';
 import { sumBy } from '../../money';
-import { groupBy } from '../collections';
+import { groupBy } from '../../collections';
 import { parseTaxYear } from '../years';
 import { isEtaxText } from './characters';
 import type { XmlTree, XmlValue } from './elements';

@@ -9,7 +9,7 @@ import {
 import type { AppliedDefault, ConsumptionMethod } from '../../contract/tax/preview';
 import { formatYen } from '../../money';
 import type { LocalizedText } from '../../notifications/content';
-import { calculateConsumptionTax } from '../rules/consumptionTax';
+import { calculateConsumptionTax, RELIEF_PERCENTS } from '../rules/consumptionTax';
 import { calculateReturn, type TaxCalculation } from './calculation';
 
 export const METHOD_NAMES: Record<ConsumptionMethod, LocalizedText> = {
@@ -77,6 +77,7 @@ function describeMethodDefault({ settings, consumptionTaxInput }: TaxCalculation
   }
   const { ja, en } = METHOD_NAMES[method];
   const isFullYear = taxableFrom.endsWith('-01-01');
+  const mayHaveRegisteredLater = isFullYear && method in RELIEF_PERCENTS;
   return {
     question: 'consumption',
     assumption: {
@@ -87,8 +88,8 @@ function describeMethodDefault({ settings, consumptionTaxInput }: TaxCalculation
       alternatives.length === 0
         ? { ja: 'ほかに選べる計算方法はありません。', en: 'No other method is open to you.' }
         : {
-            ja: `消費税は${japaneseList}です。簡易課税には事前の届出が必要です。`,
-            en: `The tax would be ${englishList}. The simplified method needs an earlier election.`,
+            ja: `消費税は${japaneseList}です。簡易課税には事前の届出が必要です。${mayHaveRegisteredLater ? '年の途中でインボイス登録した方は、登録日を入れると税額が変わります。' : ''}`,
+            en: `The tax would be ${englishList}. The simplified method needs an earlier election.${mayHaveRegisteredLater ? ' If you registered in mid-year, enter the date.' : ''}`,
           },
   };
 }

@@ -122,6 +122,17 @@ const checkDraftInvoices: WarningCheck = ({ source: { year, yearEndInvoices } })
   return draftCount > 0 && { code: 'draft_invoices', severity: 'caution', target: 'invoices', message };
 };
 
+const checkUnclosedMonths: WarningCheck = ({ source: { unclosedMonths } }) => {
+  const { ja, en } = formatMonths(unclosedMonths);
+  const message = {
+    ja: `${ja}の稼働に、請求書や支払明細書を出していないものがあります。月末締めを済ませるまで、売上と外注費に入りません。`,
+    en: `Some work in ${en} is not on an invoice or driver statement yet. It is in neither sales nor outsourcing until you close the month.`,
+  };
+  return (
+    unclosedMonths.length > 0 && { code: 'unclosed_months', severity: 'caution', target: 'monthEnd', message }
+  );
+};
+
 const checkPassThroughOffset: WarningCheck = ({ books }) => {
   const offsets = books.journal.filter(
     ({ isClosing, credit, amount }) => isClosing && credit === '立替金' && amount < 0,
@@ -169,6 +180,7 @@ export const LEDGER_CHECKS = [
   checkMonthsWithoutExpenses,
   checkOverlappingTotals,
   checkTotalsUnderBlue,
+  checkUnclosedMonths,
   checkJanuaryInvoices,
   checkDraftInvoices,
   checkUnmatchedPassThrough,

@@ -193,10 +193,13 @@ export function buildStatementForm(calculation: TaxCalculation): TaxForm {
         type: 'heading',
         text: `${isBlue ? '損益計算書' : '収支内訳'}（一般用・1月1日から12月31日まで・単位：円）`,
       },
-      buildSideBySide(
-        [buildBoxTable([revenue, expenses])],
-        [buildBoxTable([income]), ...(isBlue ? buildMonthlySalesTable(calculation, details) : [])],
-      ),
+      isBlue
+        ? buildSideBySide(
+            [buildBoxTable([revenue, expenses])],
+            [buildBoxTable([income]), ...buildMonthlySalesTable(calculation, details)],
+          )
+        : buildBoxTable([revenue, expenses, income]),
+      { type: 'pageBreak' },
       ...buildDetailBlocks(calculation, details),
     ],
   };

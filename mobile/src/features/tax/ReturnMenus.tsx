@@ -11,7 +11,7 @@ import type { TaxFormProps } from './TaxReturnLoader';
 const QUESTION_ICONS = {
   filing: 'document-outline',
   consumption: 'pricetag-outline',
-  vehicle: 'car-outline',
+  vehicle: 'speedometer-outline',
   deductions: 'people-outline',
   loss: 'trending-down-outline',
 } as const;
@@ -43,7 +43,7 @@ export function PreparationMenu({ year }: { year: string }): ReactNode {
           onPress: () => navigate('MonthlyTotals', { year }),
         },
         {
-          icon: 'bus-outline',
+          icon: 'car-outline',
           label: tBooks('assets'),
           hint: tBooks('assetsHint'),
           onPress: () => navigate('FixedAssets'),

@@ -14,6 +14,10 @@ export const taxErrorMessages = {
     '消費税の申告書が下書きです。消費税の質問で計算方法を選んでください。',
     'The consumption tax return is a draft. Choose a method in the consumption tax question.',
   ],
+  tax_journal_too_large: [
+    '仕訳が多すぎるためPDFにできません。CSVをお使いください。',
+    'The journal is too long for a PDF. Use the CSV.',
+  ],
   tax_asset_from_expense: [
     '経費から登録された資産です。元の経費で固定資産のチェックを外してください。',
     'This asset comes from an expense. Clear the asset checkbox on that expense.',

@@ -55,10 +55,7 @@ export const t = defineMessages('books', {
   ],
 
   assets: ['固定資産', 'Fixed assets'],
-  assetsHint: [
-    '10万円以上の車や機材。前の年に買った車も',
-    'Vans and equipment from ¥100,000, earlier years included',
-  ],
+  assetsHint: ['10万円以上の車や機材の減価償却', 'Vans and equipment from ¥100,000, earlier years included'],
   addAsset: ['車や機材を追加', 'Add an asset'],
   editAsset: ['固定資産を編集', 'Edit asset'],
   assetsEmptyTitle: ['固定資産がまだありません', 'No fixed assets yet'],

@@ -76,6 +76,7 @@ export const t = defineMessages('tax', {
   'resolve.balances': ['残高と立替金の設定を開く', 'Open balances'],
   'resolve.assets': ['固定資産を開く', 'Open fixed assets'],
   'resolve.monthlyTotals': ['月ごとの合計を開く', 'Open monthly totals'],
+  'resolve.monthEnd': ['月末締めを開く', 'Open month-end'],
   'resolve.invoices': ['請求書を開く', 'Open invoices'],
   comparison: ['消費税の計算方法をくらべる', 'Consumption tax by method'],
   comparisonIfTaxable: [
@@ -143,10 +144,7 @@ export const t = defineMessages('tax', {
     'Share the .xtx file to a computer. Neither the phone edition of e-Tax nor the agency’s return site can load it.\nIn the e-Tax web software, choose 作成済みデータの利用 and pick the file. If it does not load, use 組み込み in the download edition.\nCompare the figures with the PDF, and enter your My Number in e-Tax.\nSign with your My Number Card and send. Income and consumption tax are sent separately.',
   ],
   filerTitle: ['e-Tax用データ', 'e-Tax data'],
-  filerNotice: [
-    'マイナンバーはこのアプリでは入力も保存もしません。',
-    'This app never asks for or stores your My Number.',
-  ],
+  filerNotice: ['マイナンバーは入力も保存もしません。', 'This app never asks for or stores your My Number.'],
   taxOffice: ['提出先の税務署', 'Tax office'],
   etaxUserNumber: ['利用者識別番号（16桁）', 'e-Tax user number (16 digits)'],
   etaxUserNumberHint: ['e-Taxのマイページで確認できます。', 'It is shown on your e-Tax page.'],

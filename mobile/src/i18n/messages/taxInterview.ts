@@ -35,7 +35,7 @@ export const t = defineMessages('taxInterview', {
 
   'consumption.name': ['消費税', 'Consumption tax'],
   'consumption.question': [
-    '{{year}}年分の消費税はどれに当たりますか？',
+    '{{year}}年分の消費税はどれですか？',
     'What is your consumption tax status for {{year}}?',
   ],
   'consumption.exempt': ['免税', 'Exempt'],

@@ -60,7 +60,7 @@ export const taxArea: Area = {
       component: FixedAssetsScreen,
       path: 'fixed-assets',
       audience: 'admin',
-      menu: { group: 'books', icon: 'bus-outline', getLabel: () => tBooks('assets') },
+      menu: { group: 'books', icon: 'car-outline', getLabel: () => tBooks('assets') },
     },
     FixedAssetForm: { component: FixedAssetFormScreen, path: 'fixed-assets/edit/:id?', audience: 'admin' },
   },

@@ -22,12 +22,12 @@ export function FixedAssetsScreen({ navigation }: ScreenProps<'FixedAssets'>): R
       title={t('assets')}
       query={useApiList(assetRoutes.list, {})}
       add={{ label: t('addAsset'), onPress: () => navigation.navigate('FixedAssetForm') }}
-      empty={{ icon: 'bus-outline', title: t('assetsEmptyTitle'), hint: t('assetsEmptyHint') }}
+      empty={{ icon: 'car-outline', title: t('assetsEmptyTitle'), hint: t('assetsEmptyHint') }}
       renderItem={(asset) => (
         <RecordCard
           title={asset.name}
           subtitle={formatDay(asset.acquiredOn)}
-          leading={<IconTile name={asset.kind === 'vehicle' ? 'bus-outline' : 'cube-outline'} />}
+          leading={<IconTile name={asset.kind === 'vehicle' ? 'car-outline' : 'cube-outline'} />}
           trailing={<AssetBadge asset={asset} />}
           footer={{ label: t(`method.${asset.method}`), value: formatYen(asset.cost) }}
           onPress={() => navigation.navigate('FixedAssetForm', { id: asset.id })}

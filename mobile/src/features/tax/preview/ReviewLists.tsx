@@ -39,6 +39,8 @@ export function WarningList({ year, preview: { warnings } }: PreviewProps): Reac
         return { label: t('resolve.balances'), onPress: () => navigate('TaxBalances', { year }) };
       case 'invoices':
         return { label: t('resolve.invoices'), onPress: () => navigate('Invoices') };
+      case 'monthEnd':
+        return { label: t('resolve.monthEnd'), onPress: () => navigate('MonthEnd', { month: `${year}-12` }) };
       case 'monthlyTotals':
         return { label: t('resolve.monthlyTotals'), onPress: () => navigate('MonthlyTotals', { year }) };
       default:

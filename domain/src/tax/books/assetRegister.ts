@@ -1,3 +1,4 @@
+import { sortBy } from '../../collections';
 import type { Expense } from '../../contract/expenses';
 import {
   assetInput,
@@ -6,7 +7,6 @@ import {
   type FixedAsset,
 } from '../../contract/tax/assets';
 import { getMonth } from '../../dates';
-import { sortByDay } from '../collections';
 
 export type AssetPurchase = Pick<
   Expense,
@@ -69,5 +69,5 @@ export function buildAssetRegister(storedAssets: StoredAsset[], purchases: Asset
     return linkPurchase(stored, purchase);
   });
   const assets = [...purchasedAssets, ...[...manualAssets].map((asset) => ({ ...asset, isReviewed: true }))];
-  return sortByDay(assets, ({ acquiredOn }) => acquiredOn);
+  return sortBy(assets, ({ acquiredOn }) => acquiredOn);
 }

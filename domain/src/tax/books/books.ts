@@ -1,7 +1,8 @@
+import { sortBy } from '../../collections';
 import { getYear } from '../../dates';
 import type { Account } from '../../ledger/entry';
 import { sumBy } from '../../money';
-import { sortByDay, sumAmounts } from '../collections';
+import { sumAmounts } from '../collections';
 import type { FilingSettings } from '../filing/settings';
 import type { TaxSource } from '../source';
 import { getYearPeriod } from '../years';
@@ -56,7 +57,7 @@ function buildJournal(source: TaxSource, settings: FilingSettings, assetYears: A
     ...buildFamilyWageEntries(settings, yearEnd),
     ...buildBalanceEntries(settings, yearEnd),
   ];
-  return sortByDay(
+  return sortBy(
     entries.filter(({ amount }) => amount !== 0),
     ({ date }) => date,
   );

@@ -59,15 +59,23 @@ function buildDeductionDetails({
 }: TaxCalculation): XmlTree {
   const { life, parentStatus, disability } = deductions;
   const hasParentDeduction = incomeTax.deductions.parent > 0;
+  // Without a salary, no premium can have been taken into 年末調整.
+  const buildPremium = (totalTag: string, outsidePayrollTag: string, premium: number): XmlTree => ({
+    [totalTag]: premium,
+    [outsidePayrollTag]: incomeTaxInput.salary === 0 && premium,
+  });
   return {
     ABH00210: {
-      ABH00215: life.newGeneral,
-      ABH00220: life.oldGeneral,
-      ABH00225: life.newPension,
-      ABH00230: life.oldPension,
-      ABH00235: life.care,
+      ...buildPremium('ABH00215', 'ABH00217', life.newGeneral),
+      ...buildPremium('ABH00220', 'ABH00222', life.oldGeneral),
+      ...buildPremium('ABH00225', 'ABH00227', life.newPension),
+      ...buildPremium('ABH00230', 'ABH00232', life.oldPension),
+      ...buildPremium('ABH00235', 'ABH00237', life.care),
     },
-    ABH00240: { ABH00250: deductions.earthquake, ABH00260: deductions.oldLongTerm },
+    ABH00240: {
+      ...buildPremium('ABH00250', 'ABH00255', deductions.earthquake),
+      ...buildPremium('ABH00260', 'ABH00265', deductions.oldLongTerm),
+    },
     ABH00270: incomeTaxInput.donations > 0 && {
       ABH00290: toEtaxText(deductions.donationRecipient, 30),
       ABH00300: incomeTaxInput.donations,

@@ -175,6 +175,20 @@ const checkTotalsUnderBlue: WarningCheck = ({ source, settings }) => {
   );
 };
 
+/** Receivables above the last quarter's billing suggest that payments were not recorded. */
+const checkOldReceivables: WarningCheck = ({ books, settings }) => {
+  const lastQuarterBilling = books.journal.filter(
+    ({ debit, date }) => debit === '売掛金' && getMonthNumber(date) >= 10,
+  );
+  const amount = formatYen(books.closing.売掛金);
+  const message = {
+    ja: `年末の売掛金（未入金の売上）が${amount}あります。入金済みのものは入金日を記録すると、貸借対照表が正しくなります。税額は変わりません。`,
+    en: `${amount} of sales is unpaid at the year end. Record any payments you received to correct the balance sheet. The tax does not change.`,
+  };
+  const isSuspect = settings.isBlue && books.closing.売掛金 > Math.max(0, sumAmounts(lastQuarterBilling));
+  return isSuspect && { code: 'old_receivables', severity: 'info', target: null, message };
+};
+
 export const LEDGER_CHECKS = [
   checkMonthsWithoutSales,
   checkMonthsWithoutExpenses,
@@ -185,4 +199,5 @@ export const LEDGER_CHECKS = [
   checkDraftInvoices,
   checkUnmatchedPassThrough,
   checkPassThroughOffset,
+  checkOldReceivables,
 ];

@@ -71,6 +71,15 @@ const checkExemptButRegistered: WarningCheck = ({ settings: { consumption } }) =
   );
 };
 
+const checkMissingBaseSales: WarningCheck = ({ source: { year }, settings: { consumption } }) => {
+  const message = {
+    ja: `消費税の申告書の「基準期間の課税売上高」は空欄です。${year - 2}年に売上があった方は入力してください。`,
+    en: `The base-period sales on the consumption tax return are blank. Enter them if you had sales in ${year - 2}.`,
+  };
+  const isMissing = consumption.method !== null && consumption.enteredBaseSales === null;
+  return isMissing && { code: 'base_sales_missing', severity: 'info', target: 'consumption', message };
+};
+
 const checkSalesLimit: WarningCheck = ({ consumptionTax }) => {
   const isOverLimit =
     consumptionTax?.method === 'general' && sumRates(consumptionTax.netSales) > FULL_CREDIT_SALES_LIMIT;
@@ -169,6 +178,7 @@ const CHECKS = [
   checkRefusedWriteOffs,
   checkSelfMedication,
   ...LEDGER_CHECKS,
+  checkMissingBaseSales,
   checkMissingBalances,
 ];
 

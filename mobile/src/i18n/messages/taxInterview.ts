@@ -68,7 +68,7 @@ export const t = defineMessages('taxInterview', {
   ],
   yes: ['超えた', 'Yes'],
   no: ['超えていない', 'No'],
-  consumptionDetails: ['年の途中で登録した・届出がある', 'Mid-year registration and elections'],
+  consumptionDetails: ['登録日・2年前の売上高・届出', 'Registration date, earlier sales, elections'],
   registeredFrom: ['インボイスの登録日', 'Invoice registration date'],
   registeredFromHint: [
     '年の途中なら、その日からの取引だけで消費税を計算します。',

@@ -32,9 +32,9 @@ export const getImportFields = (kind: ImportKind): ImportField[] => [
 
 export const isMoneyKind = (kind: ImportKind): boolean => kind === 'incomes' || kind === 'expenses';
 
-export function formatMapping(mapping: Record<string, number | null>): string {
+export function formatMapping(mapping: ColumnMapping): string {
   return Object.entries(mapping)
-    .filter(([, column]) => column !== null)
+
     .map(([field, column]) => `${field}:${column}`)
     .join();
 }

@@ -5,7 +5,6 @@ import { type ColumnMapping, type ImportKind, isMoneyKind } from './fields';
 import type { Table } from './layout';
 import { type ImportedRecords, ROW_RULES } from './rowRules';
 
-/** A row is importable when it has no problems. */
 export interface CheckedRow<Record> extends SheetRow {
   /** Undefined when a cell is invalid. */
   record?: Record;
@@ -13,9 +12,14 @@ export interface CheckedRow<Record> extends SheetRow {
 }
 
 const PLACEHOLDER = /^([-－ー―—−]+|n\/a|null)$/i;
+const MAX_QUOTED_LENGTH = 40;
 const NUMBER_FIELDS = ['odometerKm', 'gross', 'fee', 'amount', 'tax'];
 
 export const createRowProblem = (problem: string): RowProblem => ({ field: null, problem, value: '' });
+
+export function isImportable<Record>(row: CheckedRow<Record>): row is Required<CheckedRow<Record>> {
+  return row.problems.length === 0;
+}
 
 function readCells({ cells }: SheetRow, mapping: ColumnMapping): Cells<string> {
   const entries = Object.entries(mapping).map(([field, column]) => [field, cells[column] ?? ''] as const);
@@ -30,7 +34,7 @@ function toImportField(kind: ImportKind, field: string): string {
 
 function toRowProblem(kind: ImportKind, cells: Cells<string>, fieldProblem: FieldProblem): RowProblem {
   const field = toImportField(kind, fieldProblem.field);
-  const value = cells[field] ?? '';
+  const value = cells[field]?.slice(0, MAX_QUOTED_LENGTH) ?? '';
   if (field === 'category') return { field, value, problem: 'import_unknown_category' };
   return {
     field,

@@ -1,6 +1,7 @@
 import type { RouteGroup } from '../route';
+import { importRoutes } from './imports';
 
-export const importRouteGroups: RouteGroup[] = [];
+export const importRouteGroups: RouteGroup[] = [importRoutes];
 
 export const IMPORT_ERROR_STATUS = {
   import_unreadable: 422,

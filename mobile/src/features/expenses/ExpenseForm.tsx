@@ -12,6 +12,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useRecordEditor } from '../../components/form/useRecordEditor';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { t } from '../../i18n/messages/expenses';
+import { DuplicateWarning } from './DuplicateWarning';
 import { ExpenseFields } from './ExpenseFields';
 
 function getDefaultValues(expense: Expense | undefined): Partial<ExpenseInput> {
@@ -33,6 +34,7 @@ export function ExpenseForm({ expense }: { expense: Expense | undefined }): Reac
   const { saveRecord, deletion, reasonField } = useRecordEditor(expenseRoutes, expense?.id);
   return (
     <FormScreen title={t(expense ? 'edit' : 'add')} form={form} onSubmit={saveRecord} deletion={deletion}>
+      {!expense && <DuplicateWarning control={form.control} />}
       <ExpenseFields form={form} />
       {reasonField}
     </FormScreen>

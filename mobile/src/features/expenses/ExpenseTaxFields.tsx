@@ -11,7 +11,12 @@ import { YenField } from '../../components/form/YenField';
 import { t } from '../../i18n/messages/expenses';
 import { getTaxRateOptions } from './options';
 
-export function ExpenseTaxFields({ control }: Pick<SchemaForm<typeof expenseInput>, 'control'>): ReactNode {
+interface Props extends Pick<SchemaForm<typeof expenseInput>, 'control'> {
+  /** False when the tax is shown beside the receipt's photo. */
+  hasTaxField: boolean;
+}
+
+export function ExpenseTaxFields({ control, hasTaxField }: Props): ReactNode {
   const { errors, defaultValues } = useFormState({ control });
   const hasError = Boolean(
     errors.tax ?? errors.reducedAmount ?? errors.untaxedAmount ?? errors.supplierRegNo,
@@ -23,7 +28,7 @@ export function ExpenseTaxFields({ control }: Pick<SchemaForm<typeof expenseInpu
       isInitiallyOpen={typeof defaultValues?.tax === 'number'}
     >
       <ChoiceField control={control} name="taxRate" label={t('taxRate')} options={getTaxRateOptions()} />
-      <YenField control={control} name="tax" label={t('tax')} hint={t('taxHint')} />
+      {hasTaxField && <YenField control={control} name="tax" label={t('tax')} hint={t('taxHint')} />}
       <FieldRow>
         <YenField control={control} name="reducedAmount" label={t('reducedAmount')} className="flex-1" />
         <YenField control={control} name="untaxedAmount" label={t('untaxedAmount')} className="flex-1" />

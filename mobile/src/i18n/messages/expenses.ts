@@ -24,6 +24,7 @@ export const t = defineMessages('expenses', {
   taxDetails: ['消費税とインボイス', 'Tax and supplier registration'],
   tax: ['うち消費税', 'Tax included'],
   taxHint: ['空欄なら金額と税率から計算します。', 'Leave it empty to calculate it from the amount and rate.'],
+  taxAutomatic: ['自動計算', 'Auto'],
   taxRate: ['税率', 'Tax rate'],
   untaxed: ['対象外', 'No tax'],
   reducedAmount: ['うち8%対象', 'Part at 8%'],

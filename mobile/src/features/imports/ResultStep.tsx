@@ -1,0 +1,42 @@
+import type { ImportReport } from '@hakobicho/domain/contract/imports/imports';
+import type { ImportKind } from '@hakobicho/domain/imports/fields';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { t } from '../../i18n/messages/imports';
+import { FailedRowList } from './FailedRowList';
+import { getImportTitle, LIST_SCREENS } from './kinds';
+import { ReportCounts } from './ReportCounts';
+
+interface Props {
+  kind: ImportKind;
+  report: ImportReport;
+  onRestart: () => void;
+}
+
+export function ResultStep({ kind, report, onRestart }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { failedRows, unsentMailCount } = report;
+  const footer = (
+    <>
+      <Button
+        label={t('openList')}
+        onPress={() => navigation.dispatch(StackActions.popTo(LIST_SCREENS[kind]))}
+      />
+      <Button label={t('importAnother')} variant="text" onPress={onRestart} />
+    </>
+  );
+  return (
+    <Screen title={getImportTitle(kind)} isScrollable={false} footer={footer}>
+      <FailedRowList kind={kind} title={t('skipped')} rows={failedRows}>
+        <Notice tone="success" message={t(failedRows.length > 0 ? 'doneWithErrors' : 'done')} />
+        {unsentMailCount > 0 && (
+          <Notice tone="caution" message={t('unsentMails', { itemCount: unsentMailCount })} />
+        )}
+        <ReportCounts validLabel={t('importedRows')} report={report} />
+      </FailedRowList>
+    </Screen>
+  );
+}

@@ -14,6 +14,8 @@ const MAX_UNZIPPED_BYTES = 40 * 1024 * 1024;
 const MAX_SHEET_COUNT = 100;
 /** Longer than any field, so that a shortened cell still fails validation. */
 const MAX_CELL_LENGTH = 1000;
+/** In order of preference, since commas also occur inside cells. */
+const SEPARATORS = ['\t', ';', ',', '|'];
 const ZIP_SIGNATURE = '504b0304';
 const XLS_SIGNATURE = 'd0cf11e0';
 
@@ -56,11 +58,22 @@ function decodeText(file: Uint8Array): string {
   return text.replace(/^\ufeff/, '');
 }
 
+/**
+ * Adds Excel's `sep=` line, naming the separator that the most lines contain. Without it, xlsx splits
+ * `1,200,000` in a tab-separated file, and parses a file whose title starts with `<` as XML.
+ */
+function declareSeparator(text: string): string {
+  if (text.startsWith('sep=')) return text;
+  const lines = text.split(/[\r\n]+/, HEADER_SEARCH_ROW_COUNT);
+  const lineCounts = SEPARATORS.map((separator) => lines.filter((line) => line.includes(separator)).length);
+  return `sep=${SEPARATORS[lineCounts.indexOf(Math.max(...lineCounts))]}\r\n${text}`;
+}
+
 function parseWorkbook(file: Uint8Array): xlsx.WorkBook {
   const signature = Buffer.from(file.subarray(0, 4)).toString('hex');
   if (signature === ZIP_SIGNATURE) return xlsx.read(Buffer.from(decompressArchive(file)), READ_OPTIONS);
   if (signature === XLS_SIGNATURE) return xlsx.read(Buffer.from(file), READ_OPTIONS);
-  return xlsx.read(decodeText(file), { ...READ_OPTIONS, type: 'string' });
+  return xlsx.read(declareSeparator(decodeText(file)), { ...READ_OPTIONS, type: 'string' });
 }
 
 /** Uses the stored value, since the displayed text may be rounded or lack the year. */

@@ -19,7 +19,9 @@ export interface Table {
 }
 
 const TOTAL_LABEL = /^(\S{0,4}[合小]計|総?計|(grand|sub)?totals?|sum):?$/i;
-const FOOTNOTE = /^(※|#|\*|\/\/|注[:：)）]|以上$)/;
+const FOOTNOTE = /^(※|#|`|\*|\/\/|注[:：)）]|以上$)/;
+
+const UNIT = /^([(（[].{0,10}[)）\]]|円|km|-)$/i;
 
 const isEmail = (cell: string): boolean => email.safeParse(cell).success;
 const isDay = (cell: string): boolean => day.safeParse(cell).success;
@@ -59,10 +61,11 @@ function findHeader(kind: ImportKind, sheet: Sheet): { rowNumber: number; matchC
   };
 }
 
-/** False for totals, footnotes and a header that is repeated on every printed page. */
+/** False for totals, a row of units, footnotes and a header that is repeated on every printed page. */
 function isDataRow(row: SheetRow, headerText: string): boolean {
   const [firstCell = '', ...otherCells] = row.cells.filter(Boolean);
   if (TOTAL_LABEL.test(firstCell.replace(/\s/g, ''))) return false;
+  if ([firstCell, ...otherCells].every((cell) => UNIT.test(cell))) return false;
   return !(otherCells.length === 0 && FOOTNOTE.test(firstCell)) && row.cells.join() !== headerText;
 }
 

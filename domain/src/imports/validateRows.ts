@@ -59,10 +59,10 @@ function validateRow<Kind extends ImportKind>(
   const { schema, toInput } = ROW_RULES[kind];
   const result = schema.safeParse(toInput(cells));
   if (result.success) return { ...row, record: result.data, problems: [] };
-  return {
-    ...row,
-    problems: toFieldProblems(result.error).map((problem) => toRowProblem(kind, cells, problem)),
-  };
+  const firstProblems = toFieldProblems(result.error).filter(
+    ({ field }, index, all) => field !== all[index - 1]?.field,
+  );
+  return { ...row, problems: firstProblems.map((problem) => toRowProblem(kind, cells, problem)) };
 }
 
 /** Validates each row, and reports those that repeat an earlier row or one of `existingKeys`. */

@@ -45,7 +45,7 @@ describe('the suggested mapping', () => {
   });
 });
 
-it('skips a title, a repeated header, a total and a footnote', () => {
+it('skips a title, a repeated header, units, a total and a footnote', () => {
   const header = ['取引先名', '住所'];
   const table = locateInRows(
     'clients',
@@ -53,6 +53,7 @@ it('skips a title, a repeated header, a total and a footnote', () => {
     header,
     ['さくら物流'],
     header,
+    ['(円)'],
     ['合 計', '1'],
     ['※ 1月現在'],
   );

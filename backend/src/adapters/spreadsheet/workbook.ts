@@ -76,13 +76,16 @@ function parseWorkbook(file: Uint8Array): xlsx.WorkBook {
   return xlsx.read(declareSeparator(decodeText(file)), { ...READ_OPTIONS, type: 'string' });
 }
 
+const toSingleLine = (text: string): string =>
+  text
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
+    .replace(/[\r\n\t\xa0]+/g, ' ');
+
 /** Uses the stored value, since the displayed text may be rounded or lack the year. */
 function formatCell(cell: xlsx.CellObject | undefined, date1904: boolean | undefined): string {
   if (cell?.t === 'e') return xlsx.utils.format_cell(cell);
-  if (typeof cell?.v !== 'number')
-    return String(cell?.v ?? '')
-      .trim()
-      .slice(0, MAX_CELL_LENGTH);
+  if (typeof cell?.v !== 'number') return toSingleLine(String(cell?.v ?? ''));
   const isDate = typeof cell.z === 'string' && numberFormats.is_date(cell.z);
   // Excel shows 15 digits, which hides the error in a result such as 1100.0000000000002.
   return isDate

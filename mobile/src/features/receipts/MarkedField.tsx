@@ -12,7 +12,7 @@ const MARKS = {
   read: { icon: 'checkmark-circle', tone: 'success' },
   doubtful: { icon: 'warning', tone: 'caution' },
   unread: { icon: 'create', tone: 'caution' },
-  calculated: { icon: 'calculator-outline', tone: 'muted' },
+  notPrinted: { icon: 'remove-circle-outline', tone: 'muted' },
 } as const;
 
 interface Props extends Pick<SchemaForm<typeof expenseInput>, 'control'> {
@@ -21,7 +21,7 @@ interface Props extends Pick<SchemaForm<typeof expenseInput>, 'control'> {
 }
 
 function getMark(receipt: RecognizedReceipt, name: ReceiptField): keyof typeof MARKS {
-  if (receipt[name] === null) return name === 'tax' ? 'calculated' : 'unread';
+  if (receipt[name] === null) return name === 'tax' ? 'notPrinted' : 'unread';
   return receipt.doubtfulFields.includes(name) ? 'doubtful' : 'read';
 }
 

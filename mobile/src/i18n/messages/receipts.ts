@@ -34,7 +34,7 @@ export const t = defineMessages('receipts', {
   'mark.read': ['読み取り済み', 'Read'],
   'mark.doubtful': ['要確認', 'Please check'],
   'mark.unread': ['読み取れません', 'Not read'],
-  'mark.calculated': ['空欄なら自動計算', 'Calculated if empty'],
+  'mark.notPrinted': ['記載が見つかりません', 'Not found'],
   saved: [
     '{{vendor}} {{amount}} を保存しました。続けて撮影できます。',
     'Saved {{vendor}}, {{amount}}. Ready for the next one.',

@@ -39,8 +39,15 @@ export async function goOffline({ page }: AppDriver) {
 
 export const goOnline = ({ page }: AppDriver) => page.context().setOffline(false);
 
-/** A phone holds its own bundle, so the test process serves the web build while the browser is offline. */
+/** Cold-starts the app offline. A phone holds its own bundle, so the test process serves the scripts and fonts. */
 export async function restartOffline(app: AppDriver, path = '/') {
-  await app.page.route(`${app.webUrl}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  const { page, webUrl } = app;
+  await page.goto('about:blank');
+  await goOnline(app);
+  await page.route(`${webUrl}/**`, async (route) => {
+    if (route.request().isNavigationRequest()) return route.continue();
+    await page.context().setOffline(true);
+    await route.fulfill({ response: await route.fetch() });
+  });
   await app.open(path);
 }

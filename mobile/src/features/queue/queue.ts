@@ -10,19 +10,24 @@ import { useSession } from '../../store/session';
 /** Items that the server has but the query cache may not. Lists show them until the refetch ends. */
 export const useSentItems = create<{ items: QueueItem[] }>(() => ({ items: [] }));
 
+/** Also set by a rejection, which usually means that the cached vehicles or members are out of date. */
+let isCacheStale = false;
+
 export const offlineQueue = new OfflineQueue({
   storage: AsyncStorage,
   getUserId: () => useSession.getState().account?.id,
   async sendItems(businessId, items) {
     const reply = await callApi(syncRoutes.push, { body: { items } }, { isBackground: true, businessId });
+    isCacheStale = true;
     return reply.results;
   },
   onSaved: (savedItems) => useSentItems.setState(({ items }) => ({ items: [...items, ...savedItems] })),
 });
 
 async function refetchSentRecords(): Promise<void> {
+  if (!isCacheStale) return;
+  isCacheStale = false;
   const sentItems = new Set(useSentItems.getState().items);
-  if (sentItems.size === 0) return;
   // Invalidation alone would keep a first fetch that started before the sync.
   await queryClient.cancelQueries({ type: 'active' });
   await queryClient.invalidateQueries();

@@ -1,14 +1,23 @@
 import { createVanDriver, createVanOwner } from '@hakobicho/backend/test/support/safety';
 import { startTestServer } from '@hakobicho/backend/test/support/server';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { FAULTS, RECORD_TYPES, SimulatedPhone } from './support/simulatedPhone';
 
 const SCHEDULE_COUNT = Number(process.env.QUEUE_SCHEDULES ?? 100);
 const SEED = Number(process.env.QUEUE_SEED ?? 20270108);
 const MINUTES_PER_WEEK = 7 * 24 * 60;
 
-const server = await startTestServer();
+// Every request reads the clock, so a clock that throws produces a real 500.
+const now = vi.fn(() => new Date());
+const server = await startTestServer({ overrides: { now }, environment: { LOG_LEVEL: 'silent' } });
+const api = {
+  url: server.url,
+  failNextRequest: () =>
+    now.mockImplementationOnce(() => {
+      throw new Error('Injected server fault');
+    }),
+};
 const owner = await createVanOwner(server);
 const users = [owner, await createVanDriver(server, owner), await createVanOwner(server)];
 
@@ -51,7 +60,7 @@ it(
   { timeout: 60_000 + 1000 * SCHEDULE_COUNT },
   async () => {
     const property = fc.asyncProperty(schedule, async (commands) => {
-      const phone = new SimulatedPhone(server.url, users);
+      const phone = new SimulatedPhone(api, users);
       for (const [name, parameter] of commands) await phone[name](parameter);
       await phone.syncEveryUser();
 

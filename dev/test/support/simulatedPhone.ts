@@ -42,7 +42,7 @@ export class SimulatedPhone {
   private queue: OfflineQueue;
 
   constructor(
-    private readonly apiUrl: string,
+    private readonly api,
     private readonly users,
   ) {
     this.restartApp();
@@ -134,14 +134,15 @@ export class SimulatedPhone {
     const { fault } = this;
     this.fault = 'none';
     const client = createApiClient(
-      this.apiUrl,
+      this.api.url,
       fault === 'status401' ? 'expired' : this.actor.token,
       businessId,
     );
     const sendRequest = () => client.call(syncRoutes.push, { body: { items } });
 
     if (fault === 'delayedRequest') this.delayedRequests.push(sendRequest);
-    if (['lostRequest', 'delayedRequest', 'status500'].includes(fault)) throw new Error(fault);
+    if (fault === 'status500') this.api.failNextRequest();
+    if (['lostRequest', 'delayedRequest'].includes(fault)) throw new Error(fault);
     const { results } = await sendRequest();
     if (fault === 'userChangeInFlight') this.switchUser();
     if (fault === 'restartInFlight') this.restartApp();

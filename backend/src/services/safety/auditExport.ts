@@ -5,9 +5,10 @@ import pMap from 'p-map';
 import { toCsvFile } from '../../adapters/csv';
 import { REPORT_WORKER_COUNT, toPdfFile } from '../../adapters/pdf';
 import type { BusinessContext } from '../../core/context';
-import { AppError } from '../../core/errors';
+import { AppError, requireFound } from '../../core/errors';
 import { inspections, rollCalls, trips } from '../../models/dutyRecords';
 import { countByDay, type DutyFilter, type DutyTable } from '../../repositories/dutyRecords';
+import { listMembers } from '../../repositories/memberships';
 import { safetyManagerRepository } from '../../repositories/safetyCompliance';
 import { readBusiness } from '../businesses';
 import { AUDIT_SOURCES } from './auditSources';
@@ -38,6 +39,8 @@ export async function planExport(
   callerRequest: ExportRequest,
 ): Promise<ExportPlan> {
   const request = restrictToCaller(context, callerRequest);
+  if (request.driverUserId)
+    requireFound((await listMembers(context)).find(({ userId }) => userId === request.driverUserId));
   const large = LARGE_TABLES[request.type];
   if (!large) {
     if (context.role !== 'admin')

@@ -7,6 +7,7 @@ import type { SyncError, SyncItem, SyncResult, SyncType } from '@hakobicho/domai
 import { tripInput } from '@hakobicho/domain/contract/safety/trips';
 import { type Instant, toInstant } from '@hakobicho/domain/dates';
 import type { Entry } from '@hakobicho/domain/safety/recordValues';
+import { toCamelCase } from 'drizzle-orm/casing';
 import { z } from 'zod';
 import type { BusinessContext } from '../../core/context';
 import { AppError } from '../../core/errors';
@@ -66,7 +67,7 @@ function toSyncError({ log }: BusinessContext, error: unknown): SyncError {
   if (error instanceof AppError) return { code: error.code, details: error.options.details ?? [] };
   const databaseError = getDatabaseError(error);
   if (databaseError?.code === FOREIGN_KEY_VIOLATION) {
-    const field = databaseError.constraint?.split('.')[1] ?? 'record';
+    const field = toCamelCase(databaseError.constraint?.split('.')[1] ?? 'record');
     return { code: 'not_found', details: [{ field, problem: 'unknown_record' }] };
   }
   if (isTransientError(error)) throw error;

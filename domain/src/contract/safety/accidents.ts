@@ -32,7 +32,13 @@ export const accidentInput = z.object({
   reportedOn: allowBlank(day),
 });
 
-const accident = accidentInput.extend({ id: z.string(), date: z.string() });
+const accident = accidentInput.extend({
+  id: z.string(),
+  date: z.string(),
+  plate: z.string(),
+  occurredAt: z.string(),
+  flashReportedAt: z.string().nullable(),
+});
 export type Accident = z.output<typeof accident>;
 
 export const accidentRoutes = defineRecordRoutes({

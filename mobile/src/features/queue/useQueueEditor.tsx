@@ -1,11 +1,8 @@
 import type { SyncItem, SyncType } from '@hakobicho/domain/contract/safety/sync';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { Card } from '../../components/Card';
 import type { Deletion } from '../../components/form/DeleteButton';
-import { Field } from '../../components/form/Field';
-import { Input } from '../../components/Input';
-import { tCommon } from '../../i18n/messages/common';
+import { EditReasonField } from '../../components/form/EditReasonField';
 import { selectMembership, useSession } from '../../store/session';
 import { offlineQueue } from './queue';
 import type { QueueInputs } from './useQueuedRecords';
@@ -61,17 +58,6 @@ export function useQueueEditor<Type extends SyncType>(
   return {
     saveRecord,
     deletion: { deleteRecord: (reason) => deleteRecord(recordId, reason) },
-    reasonField: (
-      <Card>
-        <Field label={tCommon('editReason')}>
-          <Input
-            aria-label={tCommon('editReason')}
-            maxLength={200}
-            value={editReason}
-            onChangeText={setEditReason}
-          />
-        </Field>
-      </Card>
-    ),
+    reasonField: <EditReasonField value={editReason} onChange={setEditReason} />,
   };
 }

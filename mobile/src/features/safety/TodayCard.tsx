@@ -25,9 +25,13 @@ import { useDefaultSubject } from './SubjectFields';
 import { useHeldRecords, useRecentRecordsQuery } from './useLocalRecords';
 import { WorkEntryStep } from './WorkEntryStep';
 
-function getStatusBadge({ nextStep, records }: DutyProgress): BadgeProps {
+const hasFailedCheck = ({ records, nextStep = 'postRollCall' }: DutyProgress): boolean =>
+  records[nextStep]?.passed === false;
+
+function getStatusBadge(progress: DutyProgress): BadgeProps {
+  const { nextStep } = progress;
+  if (hasFailedCheck(progress)) return { tone: 'danger', label: t('unfit') };
   if (!nextStep) return { tone: 'success', label: t('status.finished') };
-  if (records[nextStep]) return { tone: 'danger', label: t('unfit') };
   if (nextStep === 'tripEnd') return { tone: 'info', label: t('underWay') };
   if (nextStep === 'postRollCall') return { tone: 'caution', label: t('status.returned') };
   return { tone: 'muted', label: t('status.preparing') };
@@ -41,7 +45,6 @@ function DutyCard(): ReactNode {
   const { duty, records, nextStep, isOverdue, warnings } = progress;
   const { vehicleId } = useDefaultSubject({ vehicleId: progress.vehicleId });
   const vehicle = useVehicles().data?.find(({ id }) => id === vehicleId);
-  const isRetry = nextStep !== undefined && records[nextStep] !== undefined;
 
   function startStep(step: DutyStep): void {
     const { following } = STEPS[step];
@@ -73,7 +76,7 @@ function DutyCard(): ReactNode {
       <StepTracker progress={progress} onStepPress={openStep} />
       <Box className="gap-2">
         {isOverdue && <Notice tone="caution" message={t('tripOverdue')} />}
-        {isRetry && (
+        {hasFailedCheck(progress) && (
           <Notice
             tone="danger"
             message={t(nextStep === 'inspection' ? 'inspectionFailed' : 'rollCallFailed')}

@@ -32,7 +32,7 @@ describe('isTodayShift', () => {
     ['2027-03-02', '05:59', true],
     ['2027-03-02', '06:00', false],
   ])('for an overnight shift on 03-01, at %s %s, is %s', (day, time, expected) => {
-    expect(isTodayShift(overnightShift, new Date(toInstant(day, time)))).toBe(expected);
+    expect(isTodayShift(overnightShift, toInstant(day, time))).toBe(expected);
   });
 });
 

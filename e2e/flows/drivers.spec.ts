@@ -1,5 +1,8 @@
 import { createDriver, createOwner } from '@hakobicho/dev/actors';
 import { sendInvitation } from '@hakobicho/dev/invitations';
+import { statementRoutes } from '@hakobicho/domain/contract/monthEnd/statements';
+import { driverRoutes } from '@hakobicho/domain/contract/team/drivers';
+import { getToday } from '@hakobicho/domain/dates';
 import { expect, test } from '../support/fixtures';
 
 test('a plan without drivers shows the upgrade card instead of the invite form', async ({ app, server }) => {
@@ -47,4 +50,22 @@ test('removing a driver moves them to the former drivers', async ({ app, server 
   await app.confirmDialog('解除する');
   await app.pressButton('戻る');
   await expect(app.getText('以前のドライバー（1人）')).toBeVisible();
+});
+
+test('a removed driver who signs in can still open their statement', async ({ app, server }) => {
+  const owner = await createOwner(server, { plan: 'team' });
+  const { user } = await createDriver(server, owner);
+  const lines = [{ description: '宅配 100個', qty: 1, unitPrice: 16_000, taxRate: 10 }];
+  const { id } = await owner.call(statementRoutes.create, {
+    body: { driverUserId: user.id, periodStart: getToday(), periodEnd: getToday(), lines },
+  });
+  await owner.call(statementRoutes.send, { params: { id } });
+  await owner.call(driverRoutes.remove, { params: { id: user.id } });
+
+  await app.open();
+  await app.signIn(user.email);
+  await app.pressButton(/^支払明細/);
+  await app.pressButton(/¥17,600/);
+
+  await expect(app.getText('宅配 100個')).toBeVisible();
 });

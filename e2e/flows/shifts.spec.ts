@@ -48,7 +48,7 @@ test('an overlap is warned of in the form and marked in the calendar', async ({ 
   await app.getField('開始').fill('17:00');
   await expect(app.getText(/08:00〜18:00 のシフトと時間が重なります/)).toBeVisible();
   await app.pressButton('保存');
-  await expect(app.getButton('2027年3月1日 重複')).toBeVisible();
+  await expect(app.getButton('2027年3月1日 重複・辞退あり')).toBeVisible();
 });
 
 test('an edit applies to the following shifts when chosen', async ({ app, page }) => {

@@ -93,10 +93,10 @@ function selectValidInputs(schema, candidates) {
   ];
 }
 
-/** Every valid request to `route` that names a private id in its path, query or body. */
-function buildRequests(route) {
+/** Every valid request to `route` that names one of `targetIds` in its path, query or body. */
+function buildRequests(route, targetIds = privateIds) {
   const paramNames = getParamNames(route).filter((name) => name !== 'businessId');
-  const ids = paramNames.length > 0 || route.body ? privateIds : [undefined];
+  const ids = paramNames.length > 0 || route.body ? targetIds : [undefined];
   return ids.flatMap((id) => {
     const params = Object.fromEntries(paramNames.map((name) => [name, id]));
     return selectValidInputs(route.query, QUERIES).flatMap((query) =>
@@ -160,7 +160,8 @@ describe('a driver who names a private id in a write', () => {
   });
 
   it.each(writeRoutes)("changes no other driver's record by $method $path", async (route) => {
-    for (const request of buildRequests(route)) await readResponseText(await driver.send(route, request));
+    for (const request of buildRequests(route, Object.values(otherRecordIds)))
+      await readResponseText(await driver.send(route, request));
     expect(await readOtherRecords()).toEqual(originalRecords);
   });
 });

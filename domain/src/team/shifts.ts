@@ -61,7 +61,6 @@ export function findOverlappingShiftIds(shifts: Shift[]): Set<string> {
 }
 
 /** True for a shift that starts today, and for yesterday's overnight shift until it ends. */
-export function isTodayShift({ start, end }: Interval, now: Date): boolean {
-  const timestamp = now.toISOString();
-  return getJstDay(start) === getJstDay(now) || (start <= timestamp && timestamp < end);
+export function isTodayShift({ start, end }: Interval, now: Instant): boolean {
+  return getJstDay(start) === getJstDay(now) || (start <= now && now < end);
 }

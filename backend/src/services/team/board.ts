@@ -9,7 +9,7 @@ import { listMembers } from '../../repositories/memberships';
 import { listShiftsStartingWithin } from '../../repositories/shifts';
 
 export async function getBoard(context: BusinessContext): Promise<{ date: Day; entries: BoardEntry[] }> {
-  const now = context.now();
+  const now = context.now().toISOString();
   const date = getJstDay(now);
   // A shift or a duty may have begun yesterday.
   const period = { from: addDays(date, -1), to: date };
@@ -27,7 +27,7 @@ export async function getBoard(context: BusinessContext): Promise<{ date: Day; e
       const ownShifts = shifts.filter(
         (shift) => shift.driverUserId === member.userId && isTodayShift(shift, now),
       );
-      return buildBoardEntry(member, ownShifts, records, now.toISOString());
+      return buildBoardEntry(member, ownShifts, records, now);
     })
     .sort((first, second) => BOARD_STATUSES.indexOf(first.status) - BOARD_STATUSES.indexOf(second.status));
   return { date, entries };

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ComponentRef, type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { mutateApi, useAction } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { Box, Row } from '../../components/Box';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,7 +12,6 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/inquiries';
-import { requestConfirmation } from '../../store/confirmation';
 import { useAccount, useIsFormerMember, useMembership } from '../../store/session';
 import { showToast } from '../../store/toast';
 import { useMemberNames } from '../team/useMembers';
@@ -38,30 +38,15 @@ function CloseInquiryButton({ id }: { id: string }): ReactNode {
 
 function DeleteInquiryButton({ id }: { id: string }): ReactNode {
   const navigation = useNavigation();
-  const deletion = useAction(async () => {
-    await mutateApi(inquiryRoutes.remove, { params: { id } });
-    showToast(tCommon('deleted'));
-    navigation.goBack();
-  });
-
-  function confirmDeletion(): void {
-    requestConfirmation({
-      title: tCommon('deleteTitle'),
-      message: t('deleteMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
-      onConfirm: () => deletion.mutate(),
-    });
-  }
-
-  return (
-    <IconButton
-      icon="trash-outline"
-      label={tCommon('delete')}
-      disabled={deletion.isPending}
-      onPress={confirmDeletion}
-    />
+  const { onPress, isLoading } = useConfirmedAction(
+    { title: tCommon('deleteTitle'), message: t('deleteMessage'), confirmLabel: tCommon('delete') },
+    async () => {
+      await mutateApi(inquiryRoutes.remove, { params: { id } });
+      showToast(tCommon('deleted'));
+      navigation.goBack();
+    },
   );
+  return <IconButton icon="trash-outline" label={tCommon('delete')} disabled={isLoading} onPress={onPress} />;
 }
 
 export function InquiryThread({ inquiry }: { inquiry: Inquiry }): ReactNode {

@@ -1,6 +1,6 @@
 import { addDays, getWeekday } from '@hakobicho/domain/dates';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { Row } from '../../components/Box';
 import { Card } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
@@ -24,7 +24,7 @@ function WeekdayPicker({
   onChange: (weekdays: number[]) => void;
 }): ReactNode {
   return (
-    <Row role="group" aria-label={t('repeatWeekdays')} className="flex-wrap gap-0.5">
+    <Row role="group" aria-label={t('repeatWeekdays')} className="gap-0.5">
       {getWeekdayNames().map((name, weekday) => {
         const isChecked = weekdays.includes(weekday);
         return (
@@ -36,7 +36,7 @@ function WeekdayPicker({
               onChange(isChecked ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday])
             }
             className={[
-              'items-center rounded-full border border-line-strong',
+              'min-w-0 flex-1 items-center rounded-xl border border-line-strong',
               isChecked && 'border-accent-solid bg-accent-solid',
             ]}
           >
@@ -60,12 +60,13 @@ export function RepeatFields({ form, shiftCount }: Props): ReactNode {
   const { control } = form;
   const { field: repeatUntil } = useController({ control, name: 'repeatUntil' });
   const { field: repeatWeekdays } = useController({ control, name: 'repeatWeekdays' });
+  const day = useWatch({ control, name: 'day' });
+  // An empty list means the weekday of `day`, as in the contract.
+  const weekdays = repeatWeekdays.value?.length ? repeatWeekdays.value : [getWeekday(day)];
   const isRepeating = Boolean(repeatUntil.value);
 
   function setRepeating(isChecked: boolean): void {
-    const day = form.getValues('day');
     repeatUntil.onChange(isChecked ? addDays(day, DEFAULT_REPEAT_DAYS) : null);
-    repeatWeekdays.onChange(isChecked ? [getWeekday(day)] : []);
   }
 
   return (
@@ -74,7 +75,7 @@ export function RepeatFields({ form, shiftCount }: Props): ReactNode {
       {isRepeating && (
         <>
           <Field label={t('repeatWeekdays')}>
-            <WeekdayPicker weekdays={repeatWeekdays.value ?? []} onChange={repeatWeekdays.onChange} />
+            <WeekdayPicker weekdays={weekdays} onChange={repeatWeekdays.onChange} />
           </Field>
           <DateField
             control={control}

@@ -6,13 +6,12 @@ import { Card } from '../../components/Card';
 import { MonthCalendar } from '../../components/MonthCalendar';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n/messages/shifts';
+import type { Tone } from '../../theme/colors';
 
-/** A day gets the last of these marks that applies to one of its shifts. */
-const MARKS = [
-  { labelKey: 'scheduled', tone: 'accent' },
-  { labelKey: 'overlapping', tone: 'caution' },
-  { labelKey: 'declined', tone: 'danger' },
-] as const;
+interface Mark {
+  tone: Tone;
+  label: string;
+}
 
 interface Props {
   shifts: Shift[];
@@ -22,15 +21,13 @@ interface Props {
 }
 
 export function ShiftCalendar({ shifts, overlappingIds, selectedDay, onSelectDay }: Props): ReactNode {
-  const shiftsByMark = {
-    scheduled: shifts,
-    overlapping: shifts.filter(({ id }) => overlappingIds.has(id)),
-    declined: shifts.filter(({ declinedAt }) => declinedAt !== null),
-  };
-  const markEntries = MARKS.flatMap(({ labelKey, tone }) => {
-    const mark = { tone, label: t(labelKey) };
-    return shiftsByMark[labelKey].map(({ start }) => [getJstDay(start), mark] as const);
-  });
+  const shiftMark: Mark = { tone: 'accent', label: t('shiftMark') };
+  const warningMark: Mark = { tone: 'danger', label: t('warningMark') };
+  const marks: Record<Day, Mark> = {};
+  for (const { id, start, declinedAt } of shifts) {
+    if (declinedAt || overlappingIds.has(id)) marks[getJstDay(start)] = warningMark;
+    else marks[getJstDay(start)] ??= shiftMark;
+  }
 
   function selectMonth(month: Month): void {
     onSelectDay(month === getMonth(getToday()) ? getToday() : getDayInMonth(month, 1));
@@ -43,13 +40,13 @@ export function ShiftCalendar({ shifts, overlappingIds, selectedDay, onSelectDay
         onMonthChange={selectMonth}
         selectedDay={selectedDay}
         onDayPress={onSelectDay}
-        marks={Object.fromEntries(markEntries)}
+        marks={marks}
       />
       <Row className="flex-wrap justify-center gap-x-4 pb-1">
-        {MARKS.map(({ labelKey, tone }) => (
-          <Row key={labelKey} className="gap-1.5">
+        {[shiftMark, warningMark].map(({ label, tone }) => (
+          <Row key={tone} className="gap-1.5">
             <Box className={`h-2 w-2 rounded-full bg-${tone}`} />
-            <Text className="text-xs text-muted">{t(labelKey)}</Text>
+            <Text className="text-xs text-muted">{label}</Text>
           </Row>
         ))}
       </Row>

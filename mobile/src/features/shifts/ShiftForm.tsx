@@ -21,7 +21,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { t } from '../../i18n/messages/shifts';
 import { useMemberOptions } from '../team/useMembers';
 import { shiftFormSchema, type ShiftFormValues } from './formValues';
-import { OverlapWarning } from './OverlapWarning';
+import { ShiftWarnings } from './ShiftWarnings';
 import { RepeatFields } from './RepeatFields';
 
 const SCOPES: SeriesScope[] = ['single', 'following'];
@@ -56,7 +56,7 @@ export function ShiftForm({ title, shift, initialValues }: Props): ReactNode {
       title={title}
       form={form}
       onSubmit={saveShift}
-      summary={input && isUnsaved && <OverlapWarning body={{ ...input, id: shift?.id, scope }} />}
+      summary={input && isUnsaved && <ShiftWarnings body={{ ...input, id: shift?.id, scope }} />}
     >
       <Card>
         <SelectField

@@ -51,7 +51,7 @@ export function BoardEntryCard({ entry }: { entry: BoardEntry }): ReactNode {
         </Box>
       </Row>
       {steps.length > 0 && (
-        <Row className="flex-wrap gap-2">
+        <Row className="flex-wrap gap-1.5">
           {steps.map((step) => (
             <BoardStepButton key={step.step + step.id} {...step} />
           ))}

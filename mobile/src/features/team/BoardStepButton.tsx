@@ -24,15 +24,11 @@ export function BoardStepButton({ step, id, at, passed }: BoardStep): ReactNode 
     <Touchable
       aria-label={passed ? `${label} ${time}` : `${label} ${time} ${t('status.failed')}`}
       onPress={() => navigation.navigate(DETAIL_SCREENS[step], { id })}
-      className={['rounded-xl px-3 py-1', passed ? 'bg-quiet' : 'bg-danger-wash']}
+      className={['min-w-14 items-center rounded-xl px-2 py-1', passed ? 'bg-quiet' : 'bg-danger-wash']}
     >
       <Text className={['text-xs', passed ? 'text-muted' : 'text-danger']}>{label}</Text>
       <Row className="gap-1">
-        <Icon
-          name={passed ? 'checkmark-circle' : 'alert-circle'}
-          size={14}
-          color={passed ? 'success' : 'danger'}
-        />
+        {!passed && <Icon name="alert-circle" size={14} color="danger" />}
         <Text className={['text-sm font-bold', !passed && 'text-danger']}>{time}</Text>
       </Row>
     </Touchable>

@@ -1,6 +1,7 @@
 import { type Invitation, invitationRoutes } from '@hakobicho/domain/contract/team/invitations';
 import type { ReactNode } from 'react';
 import { mutateApi, useAction } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Box, Row } from '../../components/Box';
 import { Button } from '../../components/Button';
@@ -8,7 +9,6 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { formatInstant } from '../../i18n/format';
 import { t } from '../../i18n/messages/drivers';
-import { requestConfirmation } from '../../store/confirmation';
 import { showToast } from '../../store/toast';
 
 function getInvitationBadge({ status, mailedAt }: Invitation): BadgeProps {
@@ -22,20 +22,13 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
     await mutateApi(invitationRoutes.resend, { params: { id } });
     showToast(t('resent'));
   });
-  const revocation = useAction(async () => {
-    await mutateApi(invitationRoutes.revoke, { params: { id } });
-    showToast(t('revoked'));
-  });
-
-  function confirmRevocation(): void {
-    requestConfirmation({
-      title: t('revokeTitle'),
-      message: t('revokeMessage', { email }),
-      confirmLabel: t('revoke'),
-      isDestructive: true,
-      onConfirm: () => revocation.mutate(),
-    });
-  }
+  const revocation = useConfirmedAction(
+    { title: t('revokeTitle'), message: t('revokeMessage', { email }), confirmLabel: t('revoke') },
+    async () => {
+      await mutateApi(invitationRoutes.revoke, { params: { id } });
+      showToast(t('revoked'));
+    },
+  );
 
   return (
     <Card role="group" aria-label={email}>
@@ -50,13 +43,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         <Text variant="caption">{t('expiry', { expiresAt: formatInstant(expiresAt) })}</Text>
       </Box>
       <Row>
-        <Button
-          label={t('revoke')}
-          variant="secondary"
-          isLoading={revocation.isPending}
-          onPress={confirmRevocation}
-          className="flex-1"
-        />
+        <Button label={t('revoke')} variant="secondary" {...revocation} className="flex-1" />
         <Button
           label={t('resend')}
           variant="tinted"

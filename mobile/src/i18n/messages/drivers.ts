@@ -14,7 +14,7 @@ export const t = defineMessages('drivers', {
   inviteTitle: ['ドライバーを招待', 'Invite a driver'],
   email: ['メールアドレス', 'E-mail address'],
   inviteHint: [
-    '参加用のリンクをメールで送ります。リンクは{{days}}日間有効です。',
+    '{{days}}日間有効な参加用のリンクをメールで送ります。',
     'We mail a link to join. It is valid for {{days}} days.',
   ],
   invite: ['招待メールを送る', 'Send the invitation'],
@@ -49,7 +49,6 @@ export const t = defineMessages('drivers', {
   joinedAt: ['参加日', 'Joined'],
   removedAt: ['解除日', 'Removed on'],
   safetyRecords: ['点呼・点検・運行の記録', 'Roll-calls, inspections and trips'],
-  workRecords: ['稼働記録', 'Work records'],
   payeeSettings: ['支払条件・振込先', 'Pay terms and bank account'],
   remove: ['登録を解除する', 'Remove this driver'],
   removeTitle: ['{{name}}さんの登録を解除しますか？', 'Remove {{name}}?'],

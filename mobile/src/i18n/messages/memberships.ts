@@ -11,11 +11,11 @@ export const t = defineMessages('memberships', {
   benefitPay: ['稼働の入力と、支払明細の受け取り', 'Enter your work and receive your statements'],
   sharingNote: [
     '参加すると、お名前、メールアドレス、この事業者のもとで入力した記録が事業者に共有されます。',
-    'When you join, this business sees your name, your address and the records that you make for it.',
+    'When you join, this business sees your name, your e-mail address and the records that you make for it.',
   ],
   signInNote: [
-    '招待メールが届いたアドレスで、新規登録またはログインしてください。',
-    'Register or sign in with the address that received the invitation.',
+    '招待メールが届いたアドレスをお使いください。',
+    'Use the address that received the invitation.',
   ],
   accept: ['参加する', 'Join'],
   later: ['あとで', 'Not now'],
@@ -53,10 +53,7 @@ export const t = defineMessages('memberships', {
   formerMember: ['登録解除済み（閲覧のみ）', 'Removed (read only)'],
   receivedInvitations: ['届いている招待', 'Your invitations'],
   addBusiness: ['自分の事業を登録する', 'Set up your own business'],
-  addBusinessHint: [
-    '自分の請求・経費・確定申告を管理できます',
-    'Keep your own invoices, expenses and tax return',
-  ],
+  addBusinessHint: ['請求・経費・確定申告を管理', 'Keep your own invoices, expenses and tax return'],
 
   removedNotice: [
     '{{businessName}}のドライバー登録は解除されています。これまでの記録と支払明細は引き続き確認できます。',

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
-import { Row } from '../../components/Box';
+import { Box, Row } from '../../components/Box';
 import { Card } from '../../components/Card';
 import { DetailRows } from '../../components/DetailRows';
 import { MenuGroup, type MenuRow } from '../../components/MenuGroup';
@@ -15,6 +15,8 @@ import { RemoveDriverButton } from '../../features/team/RemoveDriverButton';
 import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/drivers';
 import { t as tShifts } from '../../i18n/messages/shifts';
+import { t as tStatements } from '../../i18n/messages/statements';
+import { t as tWork } from '../../i18n/messages/workRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 function DriverProfile({ driver }: { driver: Driver }): ReactNode {
@@ -23,14 +25,14 @@ function DriverProfile({ driver }: { driver: Driver }): ReactNode {
     <Card>
       <Row>
         <Avatar name={displayName} />
-        <Text variant="title" className="flex-1">
-          {displayName}
-        </Text>
-        {removedAt ? (
-          <Badge tone="muted" label={t('removed')} />
-        ) : (
-          <Badge tone="success" label={t('active')} />
-        )}
+        <Box className="flex-1 gap-1">
+          <Text variant="title">{displayName}</Text>
+          {removedAt ? (
+            <Badge tone="muted" label={t('removed')} />
+          ) : (
+            <Badge tone="success" label={t('active')} />
+          )}
+        </Box>
       </Row>
       <DetailRows
         rows={[
@@ -59,8 +61,13 @@ export function DriverDetailScreen({ navigation, route }: ScreenProps<'DriverDet
     },
     {
       icon: 'cube-outline',
-      label: t('workRecords'),
+      label: tWork('title'),
       onPress: () => navigation.navigate('WorkRecords', { driverUserId }),
+    },
+    {
+      icon: 'reader-outline',
+      label: tStatements('title'),
+      onPress: () => navigation.navigate('Statements', { driverUserId }),
     },
     {
       icon: 'wallet-outline',

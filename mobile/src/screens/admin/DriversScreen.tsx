@@ -37,7 +37,6 @@ export function DriversScreen({ navigation }: ScreenProps<'Drivers'>): ReactNode
           <>
             {seats.limit === 0 ? <UpgradeCard feature="drivers" /> : <SeatsCard seats={seats} />}
             {seats.used < seats.limit && <InviteForm />}
-            <DriverList drivers={drivers} />
             <QueryView query={invitationsQuery}>
               {(invitations) =>
                 invitations.length > 0 && (
@@ -49,6 +48,7 @@ export function DriversScreen({ navigation }: ScreenProps<'Drivers'>): ReactNode
                 )
               }
             </QueryView>
+            <DriverList drivers={drivers} />
             {seats.limit > 0 && seats.used === 0 && (
               <EmptyState icon="people-outline" title={t('emptyTitle')} hint={t('emptyHint')} />
             )}

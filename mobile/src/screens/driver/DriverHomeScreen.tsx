@@ -1,18 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
+import { MenuGroup } from '../../components/MenuGroup';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Greeting } from '../../features/home/Greeting';
 import { NotificationBell } from '../../features/notifications/NotificationBell';
-import { TodayShifts, UpcomingShifts } from '../../features/shifts/OwnShifts';
+import { TodayCard } from '../../features/safety/TodayCard';
+import { TodayShifts } from '../../features/shifts/TodayShifts';
+import { UpcomingShifts } from '../../features/shifts/UpcomingShifts';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/memberships';
-import { useMembership } from '../../store/session';
+import { t as tStatements } from '../../i18n/messages/statements';
+import { t as tWork } from '../../i18n/messages/workRecords';
+import { useIsFormerMember, useMembership } from '../../store/session';
 
 export function DriverHomeScreen(): ReactNode {
   const navigation = useNavigation();
-  const membership = useMembership();
+  const businessName = useMembership()?.businessName ?? '';
+  const isFormerMember = useIsFormerMember();
   return (
     <Screen
       title={tCommon('tabHome')}
@@ -27,14 +33,23 @@ export function DriverHomeScreen(): ReactNode {
       headerRight={<NotificationBell />}
     >
       <Greeting />
-      {membership?.status === 'removed' ? (
-        <Notice tone="info" message={t('removedNotice', { businessName: membership.businessName })} />
+      {isFormerMember ? (
+        <Notice tone="info" message={t('removedNotice', { businessName })} />
       ) : (
-        <>
-          <TodayShifts />
-          <UpcomingShifts />
-        </>
+        <TodayShifts />
       )}
+      <TodayCard />
+      <MenuGroup
+        rows={[
+          { icon: 'cube-outline', label: tWork('title'), onPress: () => navigation.navigate('WorkRecords') },
+          {
+            icon: 'reader-outline',
+            label: tStatements('title'),
+            onPress: () => navigation.navigate('Statements'),
+          },
+        ]}
+      />
+      {!isFormerMember && <UpcomingShifts />}
     </Screen>
   );
 }

@@ -13,9 +13,14 @@ const TRADE =
   /タクシー|交通|鉄道|地下鉄|駐車場|パーキング|ショップ|ストア|商店|書店|石油|ホテル|食堂|薬局|自動車/;
 const BOILERPLATE =
   /[領收収][収书書証]|納品|明細|明書|レシート|売上|客様|加盟店|番号|電話|TEL|FAX|No\W|利用|来店|毎度|買上|担当|税|[合小]計|点数|支払|期限|注意|ありがと|ます|ました|さい|カード|取引|内容|購入|年月日|Receip|CARD|^様$|[。、¥]/i;
-const ADDRESS = /[都道府県市区郡].*([区町村]|丁目|番地|\d)|\d[F階]/;
+const ADDRESS = /([都道府県市区郡].*(区|丁目|番地|\d)|\d[F階])(?!.*(店|駐車場)$)/;
 /** A line that names a chain without being its receipt: a card, a point scheme or an advertisement. */
 const PROMOTION = /カード|ポイント|マネー|アプリ|クーポン|CARD|PAY/i;
+
+const LONG_NUMBER = /(\d\D*){5}/;
+
+const mayBeName = (text: string): boolean =>
+  ![BOILERPLATE, ADDRESS, LONG_NUMBER].some((pattern) => pattern.test(text));
 
 /** The boxes where a receipt names its issuer, most likely first. */
 export function selectNameBoxes<Box extends TextBox>(rows: TextRow<Box>[]): Box[] {
@@ -29,7 +34,7 @@ export function selectNameBoxes<Box extends TextBox>(rows: TextRow<Box>[]): Box[
     .filter((row) => !getRowText(row).includes('¥'))
     .flat()
     .filter((box) => getBoxWidth(box) > getBoxHeight(box))
-    .filter(({ text }) => !/(\d\D*){5}/.test(text) && !BOILERPLATE.test(normalizeOcrText(text)));
+    .filter(({ text }) => mayBeName(normalizeOcrText(text)));
 }
 
 /** Tesseract puts a space between Japanese words. */
@@ -64,11 +69,7 @@ export function extractVendorName(rows: TextRow[]): string | undefined {
   const medianHeight = heights[Math.floor(heights.length / 2)] ?? 1;
   const candidates = selectNameBoxes(rows).flatMap((box) => {
     const name = getNameText(box).replace(/^[^\p{L}\p{N}(]+|[^\p{L}\p{N})]+$/gu, '');
-    const isName =
-      /\p{L}{3}/u.test(name) &&
-      name.length <= MAX_NAME_LENGTH &&
-      !BOILERPLATE.test(name) &&
-      !ADDRESS.test(name);
+    const isName = /\p{L}{3}/u.test(name) && name.length <= MAX_NAME_LENGTH && mayBeName(name);
     const rowIndex = rows.findIndex((row) => row.includes(box));
     const positionScore = Math.max(0, 1 - rowIndex / HEADER_ROW_COUNT);
     const sizeScore = Math.min(1, getBoxHeight(box) / medianHeight - 1);

@@ -59,3 +59,24 @@ test('a lapsed trial is followed by a purchase, not a second trial', async ({ ap
   await app.pressButton('パーソナルプランに申し込む');
   await expect(app.getText(/日に自動更新されます/)).toBeVisible();
 });
+
+test('a form that a plan gate refused can be submitted after upgrading from the card', async ({
+  app,
+  page,
+  server,
+}) => {
+  const owner = await createOwner(server, { plan: 'team' });
+  await app.openAs(owner, '/drivers');
+  await app.getField('メールアドレス').fill('upgrade@example.com');
+  await updateBusiness({ db: server.services.db, businessId: owner.businessId }, { plan: 'free' });
+  await app.pressButton('招待メールを送る');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'プランを見る' }).click();
+  await app.pressButton('7日間無料で試す');
+  await expect(app.getText('無料体験はあと7日です')).toBeVisible();
+  await app.pressButton('戻る');
+
+  await app.getField('メールアドレス').fill('upgrade@example.com');
+  await app.pressButton('招待メールを送る');
+  await expect(app.getText('招待メールを送りました')).toBeVisible();
+});

@@ -60,7 +60,7 @@ test('a lapsed trial is followed by a purchase, not a second trial', async ({ ap
   await expect(app.getText(/日に自動更新されます/)).toBeVisible();
 });
 
-test('a form that a plan gate refused can be submitted after upgrading from the card', async ({
+test('an invitation that a plan gate refused succeeds after upgrading from the card', async ({
   app,
   page,
   server,

@@ -50,6 +50,11 @@ describe('a link', () => {
     expect(server.mail.listMails(link.contract.counterpartyEmail)).toHaveLength(1);
   });
 
+  it("redirects a GET of a form's URL to its page", async () => {
+    const link = await createLink();
+    expect((await fetch(`${link.url}/verify`)).url).toBe(link.url);
+  });
+
   it('expires', async () => {
     const link = await createLink();
     server.setTime(link.contract.linkExpiresAt);

@@ -118,6 +118,10 @@ export async function registerContractPages(parent: FastifyInstance, services: S
       if (!isVerified) return reply.redirect(path, 303);
       return sendFile(reply.header('cache-control', 'no-store'), await getContractPdf(services, contract));
     });
+    // A restored browser tab requests a rejected form's URL with GET.
+    app.get(`${LINK_PATH}/:action`, ROUTE_OPTIONS, async (request, reply) =>
+      reply.redirect((await loadVisit(services, request)).path, 303),
+    );
     registerForms(app, services);
   });
 }

@@ -71,6 +71,11 @@ export const t = defineMessages('contracts', {
     '明示が必要な条件が未入力です: {{terms}}。未定のまま送るときは、その理由と決める日を入力してください。',
     'Required terms are blank: {{terms}}. To send them undecided, enter the reason and the day they will be settled.',
   ],
+  senderAddressMissing: [
+    'あなたの住所が未登録のため、契約書に載りません。',
+    'Your address is not registered, so the contract omits it.',
+  ],
+  registerAddress: ['住所を登録', 'Add your address'],
   deleteMessage: ['この契約書を削除します。元に戻せません。', 'This contract will be deleted for good.'],
   duplicate: ['複製して作り直す', 'Copy to a new draft'],
 

@@ -145,10 +145,7 @@ export const t = defineMessages('jobBoard', {
   rejectTitle: ['{{name}}の応募を見送りますか？', 'Reject {{name}}?'],
   rejectMessage: ['応募者に通知されます。元に戻せません。', 'They are notified. This cannot be undone.'],
   matched: ['案件が成立しました', 'You have a match'],
-  matchedHint: [
-    '連絡を取り、稼働の前に契約を結びましょう。',
-    'Get in touch, and sign a contract before the work starts.',
-  ],
+  matchedHint: ['稼働の前に契約を結びましょう。', 'Sign a contract before the work starts.'],
   businessName: ['事業者', 'Business'],
   personName: ['担当者', 'Person'],
   phone: ['電話', 'Phone'],

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../types/navigation';
 export function ContractDetailScreen({ route: { params } }: ScreenProps<'ContractDetail'>): ReactNode {
   return (
     <QueryScreen title={t('contract')} query={useApiQuery(contractRoutes.get, { params })}>
-      {(contract) => <CreatedContractView contract={contract} />}
+      {(contract) => <CreatedContractView key={contract.id} contract={contract} />}
     </QueryScreen>
   );
 }

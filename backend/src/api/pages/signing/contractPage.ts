@@ -93,7 +93,7 @@ ${form.reason}</textarea>
 
 function renderStatus({ status, senderBusinessName, declineReason }: ContractRow): Html {
   if (status === 'signed')
-    return html`<p class="notice success">契約が締結されました。PDFを保存してください。</p>`;
+    return html`<p class="notice success">契約が締結されました。<br />PDFをお手元に保存してください。</p>`;
   const message =
     status === 'declined'
       ? `この契約を辞退しました。\n理由: ${declineReason}`

@@ -12,7 +12,9 @@ import {
 const COOKIE_NAME = 'signer_session';
 const COOKIE_PATTERN = new RegExp(`(?:^|; )${COOKIE_NAME}=([\\w.]+)`);
 
-const formFields = z.record(z.string(), z.string()).catch({});
+// Browsers submit a line break as CRLF, but count it as one character against `maxlength`.
+const fieldValue = z.string().overwrite((value) => value.replaceAll('\r\n', '\n'));
+const formFields = z.record(z.string(), fieldValue).catch({});
 
 /** One request to a valid signing link. */
 export interface Visit {

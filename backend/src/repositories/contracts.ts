@@ -69,10 +69,7 @@ export function findContractByLink(db: Db, tokenHash: string): Promise<ContractR
   return findContract(db, and(eq(contracts.linkTokenHash, tokenHash), isNull(contracts.deletedAt)));
 }
 
-/**
- * Deletes the contracts of `businessIds` or to `email` whose business no longer exists, except signed ones
- * whose counterparty has an account. Returns their public ids.
- */
+/** Deletes the contracts of `businessIds` or to `email` that have neither party left. Returns their PDF paths. */
 export async function deleteOrphanedContracts(
   db: Db,
   businessIds: string[],
@@ -84,12 +81,9 @@ export async function deleteOrphanedContracts(
       and(
         or(inArray(contracts.businessId, businessIds), eq(counterpartyEmail, email)),
         notExists(db.select().from(businesses).where(eq(businesses.id, contracts.businessId))),
-        or(
-          ne(status, 'signed'),
-          notExists(db.select().from(users).where(eq(users.email, counterpartyEmail))),
-        ),
+        notExists(db.select().from(users).where(eq(users.email, counterpartyEmail))),
       ),
     )
-    .returning({ publicId });
-  return rows.map((row) => row.publicId);
+    .returning({ pdfPath: contracts.pdfPath });
+  return rows.flatMap(({ pdfPath }) => pdfPath ?? []);
 }

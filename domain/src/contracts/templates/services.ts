@@ -1,3 +1,4 @@
+import { CONFIRMATION_DAYS } from '../../monthEnd/statement';
 import {
   ANTISOCIAL_FORCES,
   buildBody,
@@ -41,6 +42,7 @@ export const SERVICES_BODY = buildBody(
       '締日・支払期日・支払方法',
       '甲は、契約要項に定める締日までに行われた本業務の報酬を、契約要項に定める支払期日に、同要項に定める方法で支払う。支払期日が金融機関の休業日であるときは、その前営業日に支払う。',
       '振込手数料は甲の負担とし、報酬から差し引かない。',
+      `甲が交付する支払明細書について、乙が送付日から${CONFIRMATION_DAYS}日以内に誤りを申し出ないときは、記載のとおり確認したものとする。`,
     ],
     [
       '費用負担',

@@ -1,4 +1,5 @@
 import { type Envelope, ERROR_STATUS } from '@hakobicho/domain/contract/errors';
+import { toCamelCase } from 'drizzle-orm/casing';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
@@ -21,7 +22,7 @@ function toAppError(error: FastifyError | AppError): AppError {
 
   const databaseError = getDatabaseError(error);
   if (databaseError?.code === FOREIGN_KEY_VIOLATION) {
-    const field = databaseError.constraint?.split('.')[1] ?? 'body';
+    const field = toCamelCase(databaseError.constraint?.split('.')[1] ?? 'body');
     return new AppError('not_found', `${field} references no record`, {
       details: [{ field, problem: 'unknown_record' }],
     });

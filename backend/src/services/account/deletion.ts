@@ -3,6 +3,7 @@ import { createFieldError } from '../../core/errors';
 import { runInTransaction } from '../../database/connection';
 import { type Scope, withBusinessLock } from '../../database/scope';
 import { deleteBusiness, deleteUser } from '../../repositories/accountDeletion';
+import { deleteOrphanedContracts } from '../../repositories/contracts';
 import { listUserMemberships, markMemberRemoved } from '../../repositories/memberships';
 import { softDeleteFutureShifts } from '../../repositories/shifts';
 
@@ -17,17 +18,18 @@ export async function deleteAccount(context: UserContext, confirmedEmail: string
   }
 
   const memberships = await listUserMemberships(context.db, user.id);
-  await runInTransaction(context.db, async (db) => {
+  const ownedIds = memberships.filter(({ role }) => role === 'admin').map(({ business }) => business.id);
+  const contractPaths = await runInTransaction(context.db, async (db) => {
     for (const { business, role, status } of memberships) {
       const scope = { db, businessId: business.id };
       if (status === 'active')
         await withBusinessLock(scope, role === 'admin' ? deleteBusiness : leaveBusiness);
     }
     await deleteUser(db, user);
+    return deleteOrphanedContracts(db, ownedIds, user.email);
   });
 
   // Files are removed after the commit, so a rollback leaves every record with its file.
-  for (const { business } of memberships.filter(({ role }) => role === 'admin')) {
-    for (const path of await files.list(business.id)) await files.remove(path);
-  }
+  const businessPaths = await Promise.all(ownedIds.map(files.list));
+  for (const path of [...contractPaths, ...businessPaths.flat()]) await files.remove(path);
 }

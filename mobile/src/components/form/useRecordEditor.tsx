@@ -2,11 +2,8 @@ import type { InputOf, ReplyOf, Route } from '@hakobicho/domain/contract/route';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useRef, useState } from 'react';
 import { mutateApi } from '../../api/mutations';
-import { tCommon } from '../../i18n/messages/common';
-import { Card } from '../Card';
-import { Input } from '../Input';
 import type { Deletion } from './DeleteButton';
-import { Field } from './Field';
+import { EditReasonField } from './EditReasonField';
 
 type Routes = Record<'create' | 'update' | 'remove', Route>;
 
@@ -47,17 +44,6 @@ export function useRecordEditor<R extends Routes>(
       message: deleteMessage,
       deleteRecord: (reason) => sendRequest(routes.remove, { params: { id }, query: { reason } }),
     },
-    reasonField: (
-      <Card>
-        <Field label={tCommon('editReason')}>
-          <Input
-            aria-label={tCommon('editReason')}
-            maxLength={200}
-            value={editReason}
-            onChangeText={setEditReason}
-          />
-        </Field>
-      </Card>
-    ),
+    reasonField: <EditReasonField value={editReason} onChange={setEditReason} />,
   };
 }

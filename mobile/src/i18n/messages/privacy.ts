@@ -6,8 +6,8 @@ export const t = defineMessages('privacy', {
   title: ['プライバシーポリシー', 'Privacy policy'],
   'data.heading': ['取得する情報', 'What we collect'],
   'data.body': [
-    'お名前とメールアドレス、入力された事業・取引・口座・申告の情報、点呼の記録（酒気帯びの有無と健康状態を含みます）、レシートの写真、契約の署名、アシスタントとのやり取り、ストアの購入証明を取得します。マイナンバー、位置情報、広告識別子は取得しません。',
-    'Your name and e-mail address; the business, bank and tax details that you enter; roll-calls, including alcohol readings and health; receipt photos; signatures; assistant messages; and the store’s proof of purchase. We collect no My Number, location or advertising identifier.',
+    'お名前とメールアドレス、入力された事業・取引・口座・申告の情報、点呼の記録（酒気帯びの有無と健康状態を含みます）、レシートの写真、契約の署名と署名時のIPアドレス、アシスタントとのやり取り、ストアの購入証明を取得します。マイナンバー、位置情報、広告識別子は取得しません。',
+    'Your name and e-mail address; the business, bank and tax details that you enter; roll-calls, including alcohol readings and health; receipt photos; signatures with the IP address used; assistant messages; and the store’s proof of purchase. We collect no My Number, location or advertising identifier.',
   ],
   'purpose.heading': ['利用目的', 'Why we use it'],
   'purpose.body': [
@@ -16,8 +16,8 @@ export const t = defineMessages('privacy', {
   ],
   'sharing.heading': ['ほかの人に見える情報', 'Who can see it'],
   'sharing.body': [
-    'ドライバーとして入力した記録と口座は、その事業の管理者に表示されます。請求書や契約書は指定した宛先に届きます。案件掲示板に載せた内容は、ほかの事業者に表示されます。このほかは、法令に基づく場合を除き第三者に提供しません。',
-    'The operator you drive for sees the records and bank account that you enter there. Invoices and contracts go to the addresses you choose. Other operators see what you post on the job board. Nothing else is disclosed unless the law requires it.',
+    'ドライバーとして入力した記録と口座は、その事業の管理者に表示されます。請求書や契約書は指定した宛先に届き、契約書には双方のIPアドレスが記載されます。案件掲示板に載せた内容（名称・住所・連絡先を含みます）はほかの事業者に表示され、応募が成立すると互いの連絡先が表示されます。このほかは、法令に基づく場合を除き第三者に提供しません。',
+    'The operator you drive for sees the records and bank account that you enter there. Invoices and contracts go to the addresses you choose, and a signed contract shows both IP addresses. Other operators see your job posts with your name, address and contact, and an accepted application shares both sides’ contact details. Nothing else is disclosed unless the law requires it.',
   ],
   'device.heading': ['カメラとマイク', 'Camera and microphone'],
   'device.body': [

@@ -12,7 +12,7 @@ import {
 } from '../fields';
 
 export const MAX_RELATIVES = 9;
-export const MAX_FAMILY_WORKERS = 2;
+const MAX_FAMILY_WORKERS = 2;
 export const MAX_MEDICAL_ROWS = 16;
 export const MAX_SALARIES = 4;
 /** Taxable sales above this amount in the base period (基準期間) make a person taxable. */

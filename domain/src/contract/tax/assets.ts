@@ -8,7 +8,6 @@ import { defineRecordRoutes, pageQuery } from '../records';
 export const ASSET_KINDS = ['vehicle', 'equipment'] as const;
 /** 定額法, 一括償却 and 少額減価償却資産. */
 export const DEPRECIATION_METHODS = ['straight_line', 'pooled', 'immediate'] as const;
-export type DepreciationMethod = (typeof DEPRECIATION_METHODS)[number];
 
 /** A black-plate van is 運送事業用. */
 export const DEFAULT_STATUTORY_YEARS = { vehicle: 3, equipment: 5 } as const;

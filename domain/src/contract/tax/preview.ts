@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { QUESTIONS } from './answers';
 
-export const CONSUMPTION_METHODS = ['general', 'simplified', 'special20', 'special30'] as const;
+const CONSUMPTION_METHODS = ['general', 'simplified', 'special20', 'special30'] as const;
 export type ConsumptionMethod = (typeof CONSUMPTION_METHODS)[number];
 
 export const FORM_KINDS = ['income_return', 'statement', 'consumption_return'] as const;

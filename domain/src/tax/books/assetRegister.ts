@@ -8,11 +8,8 @@ import {
 } from '../../contract/tax/assets';
 import { getMonth } from '../../dates';
 
-export type AssetPurchase = Pick<
-  Expense,
-  'id' | 'date' | 'vendor' | 'amount' | 'note' | 'supplierRegistered'
->;
-export type StoredAsset = AssetInput & Pick<FixedAsset, 'id' | 'expenseId'>;
+type AssetPurchase = Pick<Expense, 'id' | 'date' | 'vendor' | 'amount' | 'note' | 'supplierRegistered'>;
+type StoredAsset = AssetInput & Pick<FixedAsset, 'id' | 'expenseId'>;
 
 const LIKELY_VEHICLE_COST = 300_000;
 

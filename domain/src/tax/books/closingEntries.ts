@@ -7,7 +7,7 @@ import { applyPercent } from '../rules/arithmetic';
 import { isVehicleCost } from './accounts';
 import type { JournalEntry } from './journalEntry';
 
-export function getBusinessPercent(category: ExpenseCategory | undefined, settings: FilingSettings): number {
+function getBusinessPercent(category: ExpenseCategory | undefined, settings: FilingSettings): number {
   if (category === 'phone') return settings.phonePercent;
   return category && isVehicleCost(category) ? settings.vehiclePercent : 100;
 }

@@ -11,7 +11,7 @@ import {
 import type { Books } from './books';
 import type { JournalEntry } from './journalEntry';
 
-export const PROFIT_LABEL = '青色申告特別控除前の所得金額';
+const PROFIT_LABEL = '青色申告特別控除前の所得金額';
 
 export interface ProfitAndLoss {
   revenue: number;

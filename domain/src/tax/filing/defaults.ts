@@ -45,12 +45,13 @@ function describeFilingDefault(calculation: TaxCalculation): AppliedDefault {
     blueBasis: 'etax',
   });
   const change = describeChange(calculation, { filing });
+  const hasLoss = calculation.incomeTax.incomeBeforeLoss < 0;
   return {
     question: 'filing',
     assumption: { ja: '白色申告として計算しました', en: 'Assumed a white return' },
     effect: {
-      ja: `青色申告（e-Taxで提出）なら${change.ja}。青色には事前の申請が必要です。去年の申告書かe-Taxのマイページで確認できます。`,
-      en: `With a blue return filed by e-Tax, ${change.en}. Blue needs an earlier application: check last year’s return or your e-Tax page.`,
+      ja: `青色申告（e-Taxで提出）なら${change.ja}。${hasLoss ? '今年の赤字を3年間繰り越せます。' : ''}青色には事前の申請が必要です。去年の申告書かe-Taxのマイページで確認できます。`,
+      en: `With a blue return filed by e-Tax, ${change.en}. ${hasLoss ? 'This year’s loss would carry forward for three years. ' : ''}Blue needs an earlier application: check last year’s return or your e-Tax page.`,
     },
   };
 }

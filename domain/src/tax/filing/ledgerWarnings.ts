@@ -5,7 +5,7 @@ import { isExpenseCategory, isRevenueEntry } from '../books/accounts';
 import { MONTHLY_TOTAL_SOURCE } from '../books/monthlyTotals';
 import { sumAmounts } from '../collections';
 import type { PostedEntry, YearEndInvoice } from '../source';
-import { listYearMonths } from '../years';
+import { getYearPeriod, listYearMonths } from '../years';
 import type { TaxCalculation } from './calculation';
 
 export type WarningCheck = (calculation: TaxCalculation) => TaxWarning | false;
@@ -189,6 +189,23 @@ const checkOldReceivables: WarningCheck = ({ books, settings }) => {
   return isSuspect && { code: 'old_receivables', severity: 'info', target: null, message };
 };
 
+const checkUnrecordedTaxPayment: WarningCheck = ({
+  source: { year, entries },
+  settings: { consumption },
+}) => {
+  const isTaxableAllYear =
+    consumption.method !== null && consumption.taxableFrom === getYearPeriod(year).from;
+  const hasTaxPayment = entries.some(({ debit }) => debit === 'taxes');
+  const message = {
+    ja: `${year}年中に納めた消費税と個人事業税は経費になります。納めた方は「事業税・印紙など」の科目で記録してください。`,
+    en: `Consumption and business tax paid during ${year} are expenses. If you paid any, record it under Business taxes.`,
+  };
+  return (
+    isTaxableAllYear &&
+    !hasTaxPayment && { code: 'tax_payment_unrecorded', severity: 'info', target: null, message }
+  );
+};
+
 export const LEDGER_CHECKS = [
   checkMonthsWithoutSales,
   checkMonthsWithoutExpenses,
@@ -200,4 +217,5 @@ export const LEDGER_CHECKS = [
   checkUnmatchedPassThrough,
   checkPassThroughOffset,
   checkOldReceivables,
+  checkUnrecordedTaxPayment,
 ];

@@ -66,11 +66,7 @@ function resolveLosses({ year, answers: { loss } }: TaxSource): CarriedLoss[] {
   return amounts.map((amount, index) => ({ year: year - amounts.length + index, amount }));
 }
 
-export function isFilingLate({
-  year,
-  today,
-  answers,
-}: Pick<TaxSource, 'year' | 'today' | 'answers'>): boolean {
+function isFilingLate({ year, today, answers }: Pick<TaxSource, 'year' | 'today' | 'answers'>): boolean {
   return today > FILING_CALENDAR[year].incomeTaxDeadline && !answers.filing?.wasFiledOnTime;
 }
 

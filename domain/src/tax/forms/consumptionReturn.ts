@@ -45,7 +45,11 @@ export function buildConsumptionReturnForm(calculation: TaxCalculation, tax: Con
     blocks: [
       buildSideBySide([buildBoxTable([national, local])], [buildBoxTable([breakdown]), ...referenceTable]),
       ...(schedules.length > 1 ? [{ type: 'pageBreak' as const }] : []),
-      ...schedules.flatMap(buildRateSchedule),
+      ...schedules.flatMap((schedule) =>
+        schedule.lines.some(({ amountByRate }) => amountByRate)
+          ? buildRateSchedule(schedule)
+          : buildBoxTable([schedule]),
+      ),
     ],
   };
 }

@@ -101,7 +101,7 @@ export function getUsefulYears({ statutoryYears, elapsedMonths }: AssetInput): n
 }
 
 /** The book value on the day that the asset enters the business. */
-export function calculateInitialValue({ cost, statutoryYears, acquiredOn, convertedOn }: AssetInput): number {
+function calculateInitialValue({ cost, statutoryYears, acquiredOn, convertedOn }: AssetInput): number {
   if (!convertedOn) return cost;
   return cost - calculatePrivateUseDecline(cost, statutoryYears, countWholeMonths(acquiredOn, convertedOn));
 }

@@ -83,6 +83,7 @@ export const t = defineMessages('tax', {
     '免税なので申告は不要です。インボイス登録をしていた場合は次の金額になります。',
     'You are exempt and file nothing. If you were registered, you would owe:',
   ],
+  refundAmount: ['還付 {{amount}}', '{{amount}} back'],
   inUse: ['この申告', 'In use'],
   lowest: ['最も少ない', 'Lowest'],
   needsElection: ['事前の届出が必要', 'Needs an earlier election'],

@@ -26,7 +26,11 @@ export function MethodComparison({
                 {needsElection && <Badge tone="muted" label={t('needsElection')} />}
               </Row>
             </Box>
-            <Text variant="heading">{formatYen(totalPayable)}</Text>
+            <Text variant="heading" className="max-w-1/2 text-right">
+              {totalPayable < 0
+                ? t('refundAmount', { amount: formatYen(-totalPayable) })
+                : formatYen(totalPayable)}
+            </Text>
           </Row>
         ))}
       </Card>

@@ -28,7 +28,8 @@ function selectWorkAmounts(businessId: string, { from, to }: Period): SQL {
       ('income', work.income_id, 'sales', work.bill_amount),
       ('statement', work.statement_id, 'pay', work.pay_amount)
     ) as link (source_type, source_id, figure, amount)
-    where work.business_id = ${businessId} and work.date between ${from} and ${to}`;
+    where work.business_id = ${businessId} and work.date between ${from} and ${to}
+      and link.source_id is not null`;
 }
 
 /** What each posted document adds to its work records, such as manual lines, dated on its last day of work. */

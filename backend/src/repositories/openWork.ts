@@ -1,7 +1,7 @@
 import type { DriverDay } from '@hakobicho/domain/contract/monthEnd/closing';
 import { addDays, type Day, type Period, toInstant } from '@hakobicho/domain/dates';
 import type { Work } from '@hakobicho/domain/monthEnd/workLines';
-import { and, between, eq, gte, inArray, isNotNull, isNull, lt, lte, min, type SQL, sql } from 'drizzle-orm';
+import { and, between, gte, inArray, isNotNull, isNull, lt, lte, min, type SQL, sql } from 'drizzle-orm';
 import type { Scope } from '../database/scope';
 import { shifts } from '../models/shifts';
 import { workRecords } from '../models/workRecords';

@@ -15,17 +15,18 @@ export function MonthEndCard(): ReactNode {
   const overview = useApiQuery(closingRoutes.overview, { query: {} }).data;
   if (!overview) return null;
   const { month, clients, drivers, drafts } = overview;
-  const counts = {
-    clientCount: countClosed(clients),
-    driverCount: countClosed(drivers),
-    draftCount: drafts.length,
-  };
-  if (Object.values(counts).every((count) => count === 0)) return null;
+  const tasks = [
+    { key: 'clientCount', value: countClosed(clients) },
+    { key: 'driverCount', value: countClosed(drivers) },
+    { key: 'draftCount', value: drafts.length },
+  ] as const;
+  const taskLabels = tasks.filter(({ value }) => value > 0).map(({ key, value }) => t(key, { value }));
+  if (taskLabels.length === 0) return null;
   return (
     <RecordCard
       leading={<IconTile name="checkmark-done-outline" />}
       title={t('cardTitle', { month: formatMonth(month) })}
-      subtitle={t('cardCounts', counts)}
+      subtitle={taskLabels.join('・')}
       trailing={<Icon name="chevron-forward" size={18} />}
       onPress={() => navigation.navigate('MonthEnd', { month })}
     />

@@ -4,6 +4,7 @@ import {
   workRecordRoutes,
 } from '@hakobicho/domain/contract/monthEnd/workRecords';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useMembership } from '../../store/session';
 import { useQueuedRecords } from '../queue/useQueuedRecords';
@@ -20,6 +21,14 @@ export function useWorkOptions(): UseQueryResult<WorkOptions> {
 export function WorkOptionsPrefetcher(): null {
   useWorkOptions();
   return null;
+}
+
+/** True once the options have loaded, failed or paused offline. It never reverts, so a form stays mounted. */
+export function useAreWorkOptionsReady(): boolean {
+  const { isPending, isPaused } = useWorkOptions();
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && (!isPending || isPaused)) setIsReady(true);
+  return isReady;
 }
 
 export function useAssignmentLookup(): (assignmentId: unknown) => AssignmentOption | undefined {

@@ -3,10 +3,9 @@ import { defineMessages } from '../defineMessages';
 export const t = defineMessages('monthEnd', {
   title: ['月末締め', 'Month-end'],
   cardTitle: ['{{month}}の締め', 'Close {{month}}'],
-  cardCounts: [
-    '未請求 {{clientCount}}件・未払い {{driverCount}}人・下書き {{draftCount}}件',
-    'To bill: {{clientCount}}, to pay: {{driverCount}}, drafts: {{draftCount}}',
-  ],
+  clientCount: ['未請求 {{value}}件', '{{value}} to bill'],
+  driverCount: ['未払い {{value}}人', '{{value}} to pay'],
+  draftCount: ['下書き {{value}}件', '{{value}} to review'],
   doneTitle: ['この月に締めるものはありません', 'Nothing to close for this month'],
   doneHint: [
     '案件を選んで入力された稼働が、ここに集まります。',
@@ -91,8 +90,8 @@ export const t = defineMessages('monthEnd', {
     '稼働日で集計した税抜の金額です。立替金は含みません。',
     'By day of work, before tax and without tolls.',
   ],
-  pendingSales: ['うち未請求', 'Of which not billed yet'],
-  pendingPay: ['うち明細の送付前', 'Of which not sent yet'],
+  pendingSales: ['うち未請求', 'Of which unbilled'],
+  pendingPay: ['うち明細の送付前', 'Of which unsent'],
   reportEmptyTitle: ['この期間の実績はありません', 'Nothing in this period'],
   reportEmptyHint: [
     '案件を選んだ稼働や、発行した書類がここに集計されます。',

@@ -6,7 +6,7 @@ import { RecordLoader } from '../../components/form/RecordLoader';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useQueuedRecords } from '../../features/queue/useQueuedRecords';
-import { useWorkOptions } from '../../features/workRecords/useWorkOptions';
+import { useAreWorkOptionsReady } from '../../features/workRecords/useWorkOptions';
 import { toWorkRecord } from '../../features/workRecords/useWorkRecords';
 import { WorkRecordDetails } from '../../features/workRecords/WorkRecordDetails';
 import { WorkRecordForm } from '../../features/workRecords/WorkRecordForm';
@@ -18,7 +18,7 @@ export function WorkRecordFormScreen({ route }: ScreenProps<'WorkRecordForm'>): 
   const userId = useAccount()?.id;
   const { id, date, hours, driverUserId = userId } = route.params ?? {};
   const isFormerMember = useIsFormerMember();
-  const options = useWorkOptions();
+  const areOptionsReady = useAreWorkOptionsReady();
   const queuedRecords = useQueuedRecords('work_record');
   // Captured once, so that a sync during editing does not remount the form.
   const [queued] = useState(() => queuedRecords.find((record) => record.id === id && !record.isDeleted));
@@ -29,8 +29,7 @@ export function WorkRecordFormScreen({ route }: ScreenProps<'WorkRecordForm'>): 
     return <WorkRecordForm recordId={id} initialValues={record ?? newValues} />;
   }
 
-  // Waits for the first response only: offline or after a failure, the form opens without assignments.
-  if (options.isLoading && !options.isFetched) {
+  if (!areOptionsReady) {
     return (
       <Screen title={t('title')}>
         <Skeleton />

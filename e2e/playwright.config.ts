@@ -14,6 +14,19 @@ export default defineConfig({
   forbidOnly: true,
   workers: 2,
   reporter: 'list',
+  projects: [
+    { name: 'phone' },
+    {
+      name: 'narrow-dark-english',
+      testMatch: 'screens/sampleData.spec.ts',
+      use: {
+        viewport: { width: 320, height: 844 },
+        colorScheme: 'dark',
+        locale: 'en-US',
+        hasLongNames: true,
+      },
+    },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'ja-JP',

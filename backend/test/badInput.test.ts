@@ -1,12 +1,12 @@
 import { createApiStandIns } from '@hakobicho/dev/apiStandIns';
+import { buildExample, findParams, getSampleIds } from '@hakobicho/dev/exampleRequests';
 import { seedSampleData } from '@hakobicho/dev/sample/index';
 import { authRoutes } from '@hakobicho/domain/contract/auth';
 import { allRoutes } from '@hakobicho/domain/contract/index';
 import { buildPath } from '@hakobicho/domain/contract/route';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildExample, listPaths, replaceAtPath } from './support/exampleRequests';
-import { findParams, getSampleIds } from './support/sampleIds';
+import { listPaths, replaceAtPath } from './support/valuePaths';
 import { startTestServer } from './support/server';
 
 const CASES_PER_ROUTE = Number(process.env.BAD_INPUT_CASES ?? 30);

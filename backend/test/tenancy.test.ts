@@ -1,13 +1,12 @@
 import { createDriver, createOwner } from '@hakobicho/dev/actors';
 import { createApiStandIns } from '@hakobicho/dev/apiStandIns';
+import { buildExample, findParams, getSampleIds } from '@hakobicho/dev/exampleRequests';
 import { seedSampleData } from '@hakobicho/dev/sample/index';
 import { allRoutes } from '@hakobicho/domain/contract/index';
 import { assignmentRoutes } from '@hakobicho/domain/contract/monthEnd/assignments';
 import { vehicleRoutes } from '@hakobicho/domain/contract/vehicles';
 import { describe, expect, it } from 'vitest';
-import { buildExample } from './support/exampleRequests';
 import { createClient } from './support/invoices';
-import { findParams, getSampleIds } from './support/sampleIds';
 import { startTestServer } from './support/server';
 
 const server = await startTestServer({ overrides: createApiStandIns() });

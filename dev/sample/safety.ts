@@ -2,13 +2,20 @@ import { INSPECTION_KEYS } from '@hakobicho/domain/contract/safety/inspections';
 import { rollCallRoutes } from '@hakobicho/domain/contract/safety/rollCalls';
 import { type SyncItem, syncRoutes } from '@hakobicho/domain/contract/safety/sync';
 import type { Vehicle } from '@hakobicho/domain/contract/vehicles';
-import { addDays, type Day, getToday, getWeekday } from '@hakobicho/domain/dates';
+import {
+  addDays,
+  countDaysBetween,
+  type Day,
+  getMonthPeriod,
+  getToday,
+  getWeekday,
+} from '@hakobicho/domain/dates';
 import type { Actor } from '../actors';
 import type { Sample } from './business';
 import { buildDutyItems, type DutyItems } from './dutyItems';
 import { seedSafetyCompliance } from './safetyCompliance';
+import { getFirstWorkMonth } from './volumes';
 
-const DAY_COUNT = 45;
 const DAILY_KM = 86;
 
 /** Newest first, ending at the vehicle's current odometer. */
@@ -52,7 +59,8 @@ function addIrregularity(duty: DutyItems, index: number): SyncItem[] {
 
 export async function seedSafety(sample: Sample): Promise<void> {
   const { owner, drivers, vehicles } = sample;
-  const pastDays = Array.from({ length: DAY_COUNT }, (_, index) => addDays(getToday(), -1 - index));
+  const dayCount = countDaysBetween(getMonthPeriod(getFirstWorkMonth()).from, getToday());
+  const pastDays = Array.from({ length: dayCount }, (_, index) => addDays(getToday(), -1 - index));
   const days = pastDays.filter((day) => getWeekday(day) !== 0);
   const items = [
     ...buildDuties(owner, owner, vehicles[0], days).flatMap((duty) => Object.values(duty)),

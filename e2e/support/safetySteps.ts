@@ -42,7 +42,8 @@ export const goOnline = ({ page }: AppDriver) => page.context().setOffline(false
 /** Cold-starts the app offline. A phone holds its own bundle, so the test process serves the scripts and fonts. */
 export async function restartOffline(app: AppDriver, path = '/') {
   const { page, webUrl } = app;
-  await page.goto('about:blank');
+  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto(`${webUrl}/closed`);
   await goOnline(app);
   await page.route(`${webUrl}/**`, async (route) => {
     if (route.request().isNavigationRequest()) return route.continue();

@@ -115,13 +115,15 @@ function DutyCard(): ReactNode {
 export function TodayCard(): ReactNode {
   const navigation = useNavigation();
   const isActive = !useIsFormerMember();
-  const { isLoading } = useRecentRecordsQuery();
+  const { isLoading, isFetched } = useRecentRecordsQuery();
+  // Mounting `DutyCard` refetches a failed query, so a refetch must not unmount it.
+  const isFirstLoad = isLoading && !isFetched;
   const hasRecordsLink = useRoute().name === 'DriverHome';
   const openRecords = (): void => navigation.navigate('SafetyHome');
   return (
     <>
-      {isActive && !isLoading && <DutyCard />}
-      {isActive && isLoading && (
+      {isActive && !isFirstLoad && <DutyCard />}
+      {isActive && isFirstLoad && (
         <Card className="h-56 justify-center">
           <Spinner />
         </Card>

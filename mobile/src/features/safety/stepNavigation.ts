@@ -60,7 +60,7 @@ export function useStepCompletion(
       return navigation.dispatch(StackActions.replace(...route));
     }
     showToast(t('recorded'));
-    if (isGuided || params.id) navigation.goBack();
+    if (isGuided || params.id || params.date) navigation.goBack();
     else navigation.dispatch(StackActions.replace(RECORD_TYPES[type].detailScreen, { id }));
   }
 

@@ -1,9 +1,9 @@
 import { createApiStandIns } from '@hakobicho/dev/apiStandIns';
+import { findParams } from '@hakobicho/dev/exampleRequests';
 import { seedSampleData } from '@hakobicho/dev/sample/index';
 import { allRoutes } from '@hakobicho/domain/contract/index';
 import pg from 'pg';
 import { expect, it, vi } from 'vitest';
-import { findParams } from './support/sampleIds';
 import { startTestServer } from './support/server';
 
 const server = await startTestServer({ overrides: createApiStandIns() });

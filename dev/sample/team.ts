@@ -1,7 +1,15 @@
 import { invitationRepository } from '@hakobicho/backend/repositories/invitations';
 import { inquiryRoutes } from '@hakobicho/domain/contract/team/inquiries';
 import { shiftRoutes } from '@hakobicho/domain/contract/team/shifts';
-import { addDays, addMilliseconds, DAY_MS, getToday } from '@hakobicho/domain/dates';
+import {
+  addDays,
+  addMilliseconds,
+  DAY_MS,
+  getDayInMonth,
+  getMonth,
+  getToday,
+  getWeekday,
+} from '@hakobicho/domain/dates';
 import { getInvitationExpiry } from '@hakobicho/domain/team/invitations';
 import { buildInterval } from '@hakobicho/domain/team/shifts';
 import type { Sample } from './business';
@@ -55,6 +63,15 @@ async function seedShifts({ owner, drivers: [parcelDriver, routeDriver] }: Sampl
   });
 }
 
+/** No sample work record falls on a Sunday, so month-end reports this shift as unrecorded. */
+async function seedUnrecordedShift({ owner, drivers: [driver] }: Sample): Promise<void> {
+  const lastMonthEnd = addDays(getDayInMonth(getMonth(getToday()), 1), -1);
+  const sunday = addDays(lastMonthEnd, -getWeekday(lastMonthEnd));
+  await owner.call(shiftRoutes.create, {
+    body: { ...buildInterval(sunday, '09:00', '15:00'), driverUserId: driver.user.id, note: '臨時便' },
+  });
+}
+
 async function seedInquiries({ owner, drivers: [parcelDriver, routeDriver] }: Sample): Promise<void> {
   const closed = await parcelDriver.call(inquiryRoutes.create, {
     body: { subject: '高速代の精算について', body: '立て替えた高速代は、どのように申請すればよいですか？' },
@@ -84,5 +101,6 @@ async function seedInquiries({ owner, drivers: [parcelDriver, routeDriver] }: Sa
 export async function seedTeam(sample: Sample): Promise<void> {
   await seedInvitations(sample);
   await seedShifts(sample);
+  await seedUnrecordedShift(sample);
   await seedInquiries(sample);
 }

@@ -4,7 +4,7 @@ import { pageQuery, pageSchema, withOptionalId } from '../records';
 import { BUSINESS_PATH, noReply } from '../route';
 
 export const INVITATION_VALID_DAYS = 7;
-export const INVITATION_STATUSES = ['pending', 'accepted', 'expired'] as const;
+const INVITATION_STATUSES = ['pending', 'accepted', 'expired'] as const;
 
 export const invitationInput = z.object({
   email,

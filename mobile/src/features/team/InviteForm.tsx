@@ -3,6 +3,7 @@ import {
   invitationInput,
   invitationRoutes,
 } from '@hakobicho/domain/contract/team/invitations';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { mutateApi } from '../../api/mutations';
@@ -18,6 +19,7 @@ import { t } from '../../i18n/messages/drivers';
 import { showToast } from '../../store/toast';
 
 export function InviteForm(): ReactNode {
+  const navigation = useNavigation();
   const form = useSchemaForm(invitationInput, { email: '' });
   const { isDirty, errors } = form.formState;
   useDiscardGuard(isDirty);
@@ -48,6 +50,12 @@ export function InviteForm(): ReactNode {
       />
       {errorMessage !== undefined && !errors.email && <Notice tone="danger" message={errorMessage} />}
       <Button label={t('invite')} icon="paper-plane-outline" isLoading={isSubmitting} onPress={submitForm} />
+      <Button
+        label={t('inviteFromFile')}
+        variant="text"
+        onPress={() => navigation.navigate('Import', { kind: 'drivers' })}
+        className="-my-2"
+      />
     </Card>
   );
 }

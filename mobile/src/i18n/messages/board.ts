@@ -11,7 +11,7 @@ export const t = defineMessages('board', {
   'status.scheduled': ['開始前', 'Starts later'],
   'status.finished': ['終了', 'Finished'],
   'status.off': ['シフトなし', 'No shift'],
-  'step.inspection': ['点検', 'Van'],
+  'step.inspection': ['点検', 'Inspect'],
   'step.preRollCall': ['前点呼', 'Pre-duty'],
   'step.tripStart': ['出発', 'Left'],
   'step.tripEnd': ['帰着', 'Back'],

@@ -18,6 +18,7 @@ export const t = defineMessages('drivers', {
     'We mail a link to join. It is valid for {{days}} days.',
   ],
   invite: ['招待メールを送る', 'Send the invitation'],
+  inviteFromFile: ['Excel・CSVからまとめて招待', 'Invite from a spreadsheet'],
   invited: ['招待メールを送りました', 'The invitation was sent'],
   mailFailed: [
     '招待メールを送信できませんでした。一覧から再送してください。',
@@ -49,7 +50,6 @@ export const t = defineMessages('drivers', {
   joinedAt: ['参加日', 'Joined'],
   removedAt: ['解除日', 'Removed on'],
   safetyRecords: ['点呼・点検・運行の記録', 'Roll-calls, inspections and trips'],
-  payeeSettings: ['支払条件・振込先', 'Pay terms and bank account'],
   remove: ['登録を解除する', 'Remove this driver'],
   removeTitle: ['{{name}}さんの登録を解除しますか？', 'Remove {{name}}?'],
   removeMessage: [

@@ -70,8 +70,8 @@ export function DriverDetailScreen({ navigation, route }: ScreenProps<'DriverDet
       onPress: () => navigation.navigate('Statements', { driverUserId }),
     },
     {
-      icon: 'wallet-outline',
-      label: t('payeeSettings'),
+      icon: 'options-outline',
+      label: tStatements('payTerms'),
       onPress: () => navigation.navigate('PayeeSettings', { userId: driverUserId }),
     },
   ];

@@ -4,34 +4,21 @@ import type { ReactNode } from 'react';
 import { useAllItems, useApiQuery } from '../../api/queries';
 import { Section } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { UpgradeCard } from '../../features/billing/UpgradeCard';
+import { ShiftCalendarButton } from '../../features/shifts/ShiftCalendarButton';
 import { DriverList } from '../../features/team/DriverList';
 import { InvitationCard } from '../../features/team/InvitationCard';
 import { InviteForm } from '../../features/team/InviteForm';
 import { SeatsCard } from '../../features/team/SeatsCard';
 import { t } from '../../i18n/messages/drivers';
-import { t as tShifts } from '../../i18n/messages/shifts';
-import type { ScreenProps } from '../../types/navigation';
 
-export function DriversScreen({ navigation }: ScreenProps<'Drivers'>): ReactNode {
+export function DriversScreen(): ReactNode {
   const driversQuery = useApiQuery(driverRoutes.list, {});
   const invitationsQuery = useAllItems(invitationRoutes.list, {});
   return (
-    <Screen
-      title={t('title')}
-      isRefreshable
-      headerRight={
-        <IconButton
-          icon="calendar-outline"
-          color="accent"
-          label={tShifts('title')}
-          onPress={() => navigation.navigate('Shifts')}
-        />
-      }
-    >
+    <Screen title={t('title')} isRefreshable headerRight={<ShiftCalendarButton />}>
       <QueryView query={driversQuery}>
         {({ seats, drivers }) => (
           <>

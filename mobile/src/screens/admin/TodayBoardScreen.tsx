@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { ShiftCalendarButton } from '../../features/shifts/ShiftCalendarButton';
 import { useBoard } from '../../features/team/board';
 import { BoardEntryCard } from '../../features/team/BoardEntryCard';
 import { BoardSummary } from '../../features/team/BoardSummary';
@@ -17,7 +17,6 @@ import { formatShortDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/board';
 import { tCommon } from '../../i18n/messages/common';
 import { t as tShifts } from '../../i18n/messages/shifts';
-import type { ScreenProps } from '../../types/navigation';
 
 function Board({ date, entries }: { date: Day; entries: BoardEntry[] }): ReactNode {
   const navigation = useNavigation();
@@ -45,21 +44,10 @@ function Board({ date, entries }: { date: Day; entries: BoardEntry[] }): ReactNo
   );
 }
 
-export function TodayBoardScreen({ navigation }: ScreenProps<'TodayBoard'>): ReactNode {
+export function TodayBoardScreen(): ReactNode {
   const query = useBoard();
   return (
-    <Screen
-      title={t('title')}
-      isRefreshable
-      headerRight={
-        <IconButton
-          icon="calendar-outline"
-          color="accent"
-          label={tShifts('title')}
-          onPress={() => navigation.navigate('Shifts')}
-        />
-      }
-    >
+    <Screen title={t('title')} isRefreshable headerRight={<ShiftCalendarButton />}>
       {/* The board would otherwise look current while its polling fails. */}
       {query.isRefetchError && (
         <Notice

@@ -7,7 +7,7 @@ import { listUnacceptedInvitations } from '../../repositories/invitations';
 import { listMembers, type MemberRow } from '../../repositories/memberships';
 
 /** Why an address cannot be invited. Each is also a field problem that the app can translate. */
-export type InviteeProblem = 'invitee_is_member' | 'invitee_is_invited' | 'invitee_has_no_seat';
+type InviteeProblem = 'invitee_is_member' | 'invitee_is_invited' | 'invitee_has_no_seat';
 
 interface Roster {
   members: MemberRow[];

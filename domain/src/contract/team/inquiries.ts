@@ -10,7 +10,7 @@ export const MAX_INQUIRY_MESSAGES = 200;
 export const inquiryInput = z.object({ subject: text(100), body: optionalText(MAX_MESSAGE_LENGTH) });
 export type InquiryInput = z.output<typeof inquiryInput>;
 
-export const inquiryMessageInput = z.object({ body: text(MAX_MESSAGE_LENGTH) });
+const inquiryMessageInput = z.object({ body: text(MAX_MESSAGE_LENGTH) });
 
 const message = z.object({ id: z.string(), userId: z.string(), body: z.string(), sentAt: z.string() });
 export type InquiryMessage = z.output<typeof message>;

@@ -21,30 +21,19 @@ import { filterByTenant } from './records';
 
 export function listYearEntries({ db, businessId }: Scope, year: number): Promise<PostedEntry[]> {
   const { from, to } = getYearPeriod(year);
-  const {
-    sourceType,
-    sourceId,
-    workDate,
-    debit,
-    credit,
-    amount,
-    taxRate,
-    supplierRegistered,
-    counterparty,
-    memo,
-  } = ledgerEntries;
+  const { sourceType, sourceId, workDate } = ledgerEntries;
   return db
     .select({
       sourceType,
       sourceId,
       workDate,
-      debit,
-      credit,
-      amount,
-      taxRate,
-      supplierRegistered,
-      counterparty,
-      memo,
+      debit: ledgerEntries.debit,
+      credit: ledgerEntries.credit,
+      amount: ledgerEntries.amount,
+      taxRate: ledgerEntries.taxRate,
+      supplierRegistered: ledgerEntries.supplierRegistered,
+      counterparty: ledgerEntries.counterparty,
+      memo: ledgerEntries.memo,
     })
     .from(ledgerEntries)
     .where(and(eq(ledgerEntries.businessId, businessId), between(workDate, from, to)))

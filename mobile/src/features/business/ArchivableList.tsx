@@ -11,7 +11,10 @@ import { t } from '../../i18n/messages/business';
 
 type ListRoute = typeof clientRoutes.list | typeof vehicleRoutes.list | typeof assignmentRoutes.list;
 
-interface Props<R extends ListRoute> extends Pick<ListScreenProps<never>, 'title' | 'empty' | 'add'> {
+interface Props<R extends ListRoute> extends Pick<
+  ListScreenProps<never>,
+  'title' | 'empty' | 'add' | 'footer'
+> {
   route: R;
   searchPlaceholder: string;
   renderItem: (item: ItemOf<R>) => ReactElement;

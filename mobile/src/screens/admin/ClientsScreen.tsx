@@ -4,6 +4,7 @@ import { IconTile } from '../../components/Icon';
 import { RecordCard } from '../../components/RecordCard';
 import { ArchivableList } from '../../features/business/ArchivableList';
 import { formatTerms } from '../../features/clients/options';
+import { ImportButton } from '../../features/imports/ImportButton';
 import { t } from '../../i18n/messages/clients';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -15,6 +16,7 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>): ReactNode
       searchPlaceholder={t('searchPlaceholder')}
       add={{ label: t('add'), onPress: () => navigation.navigate('ClientForm') }}
       empty={{ icon: 'business-outline', title: t('emptyTitle'), hint: t('emptyHint') }}
+      footer={<ImportButton kind="clients" />}
       renderItem={(client) => (
         <RecordCard
           leading={<IconTile name="business-outline" />}

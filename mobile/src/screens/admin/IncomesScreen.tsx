@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { ListScreen } from '../../components/ListScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { SearchInput } from '../../components/SearchInput';
+import { ImportButton } from '../../features/imports/ImportButton';
 import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/incomes';
 import type { ScreenProps } from '../../types/navigation';
@@ -19,6 +20,7 @@ export function IncomesScreen({ navigation }: ScreenProps<'Incomes'>): ReactNode
       add={{ label: t('add'), onPress: () => navigation.navigate('IncomeForm') }}
       empty={{ icon: 'cash-outline', title: t('emptyTitle'), hint: t('emptyHint') }}
       isFiltered={search !== ''}
+      footer={<ImportButton kind="incomes" />}
       renderItem={({ id, payer, workDate, paidDate, gross, isDraft }) => (
         <RecordCard
           title={payer}

@@ -39,3 +39,10 @@ it('plays the error haptic for a failed roll-call', async () => {
   await saveRollCall('0.2');
   await waitFor(() => expect(notificationAsync).toHaveBeenLastCalledWith('error'));
 });
+
+it("offers the day's first step when the recent records fail to load", async () => {
+  const backend = createBusinessApi();
+  backend.api.handleRoute(dutyRoutes.recent, jest.fn().mockRejectedValue(new ApiError('internal')));
+  await renderApp('operations', backend);
+  expect(await screen.findByRole('button', { name: '日常点検を始める' })).toBeOnTheScreen();
+});

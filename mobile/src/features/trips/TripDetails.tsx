@@ -41,10 +41,12 @@ export function TripDetails({ trip }: { trip: Trip }): ReactNode {
   const { startAt, endAt, startKm, endKm } = trip;
   const rollCalls = useLocalRecords('roll_call');
   const isQueued = useQueuedRecords('trip').some(({ id, isNew }) => id === trip.id && isNew);
+  const isRouteIncomplete = endAt !== null && (!trip.startPlace || !trip.endPlace || trip.stops.length === 0);
   const hasRollCallWarning = isQueued ? isRollCallMissing(trip, rollCalls) : trip.isRollCallMissing;
   return (
     <>
       {hasRollCallWarning && <Notice tone="caution" message={t('rollCallMissing')} />}
+      {isRouteIncomplete && <Notice tone="caution" message={t('routeIncomplete')} />}
       {listWorkingTimeWarnings({ start: startAt, end: endAt ?? startAt }, undefined).map((warning) => (
         <Notice key={warning} tone="caution" message={tSafety(`warning.${warning}`)} />
       ))}

@@ -97,7 +97,7 @@ export function RouteFields({ control, lastStops }: TripFieldsProps & { lastStop
 
   return (
     <Card>
-      <Field label={t('stops')} problem={problem}>
+      <Field label={t('stops')} hint={text === '' ? t('routeIncomplete') : undefined} problem={problem}>
         <Input
           aria-label={t('stops')}
           placeholder={t('stopsHint')}

@@ -94,6 +94,9 @@ export const t = defineMessages('safety', {
   exportHint: ['点呼記録簿などをPDF・CSVに', 'Legal forms as PDF or CSV'],
 
   recordType: ['記録の種類', 'Record type'],
+  'tab.roll_call': ['点呼', 'Roll-calls'],
+  'tab.inspection': ['日常点検', 'Checks'],
+  'tab.trip': ['運行記録', 'Trips'],
   'add.roll_call': ['点呼を記録', 'Record a roll-call'],
   'add.inspection': ['日常点検を記録', 'Record an inspection'],
   'add.trip': ['運行を記録', 'Record a trip'],

@@ -25,6 +25,10 @@ export const t = defineMessages('trips', {
     'この運行の前に、運行可となった業務前点呼がありません。',
     'No passing pre-duty roll-call came before this trip.',
   ],
+  routeIncomplete: [
+    '業務記録には、出発地点・帰着地点・主な経過地点の記入が必要です。',
+    'A legal trip record needs the start place, the end place and the main destinations.',
+  ],
   takeRollCall: ['先に点呼を行う', 'Take the roll-call first'],
 
   place: ['地点', 'Place'],

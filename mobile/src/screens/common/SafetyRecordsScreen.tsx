@@ -72,7 +72,7 @@ export function SafetyRecordsScreen({ route: { params = {} } }: ScreenProps<'Saf
   const [type, setType] = useState(DUTY_RECORD_TYPES.find((name) => name === params.type) ?? 'roll_call');
   const [filter, setFilter] = useState<RecordFilter>({ ...NO_FILTER, from: date, to: date, driverUserId });
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const typeOptions = DUTY_RECORD_TYPES.map((value) => ({ value, label: t(`type.${value}`) }));
+  const typeOptions = DUTY_RECORD_TYPES.map((value) => ({ value, label: t(`tab.${value}`) }));
   const typeFilter = type === 'trip' ? { ...filter, isFailedOnly: false } : filter;
   return (
     <RecordList key={type} type={type} filter={typeFilter}>

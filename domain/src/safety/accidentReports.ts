@@ -10,7 +10,7 @@ type Severity = Pick<
   'occurredAt' | 'deathCount' | 'seriousInjuryCount' | 'minorInjuryCount' | 'triggers'
 >;
 
-export interface ReportDeadlines {
+interface ReportDeadlines {
   /** The 速報 by phone. */
   flashDueAt: Instant | null;
   /** The written 自動車事故報告書. */

@@ -5,7 +5,7 @@ import { addYears } from './years';
 const ELDERLY_AGE = 65;
 const ELDERLY_TEST_INTERVAL_YEARS = 3;
 
-export type RegisterGap =
+type RegisterGap =
   | 'particulars'
   | 'general_guidance'
   | 'new_driver_guidance'

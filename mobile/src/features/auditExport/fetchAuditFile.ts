@@ -9,7 +9,7 @@ const MAX_POLL_DELAY_MS = 1000;
 /** The share of the progress bar for building the file. The rest is for downloading it. */
 const BUILD_SHARE = 0.85;
 
-export interface AuditFile {
+interface AuditFile {
   file: FileReply;
   recordCount: number;
 }

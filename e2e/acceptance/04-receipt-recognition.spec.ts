@@ -3,7 +3,9 @@ import { drawReceipt } from '@hakobicho/dev/receipts/drawReceipt';
 import { SAMPLE_RECEIPTS } from '@hakobicho/dev/receipts/samples';
 import { expenseRoutes } from '@hakobicho/domain/contract/expenses';
 import { expect, test } from '../support/fixtures';
-import { takePhoto } from '../support/uploads';
+import { takePhoto, warmUpRecognizer } from '../support/uploads';
+
+test.beforeAll(({ server }) => warmUpRecognizer(server));
 
 test('a photographed receipt pre-fills the form and saves with source ocr', async ({ app, server }) => {
   const owner = await createOwner(server, { plan: 'personal' });
@@ -11,7 +13,7 @@ test('a photographed receipt pre-fills the form and saves with source ocr', asyn
   await app.pressButton('レシートを撮影');
   await takePhoto(app, await drawReceipt(SAMPLE_RECEIPTS.petrol));
 
-  await expect(app.getField('金額（税込）')).toHaveValue('4350', { timeout: 20_000 });
+  await expect(app.getField('金額（税込）')).toHaveValue('4350');
   await expect(app.getField('うち消費税')).toHaveValue('395');
   await expect(app.getField('支払先')).toHaveValue('ENEOS');
   await expect(app.getButton('日付 2026/12/18')).toBeVisible();

@@ -63,6 +63,7 @@ test('the free plan gets the upgrade card', async ({ app }) => {
 test('import needs a connection', async ({ app, context }) => {
   await openImport(app, 'vehicles');
   await app.getButton('ファイルを選ぶ').waitFor();
+  await app.page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await expect(app.getText('接続が必要です')).toBeVisible();
 });

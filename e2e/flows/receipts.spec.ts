@@ -4,9 +4,11 @@ import { SAMPLE_RECEIPTS } from '@hakobicho/dev/receipts/samples';
 import { expenseRoutes } from '@hakobicho/domain/contract/expenses';
 import { receiptRoutes } from '@hakobicho/domain/contract/receipts/receipts';
 import { expect, test } from '../support/fixtures';
-import { takePhoto } from '../support/uploads';
+import { takePhoto, warmUpRecognizer } from '../support/uploads';
 
 const TOLL = { date: '2026-12-03', vendor: '東名高速', amount: 1070, category: 'toll' };
+
+test.beforeAll(({ server }) => warmUpRecognizer(server));
 
 let owner;
 test.beforeEach(async ({ app, server }) => {
@@ -16,7 +18,7 @@ test.beforeEach(async ({ app, server }) => {
 
 async function scanReceipt(app, lines) {
   await takePhoto(app, await drawReceipt(lines));
-  await app.getField('支払先').waitFor({ timeout: 20_000 });
+  await app.getField('支払先').waitFor();
 }
 
 test('a receipt with the date and amount of a saved expense shows a warning', async ({ app }) => {
@@ -45,6 +47,7 @@ test('a file that is no photo is refused with the reason', async ({ app }) => {
 
 test('capture needs a connection', async ({ app, context }) => {
   await app.getButton('カメラで撮影').waitFor();
+  await app.page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await expect(app.getText('接続が必要です')).toBeVisible();
 });

@@ -15,8 +15,10 @@ const japaneseLineReader = loadJapaneseLineReader();
 let engine: PaddleEngine | undefined;
 
 async function readFields(rows: TextRow<ScannedBox>[], { today }: RecognitionJob): Promise<ReceiptFields> {
-  const readJapaneseLine = await japaneseLineReader;
-  for (const box of selectBoxesToReread(rows)) box.japanese = await readJapaneseLine(box.crop);
+  for (const box of selectBoxesToReread(rows)) {
+    const readJapaneseLine = await japaneseLineReader;
+    box.japanese = await readJapaneseLine(box.crop);
+  }
   return extractFields(rows, today);
 }
 

@@ -2,14 +2,14 @@ import { REDUCED_RATE, STANDARD_RATE } from '../money';
 
 /** The first pattern that matches a label decides its role. */
 const ROLE_PATTERNS = [
-  ['untaxed', /軽油.{0,3}税|引取税|非課税|不課税|対象外/],
+  ['untaxed', /(?<![発石])油.{0,3}税|引取税|非課税|不課税|対象外/],
   [
     'ignored',
     /ガソリン税|揮発油|石油.{0,2}税|残|割引(?!後)|値|还元|還元|単価|数量|点数|番号|ポイント|No\W*$|[#@]$|TEL/i,
   ],
   ['tendered', /預|[入人]金/],
   ['change', /釣|つり|銭/],
-  ['taxBase', /対象(?!.*(消費|内税|税額))(?!計)/],
+  ['taxBase', /対象(?!.*(消費|内税|税額))(?!計)|%[^税]{0,3}計/],
   ['subtotal', /^小$|小.?計|小\d+点|税抜|本体|商品合?計|対象計/],
   [
     'total',
@@ -35,7 +35,9 @@ export interface AmountLine {
 
 // ¥ and 円 come with the characters that the model mistakes them for. A comma may come back as `.` or `:`.
 const AMOUNT =
-  /(?<minus>[-▲△] ?)?(?<yenSign>[¥\\羊半]\s?|(?<![A-Z])Y)?(?<![\d.,:/])(?<digits>\d{1,3}(?: ?[,.:]\s?\d{3})+|\d+)(?<yenSuffix>\s?(?:F9|[円月門巴内丹凹PFH](?![\dA-Za-z消税])|(?<=[,.]\d{3})9))?(?![\d%]|[.:/-]\s?\d)/g;
+  /(?<minus>[-▲△] ?)?(?<yenSign>[¥\\羊半]\s?|(?<![A-Z])Y)?(?<![\d.,:/%])(?<digits>\d{1,3}(?: ?[,.:]\s?\d{3})+|\d+)(?<yenSuffix>\s?(?:F9|[円月門巴内丹凹PFH](?![\dA-Za-z消税])|(?<=[,.]\d{3})9))?(?![\d%]|[.:/-]\s?\d)/g;
+/** As in `¥7.4`. It is removed only from a tax, which is checked against the total. */
+const SPECK_IN_TAX = /(?<=消費税.*¥\d{1,2})\.(?=\d{1,2}(?!\d))/;
 const MAX_DIGIT_COUNT = 7;
 
 function parseRate(label: string): number | undefined {
@@ -81,7 +83,7 @@ export function parseAmountLines(rows: string[]): AmountLine[] {
   return rows.flatMap((row, index) => {
     // Toll and parking machines print the label one line above its amount.
     const previousRow = rows[index - 1] ?? '';
-    return parseRow(row, /\d/.test(previousRow) ? '' : previousRow);
+    return parseRow(row.replace(SPECK_IN_TAX, ''), /\d/.test(previousRow) ? '' : previousRow);
   });
 }
 

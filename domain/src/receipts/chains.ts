@@ -1,5 +1,5 @@
 import type { ExpenseCategory } from '../expenses/categories';
-import { CHAINS_BY_CATEGORY } from './chainTable';
+import { CHAIN_SIGNATURES, CHAINS_BY_CATEGORY } from './chainTable';
 import type { Extracted } from './extracted';
 import { toMatchKey } from './ocrText';
 
@@ -74,4 +74,10 @@ export function findChain(texts: string[]): Extracted<Chain> | undefined {
 export function findChainByName(name: string): Chain | undefined {
   const text = toMatchKey(name);
   return SPELLINGS.find(({ key }) => text.includes(key) && matchSpelling(key, text) === 0)?.chain;
+}
+
+export function findChainBySignature(receiptText: string): Extracted<Chain> | undefined {
+  const signature = CHAIN_SIGNATURES.find(({ pattern }) => pattern.test(receiptText));
+  const chain = signature && findChainByName(signature.name);
+  return chain && { value: chain, isDoubtful: true };
 }

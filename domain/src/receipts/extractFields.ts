@@ -2,6 +2,7 @@ import type { Day } from '../dates';
 import type { ExpenseCategory } from '../expenses/categories';
 import { parseAmountLines } from './amountLines';
 import { inferCategory } from './category';
+import { findChainBySignature } from './chains';
 import { extractDate } from './date';
 import type { Extracted } from './extracted';
 import { extractPhoneNumber, extractRegistrationNumber } from './identifiers';
@@ -25,7 +26,7 @@ export interface ReceiptFields {
 const UNCERTAIN_CATEGORIES: ExpenseCategory[] = ['supplies', 'entertainment'];
 
 function extractIssuer(rows: TextRow[], text: string): Pick<ReceiptFields, 'vendor' | 'category'> {
-  const chain = extractChain(rows);
+  const chain = extractChain(rows) ?? findChainBySignature(text);
   if (chain) {
     const { value, isDoubtful } = chain;
     return {

@@ -30,8 +30,9 @@ function findSingleRateTax(lines: AmountLine[], gross: number): TaxedPart | unde
 function findMixedRateTax(lines: AmountLine[], gross: number): TaxedPart | undefined {
   // The tax on a part of a few yen, such as a carrier bag, is zero and often not printed.
   const taxes = [...getValues(lines, 'tax'), 0];
-  for (const { role, value, rate } of lines) {
-    if (rate === undefined || role === 'tax') continue;
+  for (const { role, value, rate, isNet } of lines) {
+    const isOnlyBase = taxes.includes(gross - value);
+    if (rate === undefined || role === 'tax' || isOnlyBase) continue;
     // A base is printed with or without its tax.
     for (const part of [value, ...taxes.map((tax) => value + tax)]) {
       const reducedAmount = rate === REDUCED_RATE ? part : gross - part;
@@ -39,7 +40,8 @@ function findMixedRateTax(lines: AmountLine[], gross: number): TaxedPart | undef
       const reducedTax = taxes.find((tax) => isTaxOf(tax, reducedAmount, REDUCED_RATE));
       const standardTax = taxes.find((tax) => isTaxOf(tax, gross - reducedAmount, STANDARD_RATE));
       if (reducedTax === undefined || standardTax === undefined) continue;
-      if (part !== value && part - value !== (rate === REDUCED_RATE ? reducedTax : standardTax)) continue;
+      const ownTax = rate === REDUCED_RATE ? reducedTax : standardTax;
+      if ((isNet || part !== value) && part - value !== ownTax) continue;
       return {
         value: { tax: reducedTax + standardTax, taxRate: STANDARD_RATE, reducedAmount },
         isDoubtful: false,

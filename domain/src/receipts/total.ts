@@ -52,8 +52,10 @@ export function extractTotal(lines: AmountLine[]): Extracted<number> | undefined
   const margin = best.score - (runnerUp?.score ?? 0);
   if (runnerUp && (best.score < MIN_SCORE || margin === 0)) return undefined;
   const isConfirmed = best.score >= CONFIRMED_SCORE && margin >= CONFIRMED_MARGIN;
-  const contradictsTax =
-    getValues(lines, 'tax').some((tax) => tax > 0 && tax !== best.value) && !extractTax(lines, best.value);
+  const hasPrintedTax = lines.some(
+    ({ role, value, hasCurrency }) => role === 'tax' && hasCurrency && value > 0 && value !== best.value,
+  );
+  const contradictsTax = hasPrintedTax && !extractTax(lines, best.value);
   if (contradictsTax && !isConfirmed) return undefined;
   return { value: best.value, isDoubtful: contradictsTax || !isConfirmed };
 }

@@ -89,6 +89,11 @@ describe('the tax', () => {
     expect(extractFromLines('合計 ¥1,080 (内消費税 ¥80)').tax.value).toMatchObject({ tax: 80, taxRate: 8 });
   });
 
+  it('does not mistake a small added tax for a part at the other rate', () => {
+    const { tax } = extractFromLines('小計(税抜8%) ¥100', '消費税等(8%) ¥8', '合計 ¥108');
+    expect(tax.value).toMatchObject({ taxRate: 8, reducedAmount: null });
+  });
+
   it('is empty when only one of two rates was read', () => {
     expect(
       extractFromLines('合計 ¥2,592', '8%対象 ¥300', '10%対象 ¥2,292', '内消費税10% ¥208').tax,

@@ -23,6 +23,6 @@ export function formatExamples(
 ): string | undefined {
   if (typeof column !== 'number') return undefined;
   const cells = firstRows.filter(({ rowNumber }) => rowNumber > headerRow).map((row) => row.cells[column]);
-  const values = [...new Set(cells.filter(Boolean))].slice(0, EXAMPLE_COUNT).join(' / ');
+  const values = [...new Set(cells.filter(Boolean))].slice(0, EXAMPLE_COUNT).join('・');
   return values ? t('example', { values }) : undefined;
 }

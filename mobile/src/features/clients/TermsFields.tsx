@@ -1,4 +1,3 @@
-import type { Terms } from '@hakobicho/domain/invoicing/terms';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { FieldRow } from '../../components/form/Field';
@@ -7,27 +6,27 @@ import { t } from '../../i18n/messages/clients';
 import { getDayNumberOptions, getMonthOffsetOptions } from './options';
 
 /** Edits the closing day and payment terms of the form in the enclosing `FormProvider`. */
-export function TermsFields(): ReactNode {
-  const { control } = useFormContext<Terms>();
+export function TermsFields({ namePrefix = '' }: { namePrefix?: string }): ReactNode {
+  const { control } = useFormContext();
   return (
     <>
       <SelectField
         control={control}
-        name="closingDay"
+        name={`${namePrefix}closingDay`}
         label={t('closingDay')}
         options={getDayNumberOptions()}
       />
       <FieldRow>
         <SelectField
           control={control}
-          name="paymentMonths"
+          name={`${namePrefix}paymentMonths`}
           label={t('paymentMonths')}
           options={getMonthOffsetOptions()}
           className="flex-1"
         />
         <SelectField
           control={control}
-          name="paymentDay"
+          name={`${namePrefix}paymentDay`}
           label={t('paymentDay')}
           options={getDayNumberOptions()}
           className="flex-1"

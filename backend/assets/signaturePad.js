@@ -4,7 +4,7 @@ const pad = form.querySelector('svg');
 const { signatureImage, signerName, clear } = form.elements;
 const { width, height } = pad.viewBox.baseVal;
 
-const clamp = (value, max) => Math.round(Math.min(Math.max(value, 0), max));
+const clampCoordinate = (value, max) => Math.round(Math.min(Math.max(value, 0), max));
 
 function setPath(path) {
   signatureImage.value = path;
@@ -13,7 +13,7 @@ function setPath(path) {
 
 function formatPoint({ clientX, clientY }) {
   const { x, y } = new DOMPoint(clientX, clientY).matrixTransform(pad.getScreenCTM().inverse());
-  return `${clamp(x, width)} ${clamp(y, height)}`;
+  return `${clampCoordinate(x, width)} ${clampCoordinate(y, height)}`;
 }
 
 pad.addEventListener('pointerdown', (event) => {

@@ -1,4 +1,4 @@
-/** Hand-writing-like paths for the sample's surnames. */
+/** SVG path data for the surnames of the sample's users. */
 export const SAMPLE_SIGNATURES = {
   yamada:
     'M178 62L181 140L179 222M104 128L103 180L106 228L180 222L254 216M256 122L255 180L251 236' +

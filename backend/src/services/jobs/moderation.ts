@@ -29,7 +29,7 @@ function buildReportMail(
   { reason, details }: ReportInput,
 ): Mail {
   // Quoting keeps users' text distinguishable from the command above it.
-  const quote = (text: string): string => text.replace(/^/gm, '> ');
+  const quoteLines = (text: string): string => text.replace(/^/gm, '> ');
   const advert = [
     `${job.posterName} / ${job.posterAddress} / ${job.posterContact}`,
     `${job.date} / ${formatJobArea(job)} / JPY ${job.pay} per ${job.payUnit}`,
@@ -38,8 +38,8 @@ function buildReportMail(
   const paragraphs = [
     `${user.email} reported job ${job.id} of business ${job.posterBusinessId} as: ${reason}`,
     `To take the post down, run:\nnpm run jobs:take-down -- ${job.id}`,
-    `Details from the reporter:\n${quote(details)}`,
-    `The advert:\n${quote(advert.join('\n'))}`,
+    `Details from the reporter:\n${quoteLines(details)}`,
+    `The advert:\n${quoteLines(advert.join('\n'))}`,
   ];
   return {
     to: settings.REPORT_EMAIL ?? settings.MAIL_FROM,

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n/messages/contracts';
 import { SignatureImage } from './SignatureImage';
 
-const clamp = (value: number, max: number): number => Math.round(Math.min(Math.max(value, 0), max));
+const clampCoordinate = (value: number, max: number): number => Math.round(Math.min(Math.max(value, 0), max));
 
 /** Calls `onChange` with the whole path after each stroke, so the form does not render on every move. */
 export function SignaturePad({ onChange }: { onChange: (path: string) => void }): ReactNode {
@@ -22,7 +22,7 @@ export function SignaturePad({ onChange }: { onChange: (path: string) => void })
   }
 
   function appendCommand(command: 'M' | 'L', { x, y }: PanGestureEvent): void {
-    const point = `${clamp(x * scale, SIGNATURE_BOX.width)} ${clamp(y * scale, SIGNATURE_BOX.height)}`;
+    const point = `${clampCoordinate(x * scale, SIGNATURE_BOX.width)} ${clampCoordinate(y * scale, SIGNATURE_BOX.height)}`;
     updatePath(latestPath.current + command + point);
   }
 

@@ -1,6 +1,5 @@
 import { type Application, getApplicationState } from '@hakobicho/domain/contract/jobs/applications';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Avatar } from '../../components/Avatar';
 import { Box, Row } from '../../components/Box';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -15,7 +14,6 @@ export function ApplicationCard({
   return (
     <Card role="group" aria-label={application.applicantName}>
       <Row>
-        <Avatar name={application.applicantName} />
         <Box className="flex-1">
           <Text variant="strong">{application.applicantName}</Text>
           <Text variant="caption">{formatInstant(application.createdAt)}</Text>

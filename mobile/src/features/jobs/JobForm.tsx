@@ -55,7 +55,7 @@ export function JobForm(props: Props): ReactNode {
   const { saveRecord } = useRecordEditor(jobRoutes, jobId);
   const { control } = form;
 
-  function selectPrefectureOf(area: string): void {
+  function selectDetectedPrefecture(area: string): void {
     const prefecture = detectPrefecture(area);
     if (prefecture && !form.getFieldState('prefecture').isDirty) form.setValue('prefecture', prefecture);
   }
@@ -74,7 +74,7 @@ export function JobForm(props: Props): ReactNode {
           name="area"
           label={t('area')}
           placeholder={t('areaExample')}
-          onChange={({ nativeEvent }) => selectPrefectureOf(nativeEvent.text)}
+          onChange={({ nativeEvent }) => selectDetectedPrefecture(nativeEvent.text)}
           isRequired
         />
         <FieldRow>

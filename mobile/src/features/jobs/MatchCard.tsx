@@ -36,7 +36,7 @@ export function MatchCard({ contact }: { contact: BusinessContact }): ReactNode 
           { label: t('email'), value: contact.email },
         ]}
       />
-      <Row className="gap-2">
+      <Row className="items-stretch gap-2">
         {phoneNumber !== '' && (
           <Button
             label={t('call')}

@@ -4,6 +4,8 @@ export const t = defineMessages('contractTerms', {
   saveDraft: ['保存して確認', 'Save and review'],
   title: ['契約名', 'Title'],
   senderRole: ['あなたの立場', 'Your side'],
+  'none.first': ['甲', 'First party (甲)'],
+  'none.second': ['乙', 'Second party (乙)'],
   'services.first': ['委託する（甲）', 'Client (甲)'],
   'services.second': ['受託する（乙）', 'Contractor (乙)'],
   'transport.first': ['荷主（甲）', 'Shipper (甲)'],

@@ -80,7 +80,7 @@ export const t = defineMessages('contracts', {
   duplicate: ['複製して作り直す', 'Copy to a new draft'],
 
   proceedToSign: ['署名に進む', 'Continue to sign'],
-  signTitle: ['署名', 'Sign'],
+  signTitle: ['署名', 'Signature'],
   signAndSend: ['署名して送信', 'Sign and send'],
   agreeAndSign: ['同意して署名する', 'Agree and sign'],
   sendNote: [
@@ -112,7 +112,7 @@ export const t = defineMessages('contracts', {
   ],
   linkNotMailed: ['メールを送信できていません。再送してください。', 'The mail could not be sent. Resend it.'],
   copiesNotMailed: ['締結済みのPDFをメールで送れていません。', 'The signed PDF could not be mailed.'],
-  resend: ['メールを再送', 'Resend the mail'],
+  resend: ['メールを再送', 'Resend'],
   resent: ['再送しました', 'Sent again'],
   withdraw: ['取り下げる', 'Withdraw'],
   withdrawTitle: ['契約書を取り下げますか？', 'Withdraw this contract?'],

@@ -105,7 +105,7 @@ export const t = defineMessages('jobBoard', {
   'status.accepted': ['採用', 'Accepted'],
   'status.rejected': ['見送り', 'Rejected'],
   'status.withdrawn': ['取り下げ', 'Withdrawn'],
-  pendingCount: ['選考中の応募 {{total}}件', 'Pending applications: {{total}}'],
+  pendingCount: ['選考中の応募 {{total}}件', '{{total}} pending'],
 
   filter: ['絞り込み', 'Filter'],
   filterPrompt: ['都道府県・日付・報酬・車種で絞り込む', 'Filter by area, date, pay or vehicle'],
@@ -150,13 +150,13 @@ export const t = defineMessages('jobBoard', {
   personName: ['担当者', 'Person'],
   phone: ['電話', 'Phone'],
   email: ['メール', 'E-mail'],
-  call: ['電話する', 'Call'],
-  sendMail: ['メールする', 'Send mail'],
+  call: ['電話', 'Call'],
+  sendMail: ['メール', 'E-mail'],
   cannotOpenLink: [
     '対応するアプリがありません。連絡先を長押しするとコピーできます。',
     'No app can open this. Press and hold the contact to copy it.',
   ],
-  createContract: ['この条件で契約書を作成', 'Draft a contract with these terms'],
+  createContract: ['この条件で契約書を作成', 'Draft the contract'],
 
   report: ['この募集を通報', 'Report this post'],
   reportReason: ['通報の理由', 'Reason'],

@@ -44,7 +44,7 @@ export function ContractForm({ title, draftId, sender, initialValues, onSaved }:
       {template === 'vehicle_lease' && <Notice tone="caution" message={t('leaseCaution')} />}
       <Card>
         <TextField control={form.control} name="title" label={t('title')} isRequired />
-        {template && <SenderRoleField form={form} template={template} sender={sender} />}
+        <SenderRoleField form={form} template={template} sender={sender} />
       </Card>
       <CounterpartyFields form={form} />
       {template ? (

@@ -3,10 +3,12 @@ import { accountRoutes } from '@hakobicho/domain/contract/account';
 import { contractRoutes } from '@hakobicho/domain/contract/contracts/contracts';
 import { receivedContractRoutes } from '@hakobicho/domain/contract/contracts/receivedContracts';
 import { expect, it } from 'vitest';
+import { contractRepository } from '../src/repositories/contracts';
 import { sendContractTo, SIGNATURE } from './support/contracts';
 import { startTestServer } from './support/server';
 
 const server = await startTestServer();
+const { db, files } = server.services;
 
 const deleteAccount = (actor) =>
   actor.call(accountRoutes.deleteAccount, { body: { email: actor.user.email } });
@@ -35,4 +37,14 @@ it("deletes an unsigned contract with the sender's account", async () => {
   await sendContractTo(owner, recipient);
   await deleteAccount(owner);
   expect((await recipient.call(receivedContractRoutes.list)).items).toEqual([]);
+});
+
+it('deletes a signed contract and its PDF with the last of the two accounts', async () => {
+  const { owner, recipient, contract } = await createSignedContract();
+  const scope = { db, businessId: owner.businessId };
+  const { pdfPath } = await contractRepository.get(scope, contract.id);
+  await deleteAccount(owner);
+  await deleteAccount(recipient);
+  expect(await contractRepository.find(scope, contract.id)).toBeUndefined();
+  await expect(files.read(pdfPath)).rejects.toThrow('ENOENT');
 });

@@ -15,7 +15,7 @@ async function isVisible(context: BusinessContext, job: JobRow, hasApplied: bool
 }
 
 /** Once a job has left the board, only its poster and its applicants can read it. */
-export async function getVisibleJob(
+async function getVisibleJob(
   context: BusinessContext,
   id: string,
 ): Promise<JobRow & { application: ApplicationRow | null }> {

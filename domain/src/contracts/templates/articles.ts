@@ -1,5 +1,5 @@
 /** A caption followed by its paragraphs. Articles never cite each other's numbers, so any can be removed. */
-export type Article = [caption: string, ...paragraphs: string[]];
+type Article = [caption: string, ...paragraphs: string[]];
 
 export const CONFIDENTIALITY: Article = [
   '秘密保持・個人情報',

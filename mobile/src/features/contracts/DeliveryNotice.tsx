@@ -2,12 +2,12 @@ import { type Contract, contractRoutes } from '@hakobicho/domain/contract/contra
 import { getContractState } from '@hakobicho/domain/contracts/status';
 import type { ComponentProps, ReactNode } from 'react';
 import { mutateApi, useAction } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { Row } from '../../components/Box';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { formatInstant } from '../../i18n/format';
 import { t } from '../../i18n/messages/contracts';
-import { requestConfirmation } from '../../store/confirmation';
 import { showToast } from '../../store/toast';
 
 function describeDelivery(contract: Contract): ComponentProps<typeof Notice> | undefined {
@@ -27,20 +27,13 @@ export function DeliveryNotice({ contract }: { contract: Contract }): ReactNode 
     await mutateApi(contractRoutes.resend, { params });
     showToast(t('resent'));
   });
-  const withdrawal = useAction(async () => {
-    await mutateApi(contractRoutes.withdraw, { params });
-    showToast(t('withdrawn'));
-  });
-
-  function confirmWithdrawal(): void {
-    requestConfirmation({
-      title: t('withdrawTitle'),
-      message: t('withdrawMessage'),
-      confirmLabel: t('withdraw'),
-      isDestructive: true,
-      onConfirm: () => withdrawal.mutate(),
-    });
-  }
+  const withdrawal = useConfirmedAction(
+    { title: t('withdrawTitle'), message: t('withdrawMessage'), confirmLabel: t('withdraw') },
+    async () => {
+      await mutateApi(contractRoutes.withdraw, { params });
+      showToast(t('withdrawn'));
+    },
+  );
 
   const notice = describeDelivery(contract);
   if (!notice) return null;
@@ -56,13 +49,7 @@ export function DeliveryNotice({ contract }: { contract: Contract }): ReactNode 
           className="flex-1"
         />
         {contract.status === 'sent' && (
-          <Button
-            label={t('withdraw')}
-            variant="secondary"
-            isLoading={withdrawal.isPending}
-            onPress={confirmWithdrawal}
-            className="flex-1"
-          />
+          <Button label={t('withdraw')} variant="secondary" {...withdrawal} className="flex-1" />
         )}
       </Row>
     </>

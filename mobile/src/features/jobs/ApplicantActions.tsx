@@ -4,12 +4,12 @@ import {
   getApplicationState,
 } from '@hakobicho/domain/contract/jobs/applications';
 import type { ReactNode } from 'react';
-import { mutateApi, useAction } from '../../api/mutations';
+import { mutateApi } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { Row } from '../../components/Box';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { t } from '../../i18n/messages/jobs';
-import { requestConfirmation } from '../../store/confirmation';
 import { useBlockConfirmation } from './useBlockConfirmation';
 
 function DecisionButton({
@@ -20,24 +20,20 @@ function DecisionButton({
   decision: 'accept' | 'reject';
 }): ReactNode {
   const params = { id: application.jobId, applicationId: application.id };
-  const deciding = useAction(() => mutateApi(applicationRoutes[decision], { params }));
-
-  function confirmDecision(): void {
-    requestConfirmation({
+  const deciding = useConfirmedAction(
+    {
       title: t(`${decision}Title`, { name: application.applicantName }),
       message: t(`${decision}Message`),
       confirmLabel: t(decision),
       isDestructive: decision === 'reject',
-      onConfirm: () => deciding.mutate(),
-    });
-  }
-
+    },
+    () => mutateApi(applicationRoutes[decision], { params }),
+  );
   return (
     <Button
       label={t(decision)}
       variant={decision === 'accept' ? 'primary' : 'secondary'}
-      isLoading={deciding.isPending}
-      onPress={confirmDecision}
+      {...deciding}
       className="min-h-12 flex-1 rounded-2xl"
     />
   );

@@ -2,12 +2,12 @@ import type { JobDetail } from '@hakobicho/domain/contract/jobs/board';
 import { jobRoutes } from '@hakobicho/domain/contract/jobs/jobs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { mutateApi, useAction } from '../../api/mutations';
+import { mutateApi } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { DeleteButton } from '../../components/form/DeleteButton';
 import { MenuGroup, type MenuRow } from '../../components/MenuGroup';
 import { Notice } from '../../components/Notice';
 import { t } from '../../i18n/messages/jobs';
-import { requestConfirmation } from '../../store/confirmation';
 import { showToast } from '../../store/toast';
 import { PosterSection } from './AdvertCards';
 import { ApplicantList } from './ApplicantList';
@@ -17,27 +17,19 @@ export function OwnJobSections({ job }: { job: JobDetail }): ReactNode {
   const navigation = useNavigation();
   const params = { id: job.id };
   const isOpen = job.status === 'open';
-  const closing = useAction(async () => {
-    await mutateApi(jobRoutes.close, { params });
-    showToast(t('closed'));
-  });
+  const closing = useConfirmedAction(
+    { title: t('closeTitle'), message: t('closeMessage'), confirmLabel: t('close') },
+    async () => {
+      await mutateApi(jobRoutes.close, { params });
+      showToast(t('closed'));
+    },
+  );
   const repostRow: MenuRow = {
     icon: 'copy-outline',
     label: t('repost'),
     onPress: () => navigation.navigate('JobForm', { copyFromId: job.id }),
   };
-  const closeRow: MenuRow = {
-    icon: 'remove-circle-outline',
-    label: t('close'),
-    onPress: () =>
-      requestConfirmation({
-        title: t('closeTitle'),
-        message: t('closeMessage'),
-        confirmLabel: t('close'),
-        isDestructive: true,
-        onConfirm: () => closing.mutate(),
-      }),
-  };
+  const closeRow: MenuRow = { icon: 'remove-circle-outline', label: t('close'), onPress: closing.onPress };
   return (
     <>
       {job.takenDownAt !== null && <Notice tone="danger" message={t('takenDownNote')} />}

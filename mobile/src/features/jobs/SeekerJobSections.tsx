@@ -2,12 +2,12 @@ import { getApplicationState } from '@hakobicho/domain/contract/jobs/application
 import { boardRoutes, type JobDetail } from '@hakobicho/domain/contract/jobs/board';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { mutateApi, useAction } from '../../api/mutations';
+import { mutateApi } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { MenuGroup } from '../../components/MenuGroup';
 import { t } from '../../i18n/messages/jobs';
-import { requestConfirmation } from '../../store/confirmation';
 import { PosterSection } from './AdvertCards';
 import { ApplicationCard } from './ApplicationCard';
 import { useBlockConfirmation } from './useBlockConfirmation';
@@ -17,17 +17,10 @@ export function SeekerJobSections({ job }: { job: JobDetail }): ReactNode {
   const navigation = useNavigation();
   const params = { id: job.id };
   const confirmBlock = useBlockConfirmation(job.posterName, { jobId: job.id }, navigation.goBack);
-  const withdrawal = useAction(() => mutateApi(boardRoutes.withdrawApplication, { params }));
-
-  function confirmWithdrawal(): void {
-    requestConfirmation({
-      title: t('withdrawTitle'),
-      message: t('withdrawMessage'),
-      confirmLabel: t('withdrawConfirm'),
-      isDestructive: true,
-      onConfirm: () => withdrawal.mutate(),
-    });
-  }
+  const withdrawal = useConfirmedAction(
+    { title: t('withdrawTitle'), message: t('withdrawMessage'), confirmLabel: t('withdrawConfirm') },
+    () => mutateApi(boardRoutes.withdrawApplication, { params }),
+  );
 
   return (
     <>
@@ -35,12 +28,7 @@ export function SeekerJobSections({ job }: { job: JobDetail }): ReactNode {
         <Section title={t('ownApplication')}>
           <ApplicationCard application={job.application}>
             {getApplicationState(job.application) === 'pending' && (
-              <Button
-                label={t('withdraw')}
-                variant="secondary"
-                isLoading={withdrawal.isPending}
-                onPress={confirmWithdrawal}
-              />
+              <Button label={t('withdraw')} variant="secondary" {...withdrawal} />
             )}
           </ApplicationCard>
         </Section>

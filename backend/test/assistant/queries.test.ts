@@ -100,13 +100,13 @@ describe('a trend', () => {
     const chart = findBlock(await sendRequest(owner, '直近3ヶ月の売上をグラフで'), 'chart');
     expect(chart).toMatchObject({
       labels: ['11月', '12月', '1月'],
-      series: [{ values: [0, 44_240, 14_240] }],
+      values: [0, 44_240, 14_240],
     });
   });
 
   it('is daily within one month', async () => {
-    const { series } = findBlock(await sendRequest(owner, '先月の経費の推移'), 'chart');
-    expect(series[0].values).toEqual(Array.from({ length: 31 }, (_, index) => (index === 9 ? 7000 : 0)));
+    const { values } = findBlock(await sendRequest(owner, '先月の経費の推移'), 'chart');
+    expect(values).toEqual(Array.from({ length: 31 }, (_, index) => (index === 9 ? 7000 : 0)));
   });
 });
 

@@ -1,7 +1,7 @@
 import type { BusinessInput } from '../contract/businesses';
 import type { InvoiceSummary } from '../contract/invoices';
 import { type Day, formatJapaneseDay, getWeekday } from '../dates';
-import type { PrintedDocument } from '../documents/blocks';
+import type { Block, PrintedDocument } from '../documents/blocks';
 import { getAmountDue } from '../invoicing/status';
 import { formatNumber, sumBy } from '../money';
 import type { NoticeKind } from './tools';
@@ -31,6 +31,7 @@ export interface Notice extends NoticeContent {
 }
 
 const BLANK = '（未入力）';
+const BLANK_LINE: Block = { type: 'text', text: '\u00a0', size: 'large' };
 const OPENING =
   '拝啓　時下ますますご清栄のこととお慶び申し上げます。平素は格別のお引き立てを賜り、厚く御礼申し上げます。';
 
@@ -143,7 +144,8 @@ export function buildNoticeDocument({
   paragraphs,
   items,
 }: Notice): PrintedDocument {
-  const itemBlocks: PrintedDocument['blocks'] = [
+  const itemBlocks: Block[] = [
+    BLANK_LINE,
     { type: 'text', text: '記', align: 'center', bold: true },
     { type: 'text', text: items.join('\n') },
     { type: 'text', text: '以上', align: 'right' },
@@ -154,6 +156,7 @@ export function buildNoticeDocument({
       { type: 'text', text: formatJapaneseDay(date), align: 'right' },
       { type: 'text', text: addressee, size: 'large', bold: true },
       { type: 'text', text: sender.join('\n'), align: 'right' },
+      BLANK_LINE,
       { type: 'title', text: subject },
       ...paragraphs.map((text) => ({ type: 'text', text }) as const),
       { type: 'text', text: '敬具', align: 'right' },

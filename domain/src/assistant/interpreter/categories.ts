@@ -16,7 +16,7 @@ export const CATEGORY_WORDS: Record<ExpenseCategory, RegExp> = {
   parking: /駐車|パーキング|コインパ|\bparking\b/i,
   toll: /高速|有料道路|通行料|首都高|(?<![a-z])ETC(?![a-z.])|\b(tolls?|highway|expressway)\b/i,
   repair:
-    /修理|修繕|整備|車検|オイル|タイヤ|スタッドレス|パンク|(?<!モバイル)バッテリー|ワイパー|ブレーキ|板金|メンテ|点検[代費料]|\b(repairs?|maintenance|oil|t[iy]res?|brakes?|servicing)\b/i,
+    /修理|修繕|整備|車検|オイル|タイヤ|スタッドレス|パンク|(?<!モバイル)バッテリー|ワイパー|ブレーキ|板金|メンテ|交換|部品|ウォッシャー|点検[代費料]|\b(repairs?|maintenance|oil|t[iy]res?|brakes?|servicing)\b/i,
   fuel: /ガソリン|ガス代|ガソ代|給油|燃料|軽油|レギュラー|ハイオク|満タン|(?<!スマホ)スタンド|リットル|リッター|油代|\b(fuel|gas|gasoline|petrol|diesel|refuel\w*|fill(ed)?[ -]up)\b/i,
   supplies:
     /消耗品|備品|軍手|手袋|台車|テープ|文房具|文具|事務用品|用紙|インク|[段ダ]ン?ボール|梱包|作業[着服]|安全靴|工具|ロープ|ホルダー|充電器|ケーブル|パソコン|プリンター?|ドラレコ|ドライブレコーダー|カーナビ|ボールペン|\b(supplies|gloves|stationery|tape|trolley|equipment|laptop)\b/i,

@@ -1,14 +1,14 @@
 /** Words that signal what the user wants done. */
 export const CUES = {
   declined:
-    /(?<!て|てい|忘れ)ないで(?!す|しょ)|(登録|記録|計上|請求|作成|経費に)は?し(ない|ません)|作らない|(登録|入力|計上)済み?(です|だ|$)|\bi already\b|(?<!じゃ|で)なくても?(いい|よい|良い|大丈夫|結構)|するな|不要|いらない|要らない|やめ[てるとま]|中止|キャンセル(?!料)|なしで?$|^いいえ|\b(don'?t|do not|never ?mind|cancel|no need|forget it|stop)\b/i,
+    /(?<!て|てい|忘れ)ないで(?!す|しょ)|(登録|記録|計上|請求|作成|経費に)は?し(ない|ません)|作らない|(登録|入力|計上)済み?(です|だ|$)|\bi already\b|(?<!じゃ|で)なくても?(いい|よい|良い|大丈夫|結構|OK|おけ|平気|構)|するな|不要|いらない|要らない|やめ[てるとま]|中止|キャンセル(?!料)|なしで?$|^いいえ|\b(don'?t|do not|never ?mind|cancel|no need|forget it|stop)\b/i,
   destructive:
     /消し(?=[てたと])|消す|消去|けして|削除|取り?消|無効|破棄|リセット|初期化|\b(delete|remove|erase|void|wipe|undo|reset)\b/i,
   correction:
     /やっぱ|じゃなく|ではなく|訂正|修正|変更し|変えて|直して|書き換|編集|間違|\b(actually|instead|change|make (it|that)|correct|edit|update)\b/i,
   edit: /訂正|修正(?!テープ)|変更し|変えて|(?<!見)直して(?!もら)|書き換|編集|^(please )?(change|correct|edit|update)\b/i,
   howTo:
-    /使い方|やり方|作り方|仕方|方法|どうやって|どうすれば|とは\??$|って(何|なに)\??$|(経費|控除)に(なる|なり|でき)|落とせ|\bhow (do|can|to|should)\b/i,
+    /使い方|やり方|作り方|仕方|方法|どうやって|どうすれば|[すうるぐ]には\??$|^もし|\bwhat if\b|とは\??$|って(何|なに)\??$|(経費|控除)に(なる|なり|でき)|落とせ|\bhow (do|can|to|should)\b/i,
   greeting:
     /でき(る|ます)|ヘルプ|助けて|こんにち|こんばん|おはよ|ありがと|はじめまして|疲れ|\b(help|hello|hi|thanks?|can you do|good morning)\b/i,
   offTopic:
@@ -47,9 +47,9 @@ export const CUES = {
   yearOnYear: /前年同[月期週]|昨対|(去年|前年|1年前)の?同じ?(時期|期間|[月期週])/,
   trend:
     /推移|変遷|上がり下がり|浮き沈み|変動|動いて|トレンド|傾向|変化|動き|移り変わり|時系列|流れ|\b(trends?|trending|over time|history)\b/i,
-  chart: /グラフ|チャート|図[でに]|可視化|\b(chart|graph|plot|visuali[sz]e)\b/i,
+  chart: /グラフ|チャート|折れ線|図[でに]|可視化|\b(chart|graph|plot|visuali[sz]e)\b/i,
   breakdown:
-    /内訳|(?<!税)別|ごと|毎(?!度)|ずつ|ひとり|一人一人|円グラフ|多い|多かっ|ランキング|順(?!調)|一番|最も|最多|上位|トップ|ベスト|割合|比率|構成|それぞれ|分け|各|何に|なにに|どこ|誰|だれ|中身|\b(break\w*|broken|split|pie|by|per|each|top|most|biggest|largest|best|rank\w*|which|who|where)\b/i,
+    /内訳|(?<!税)別|ごと|毎(?!度)|ずつ|ひとり|一人一人|円グラフ|多い|多かっ|ランキング|順(?!調)|一番|最も|最多|上位|トップ|ベスト|割合|比率|構成|それぞれ|分け|各|何に|なにに|どんな(もの|こと)|使い道|どこ|誰|だれ|中身|\b(break\w*|broken|split|pie|by|per|each|top|most|biggest|largest|best|rank\w*|which|who|where)\b/i,
   overview:
     /どう(だった|よ|かな|です|\?|$)|どんな(感じ|かんじ)|調子|業績|成績|実績|まとめ|サマリー?|概要|集計|数字|\b(summary|overview|how (did|am|are) (i|we)|business)\b/i,
   followUp:

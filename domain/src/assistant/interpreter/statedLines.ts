@@ -16,7 +16,7 @@ export const DEFAULT_DESCRIPTION = '配送料';
 
 const MIN_UNMARKED_PRICE = 100;
 const UNIT =
-  '個口?|件|日間?|回|便|台|本|枚|箱|人|名|点|時間|ヶ月|往復|ケース|コース|キロ|リットル|リッター|こ(?![のれ])|(?:km|l|h|lit(?:er|re)s?|hours?|parcels?|packages?|deliveries|trips?|runs?|boxes|items?|units?)(?![a-z])';
+  '個口?|件|日間?|回|便|台|本|枚|通|箱|分|人|名|点|時間|ヶ月|往復|ケース|コース|キロ|リットル|リッター|こ(?![のれ])|(?:km|l|h|lit(?:er|re)s?|hours?|parcels?|packages?|deliveries|trips?|runs?|boxes|items?|units?)(?![a-z])';
 const NUMBER = /(?<![\d.])\d{1,15}(?:\.\d+)?(?![\d%割号番]|\.\d|時(?!間))円?/g;
 const LEADING_UNIT = new RegExp(`^ ?(?:${UNIT})分?`, 'i');
 const SEPARATOR = /と(?!して)|[、,。+]|それから|および|プラス|\b(?:and|plus)\b/i;
@@ -36,7 +36,10 @@ function findNumberTokens(text: string): NumberToken[] {
     // In 1個160円, the quantity only says what the price is for.
     if (unit && token.value === 1) return [];
     if (unit) return [{ ...token, end: end + unit.length, isPrice: false }];
-    if (/[\d円] ?× ?$/.test(before) || /^ ?(× ?\d+円|@|at )/.test(after))
+    if (
+      /([\d円] ?×|[個件日回]数は?|数量は?|qty|quantity):? ?$/i.test(before) ||
+      /^ ?(× ?\d+円|@|at )/.test(after)
+    )
       return [{ ...token, isPrice: false }];
     const isFactor = /× ?$/.test(before) || /^ ?×/.test(after);
     return isFactor || token.value >= MIN_UNMARKED_PRICE ? [{ ...token, isPrice: true }] : [];

@@ -23,12 +23,12 @@ export const METRIC_NOUNS: Record<Metric, RegExp> = {
 /** Weaker evidence than a noun or an expense category. */
 export const METRIC_VERBS: Record<Metric, RegExp> = {
   profit: /プラス|マイナス|残っ|残る|残り|\b(left over|clear(ed)?|net)\b/i,
-  distance: /走っ|走り|走れ|\b(how far|dr[io]ven?)\b/i,
-  deliveries: /配っ|配り|運ん|届け|荷物|\bdeliver\w*/i,
+  distance: /走っ|走り|走れ|運転し|移動し|travell?ed|\b(how far|dr[io]ven?)\b/i,
+  deliveries: /配っ|配り|配れ|配送し|宅配し|運ん|届け|荷物|\bdeliver\w*/i,
   hours: /働い|働き|稼働|勤務|労働|\b(how long|work(ed)?)\b/i,
   expenses: /使っ|使い(?!方)|かかっ|掛かっ|かかり|払っ|支払|\b(spen[dt]|pa(y|id))\b/i,
   sales:
-    /稼[いぎげぐ]|入ってき|\bmy take\b|売れ|売っ|請求|\b(earn\w*|(i|we) (make|made)|sell|sold|bill(ed)?|invoiced?|br(ing|ought) in)\b/i,
+    /稼[いぎげぐ]|入ってき|\bmy take\b|売れ|売っ|請求|\b(earn\w*|(i|we) (make|made)|sell|sold|bill(ed)?|invoiced?|(br(ing|ought)|c[ao]me|t(ake|ook)) in)\b/i,
 };
 
 export const DIMENSION_NOUNS: Record<Dimension, RegExp> = {
@@ -63,7 +63,7 @@ export const NOTICE_WORDS: Record<NoticeKind, RegExp> = {
   bank_change: /振込先|口座|\bbank (account|details)\b/i,
   address_change: /移転|住所|引っ?越|\b(address|moving|moved|relocat\w+)\b/i,
   price_change:
-    /値上|値下|改定|(料金|運賃|単価|価格|値段).{0,8}(変更|変わ|見直|上げ|上が|アップ)|\b(prices?|pricing|rates?|fares?)\b/i,
+    /値上|値下|改定|サーチャージ|(料金|運賃|[配運]送料|単価|価格|値段).{0,8}(変更|変わ|見直|上げ|上が|アップ)|\b(prices?|pricing|rates?|fares?)\b/i,
   closure:
     /休業|休み|休む|休暇|休止|連休|年末年始|お盆|ゴールデンウィーク|運休|\b(clos(ure|ed|ing)|holidays?|vacation|(days?|time) off)\b/i,
   thanks: /お礼|御礼|礼状|感謝|\bthank/i,

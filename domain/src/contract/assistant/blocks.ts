@@ -34,7 +34,9 @@ export const chatBlock = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('chart'),
     labels: z.array(z.string()),
-    series: z.array(z.object({ name: z.string(), values: z.array(z.number()) })),
+    name: z.string(),
+    /** One per label. */
+    values: z.array(z.number()),
   }),
   z.object({ type: z.literal('table'), columns: z.array(z.string()), rows: z.array(tableRow) }),
   z.object({ type: z.literal('file'), name: z.string(), format: z.enum(['csv', 'pdf']) }),

@@ -43,6 +43,7 @@ export function Composer({
     setText((typed) => `${typed} ${transcript}`.trim().slice(0, MAX_REQUEST_LENGTH));
     setIsTranscript(true);
   });
+  const hasTranscript = isTranscript && text !== '';
   const isVoiceBusy = voice.isStarting || voice.isTranscribing;
   const canSend = isOnline && !isSending && !isVoiceBusy && text.trim() !== '';
 
@@ -67,7 +68,7 @@ export function Composer({
           <Text variant="caption">{t('transcribing')}</Text>
         </Row>
       )}
-      {isTranscript && text !== '' && <Text className="text-xs text-muted">{t('checkTranscript')}</Text>}
+      {hasTranscript && <Text className="text-xs text-muted">{t('checkTranscript')}</Text>}
       <Row className="items-end gap-2">
         <Box className="flex-1">
           <Input
@@ -81,7 +82,7 @@ export function Composer({
             onSubmitEditing={sendText}
             submitBehavior="submit"
             enterKeyHint="send"
-            style={toStyle('max-h-32 min-h-0')}
+            style={toStyle('max-h-32', !hasTranscript && 'min-h-0')}
           />
         </Box>
         <RoundButton

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const t = defineMessages('assistant', {
   welcomeTitle: ['何をお手伝いしましょう？', 'How can I help?'],
   welcomeHint: [
-    '帳簿の数字を調べたり、書類を下書きしたりできます。保存や送信の前には必ず確認します。',
+    '帳簿の集計や書類の下書きができます。\n保存や送信の前には必ず確認します。',
     'I look up figures in your books and draft documents. I always ask before saving or sending.',
   ],
   'suggestion.profit': ['今月の利益は？', 'What is my profit this month?'],
@@ -25,7 +25,6 @@ export const t = defineMessages('assistant', {
     'Invoices and expenses that you saved are kept.',
   ],
   showAllRows: ['すべて表示（{{rowCount}}行）', 'Show all {{rowCount}} rows'],
-  shareText: ['文面を共有', 'Share the text'],
   monthlySummary: ['月のまとめ', 'Monthly summary'],
 
   startRecording: ['音声で入力', 'Speak'],

@@ -1,9 +1,14 @@
 import type { ToolCall } from '@hakobicho/domain/assistant/tools';
-import { formatPeriod } from '@hakobicho/domain/dates';
+import { formatPeriod, type Period } from '@hakobicho/domain/dates';
 import { type Answer, buildTable, buildText, type ToolContext } from '../answer';
 import { formatMetricValue, formatPercent, formatPeriodName } from '../format';
 import { sumMetric } from './metricSums';
 import { getFigureLabel, resolveFigureConditions } from './total';
+
+/** A range is too wide for the axis, so only its start is shown. */
+function formatAxisLabel(context: ToolContext, period: Period): string {
+  return formatPeriodName(context, period).replace(/(?<=[〜–]).*/, '');
+}
 
 export async function answerCompare(context: ToolContext, call: ToolCall<'compare'>): Promise<Answer> {
   const { localize, today } = context;
@@ -51,11 +56,9 @@ export async function answerCompare(context: ToolContext, call: ToolCall<'compar
       ),
       {
         type: 'chart',
-        labels: [label],
-        series: [
-          { name: baseName, values: [baseValue] },
-          { name, values: [value] },
-        ],
+        labels: [basePeriod, call].map((period) => formatAxisLabel(context, period)),
+        name: label,
+        values: [baseValue, value],
       },
       ...buildTable(context, [localize('期間', 'Period'), label], rows),
     ],

@@ -59,7 +59,8 @@ export async function answerTrend(context: ToolContext, call: ToolCall<'trend'>)
       {
         type: 'chart',
         labels: keys.map((key) => formatAxisLabel(context, interval, key, keys.length)),
-        series: [{ name: label, values }],
+        name: label,
+        values,
       },
       ...buildTable(context, [localize('期間', 'Period'), label], rows),
     ],

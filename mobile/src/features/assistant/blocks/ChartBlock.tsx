@@ -4,17 +4,10 @@ import type { ReactNode } from 'react';
 import { BarChart } from '../../../components/BarChart';
 import { Card } from '../../../components/Card';
 
-export function ChartBlock({ labels, series }: ChatBlock<'chart'>): ReactNode {
+export function ChartBlock({ labels, name, values }: ChatBlock<'chart'>): ReactNode {
   return (
     <Card className="px-3">
-      <BarChart
-        labels={labels}
-        series={series.map((item, index) => ({
-          ...item,
-          color: index === series.length - 1 ? 'series-1' : 'series-3',
-        }))}
-        formatValue={formatNumber}
-      />
+      <BarChart labels={labels} series={[{ name, values, color: 'series-1' }]} formatValue={formatNumber} />
     </Card>
   );
 }

@@ -14,7 +14,7 @@ export const CATEGORY_WORDS: Record<ExpenseCategory, RegExp> = {
   lease: /リース|レンタカー|レンタル|\b(leas(e|ing)|rental)\b/i,
   interest: /利息|利子|金利|\binterest\b/i,
   parking: /駐車|パーキング|コインパ|\bparking\b/i,
-  toll: /高速|有料道路|通行料|首都高|(?<![a-z])ETC(?![a-z.])|\b(tolls?|highway|expressway)\b/i,
+  toll: /高速|有料道路|通行料|首都高|アクアライン|東名|圏央道|(?<![a-z])ETC(?![a-z.])|\b(tolls?|highway|expressway)\b/i,
   repair:
     /修理|修繕|整備|車検|オイル|タイヤ|スタッドレス|パンク|(?<!モバイル)バッテリー|ワイパー|ブレーキ|板金|メンテ|交換|部品|ウォッシャー|点検[代費料]|\b(repairs?|maintenance|oil|t[iy]res?|brakes?|servicing)\b/i,
   fuel: /ガソリン|ガス代|ガソ代|給油|燃料|軽油|レギュラー|ハイオク|満タン|(?<!スマホ)スタンド|リットル|リッター|油代|\b(fuel|gas|gasoline|petrol|diesel|refuel\w*|fill(ed)?[ -]up)\b/i,

@@ -8,7 +8,7 @@ export const CUES = {
     /やっぱ|じゃなく|ではなく|訂正|修正|変更し|変えて|直して|書き換|編集|間違|\b(actually|instead|change|make (it|that)|correct|edit|update)\b/i,
   edit: /訂正|修正(?!テープ)|変更し|変えて|(?<!見)直して(?!もら)|書き換|編集|^(please )?(change|correct|edit|update)\b/i,
   howTo:
-    /使い方|やり方|作り方|仕方|方法|どうやって|どうすれば|[すうるぐ]には\??$|^もし|\bwhat if\b|とは\??$|って(何|なに)\??$|(経費|控除)に(なる|なり|でき)|落とせ|\bhow (do|can|to|should)\b/i,
+    /使い方|やり方|作り方|仕方|方法|どうやって|どうすれば|[すうるぐ]には\??$|^もし|\bwhat if\b|とは\??$|って(何|なに)\??$|(経費|控除)に(なる|なり|でき)|落とせ|\bhow (to|(do|can|should) (i|we|you))\b/i,
   greeting:
     /でき(る|ます)|ヘルプ|助けて|こんにち|こんばん|おはよ|ありがと|はじめまして|疲れ|\b(help|hello|hi|thanks?|can you do|good morning)\b/i,
   offTopic:
@@ -21,13 +21,13 @@ export const CUES = {
     /(た|てる|ている|てます|ています|てある)(っけ|か|かな|の)?\?|(た|てる|ている|てます|ています)(っけ|か|かな)[。 ]*$|^(did|have|has|was|is) /i,
   plan: /予定|つもり|\b(will|going to|plan(ning)? to)\b/i,
   record:
-    /登録|記録(?!簿)|記帳|計上|入力|追加|[つ付]け[てとた]|入れ[てとた]|いれて|メモ|にして|落とし|消し?込|反映|処理|\b(add|record|log|enter|register|book|put|save|mark|new)\b/i,
+    /登録|記録(?!簿)|記帳|計上|入力|追加|[つ付]け[てとた]|入れ[てとた]|いれて|メモ|にし(て|たい|と)|落とし|消し?込|反映|処理|\b(add|record|log|enter|register|book|put|save|mark|new)\b/i,
   create:
     /作[っりるれ成]|発行|起こ|切っ|書い|書き|下書|用意|お願い|頼む|立て|送[っり]|出し[てたと]|請求(して(?!る|い[るたな]|な|た)|したい|しと|する|を)|\b(draft|create|make|write|prepare|issue|send|raise|generate|new|need)\b/i,
   spent: /払っ|払い|買っ|購入|かかっ|かかり|使っ|\b(paid|spent|bought)\b/i,
 
   notice:
-    /催促|督促|リマイン|お知らせ|に.*知らせ|案内|通知|告知|アナウンス|文面|文章|文書|手紙|メール|挨拶|礼状|お礼|詫び|連絡|伝え|値上|改定|\b(remind\w*|notice|letter|announce\w*|notify|e-?mail|chase|note to|message|apology|inform)\b/i,
+    /催促|督促|リマイン|お知らせ|に.*知らせ|案内|通知|告知|アナウンス|文面|文章|文書|手紙|メール|挨拶|礼状|願い状|依頼[状文]|お礼|詫び|連絡|伝え|値上|改定|\b(remind\w*|notice|letter|announce\w*|notify|e-?mail|chase|note to|message|apology|inform)\b/i,
   file: /csv|pdf|エクセル|excel|xlsx|スプレッドシート|ダウンロード|出力|書き出|エクスポート|印刷|プリントア?|ファイル|記録簿|帳票|監査|表計算|データ[がをで]?(ほし|欲し|ちょうだい|ください|出)|\b(export|download|print|spreadsheet|file)\b/i,
   csv: /csv|エクセル|excel|xlsx|スプレッドシート|表計算|spreadsheet/i,
   pdf: /pdf|印刷|プリント|紙|\bprint/i,
@@ -36,9 +36,9 @@ export const CUES = {
   invoice: /請求|インボイス|\b(invoice|bill)\b|\bcharge ■/i,
   unbilled: /未請求|請求漏れ|請求し(てい?ない|忘れ)|稼働|実績|\b(unbilled|uninvoiced|work)\b/i,
   payment:
-    /入金|着金|振り?込(?!手数料|先)|受け?取|受領|回収|もら[っい]|貰[っい]|いただ(き|い)|頂(き|い)|■.*円が? ?入[っり]|支払われ|払ってくれ|消し?込|から.*(入っ|支払)|■.*(が|から).*払|\b(payments?|receiv\w+|deposit\w*|transferred|got paid|paid (me|us)|as paid)\b|■ (has |just )?(paid|sent)|\bfrom ■/i,
+    /入金|着金|振り?込(?!手数料|先)|受け?取|受領|回収|もら[っい]|貰[っい]|いただ(き|い)|頂(き|い)|■.*円が? ?入[っり]|支払われ|(払っ|入れ)てくれ|消し?込|から.*(入っ|支払)|■.*(が|から).*払|\b(payments?|receiv\w+|deposit\w*|transferred|got paid|paid (me|us)|as paid)\b|■ (has |just )?(paid|sent)|\bfrom ■/i,
   unpaid:
-    /未入金|未回収|ツケ|残高|残金|取りっぱぐれ|取りこぼし|これから入|入る予定|未払|未収|未納|未決済|売掛|滞納|延滞|滞って|(入金|支払い?|振込|回収)(待ち|予定|漏れ|状況)|請求.*(残って|入ってい?ない)|(入金|払|振り?込|回収|もらって|代金|お金).{0,10}(ない|ません|まだ|遅れ|遅い)|(期限|期日).{0,3}(切れ|過ぎ|すぎ|超|越)|\b(unpaid|overdue|outstanding|owe[sd]?|owing|receivables?|past due|late|awaiting|unsettled)\b|(n't|not|yet to) (\w+ )?pa(id|y)/i,
+    /未入金|未回収|ツケ|貸し|(もらい|取り)(損|そこ)ね|残高|残金|取りっぱぐれ|取りこぼし|これから入|入る予定|未払|未収|未納|未決済|売掛|滞納|延滞|滞って|(入金|支払い?|振込|回収)(待ち|予定|漏れ|状況)|請求.*(残って|入ってい?ない)|(入金|払|振り?込|回収|もらって|代金|お金).{0,10}(ない|ません|まだ|遅れ|遅い)|(期限|期日).{0,3}(切れ|過ぎ|すぎ|超|越)|\b(unpaid|overdue|outstanding|owe[sd]?|owing|receivables?|past due|late|awaiting|unsettled)\b|(n't|not|yet to) (\w+ )?(pa(id|y)|received)/i,
   overdue: /滞納|延滞|遅れ|(期限|期日).{0,3}(切れ|過ぎ|すぎ|超|越)|\b(overdue|past due|late)\b/i,
 
   compare:
@@ -49,7 +49,7 @@ export const CUES = {
     /推移|変遷|上がり下がり|浮き沈み|変動|動いて|トレンド|傾向|変化|動き|移り変わり|時系列|流れ|\b(trends?|trending|over time|history)\b/i,
   chart: /グラフ|チャート|折れ線|図[でに]|可視化|\b(chart|graph|plot|visuali[sz]e)\b/i,
   breakdown:
-    /内訳|(?<!税)別|ごと|毎(?!度)|ずつ|ひとり|一人一人|円グラフ|多い|多かっ|ランキング|順(?!調)|一番|最も|最多|上位|トップ|ベスト|割合|比率|構成|それぞれ|分け|各|何に|なにに|どんな(もの|こと)|使い道|どこ|誰|だれ|中身|\b(break\w*|broken|split|pie|by|per|each|top|most|biggest|largest|best|rank\w*|which|who|where)\b/i,
+    /内訳|(?<!税)別|ごと|毎(?!度)|ずつ|ひとり|一人一人|円グラフ|(多|大き|少な)(い|かっ)|もっとも|ランキング|順(?!調)|一番|最も|最多|上位|トップ|ベスト|割合|比率|構成|それぞれ|分け|各|何に|なにに|どんな(もの|こと)|使い道|どこ|誰|だれ|中身|\b(break\w*|broken|split|pie|by|per|each|top|most|biggest|largest|best|rank\w*|which|who|where)\b/i,
   overview:
     /どう(だった|よ|かな|です|\?|$)|どんな(感じ|かんじ)|調子|業績|成績|実績|まとめ|サマリー?|概要|集計|数字|\b(summary|overview|how (did|am|are) (i|we)|business)\b/i,
   followUp:

@@ -56,6 +56,13 @@ function inferMetric(request: ParsedRequest, context: FigureCall | undefined): M
   return CUES.overview.test(words) ? 'profit' : 'sales';
 }
 
+/** アマゾンの売上 must lead to a question, not to the sales of every client. */
+function findUnknownPayer(words: string): Filters {
+  const name = /^[ァ-ーA-Za-z]{3,}(?=の|から|への)/.exec(words)?.[0];
+  const isCommonWord = /トータル|グラフ|チャート|トップ|ベスト|ドライバー|スタッフ|チーム/.test(name ?? '');
+  return name && !isCommonWord ? { client: name } : {};
+}
+
 function findFilters(
   { names, isNameShared, category, words }: ParsedRequest,
   metric: Metric,
@@ -63,6 +70,7 @@ function findFilters(
 ): Filters {
   const dimensions = METRIC_DIMENSIONS[metric];
   const stated: Filters = { ...names, ...(metric === 'expenses' && category && { category }) };
+  if (metric === 'sales' && !stated.client) Object.assign(stated, findUnknownPayer(words));
   if (isNameShared) {
     if (dimensions.includes('driver')) delete stated.client;
     else delete stated.driver;

@@ -11,14 +11,16 @@ function isQuestion({ words }: ParsedRequest): boolean {
   return CUES.question.test(words) || CUES.questionEnding.test(words);
 }
 
-function isNotice({ words, category }: ParsedRequest): boolean {
+function isNotice({ words }: ParsedRequest): boolean {
   const kind = findKey(NOTICE_WORDS, words);
   if (/必要な|すべき|ほうがいい/.test(words)) return false;
   if (CUES.notice.test(words))
-    return kind !== undefined || !(CUES.invoice.test(words) || CUES.file.test(words) || category);
+    return kind !== undefined || !(CUES.invoice.test(words) || CUES.file.test(words) || hasPrice(words));
   return (
     kind !== undefined &&
-    /\b(write|tell (?!me)|let .* know|draft an? (price|clos))|文を|って言|ように?(言|頼|お願)/i.test(words)
+    /\b(write|ask ■|tell (?!me)|let .* know|draft an? (price|clos))|文を|って言|ように?(言|頼|お願)/i.test(
+      words,
+    )
   );
 }
 
@@ -42,14 +44,20 @@ function isPayment(request: ParsedRequest): boolean {
   if (!CUES.payment.test(words) || /経費/.test(words)) return false;
   if (category && !names.client && !/入金/.test(words)) return false;
   // 山田運送に振り込んだ is money going out, and 振込期限 belongs to an invoice.
-  if (/に.*振り込[んみ]|(入金|振込)(期限|期日)|までに?(入金|振込)|\bpayment due\b/i.test(words)) return false;
-  if (CUES.invoice.test(words) && CUES.create.test(words) && !CUES.record.test(words)) return false;
   if (
-    CUES.unpaid.test(words.replace(/未(入金|払い?|回収)(だった|分|の)/, '')) ||
-    CUES.pastQuestion.test(words)
+    /^(?!.*(から|くれ|もら)).*に.*振り込[んみ]|(入金|振込)(期限|期日)|までに?(入金|振込)|\bpayment due\b/i.test(
+      words,
+    )
   )
     return false;
-  if (CUES.unpaid.test(words) && !hasPrice(words)) return false;
+  if (CUES.invoice.test(words) && CUES.create.test(words) && !CUES.record.test(words)) return false;
+  if (CUES.pastQuestion.test(words) || CUES.plan.test(words)) return false;
+  // 売掛金3万円を回収した mentions a debt, but reports that it was settled.
+  const isSettled =
+    hasPrice(words) &&
+    /た[よ。!]?$|記録|登録|\b(received|record)\b/i.test(words) &&
+    !/な[いか]|ません|\bnot\b|n't/i.test(words);
+  if (CUES.unpaid.test(words) && !isSettled) return false;
   if (CUES.record.test(words)) return !CUES.question.test(words);
   const hasPayer =
     Boolean(names.client ?? invoiceNumber) && !findKey(METRIC_NOUNS, words) && !/from ■/i.test(words);
@@ -97,7 +105,9 @@ function isUnpaid({ words }: ParsedRequest): boolean {
 /** A question about payments or invoices that names no figure, such as 山田運送から入金あった？ */
 function isPaymentStatus({ words }: ParsedRequest): boolean {
   const isAboutPayment =
-    /入金|振り?込(?!手数料)|払ってくれ|請求書|■ (paid|pay)|\b(invoices|payments?)\b/i.test(words);
+    /入金|振り?込(?!手数料)|払ってくれ|支払い?[はが]?(済|終わ|完了)|請求書|■ (paid|pay)|\b(invoices|payments?)\b/i.test(
+      words,
+    );
   return isAboutPayment && !findKey(METRIC_NOUNS, words) && !/請求書.*(合計|総額|いくら)/.test(words);
 }
 

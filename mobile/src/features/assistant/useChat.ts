@@ -40,8 +40,7 @@ export function useChat(): Chat {
     await history.refetch();
   });
   const { variables: request, data: reply, error } = sending;
-  // Placeholder data belongs to the previously selected business.
-  const stored = history.isPlaceholderData ? [] : (history.data ?? []);
+  const stored = history.data ?? [];
   const unstoredRequest = stored.some(({ id }) => id === request?.id) ? undefined : request;
 
   // The reply is shown before the history has been refetched.

@@ -11,8 +11,9 @@ import { t } from '../../i18n/messages/assistant';
 import { tCommon } from '../../i18n/messages/common';
 import { useIsOnline } from '../../services/connectivity';
 import { requestConfirmation } from '../../store/confirmation';
+import { useMembership } from '../../store/session';
 
-export function AssistantScreen(): ReactNode {
+function ChatScreen(): ReactNode {
   const chat = useChat();
   const { history, messages, unanswered, isSending, sendRequest } = chat;
   const isOnline = useIsOnline();
@@ -66,4 +67,9 @@ export function AssistantScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** Keyed by business, so that a draft or a reply never carries over to another one. */
+export function AssistantScreen(): ReactNode {
+  return <ChatScreen key={useMembership()?.businessId} />;
 }

@@ -1,16 +1,15 @@
 import workerpool from 'workerpool';
-import { createAudioDecoder } from '../adapters/speech/audioDecoder';
+import { decodeAudio } from '../adapters/speech/audioDecoder';
 import { loadSpeechEngine, type SpeechEngine } from '../adapters/speech/engine';
 import type { SpeechJob, SpeechResult } from '../adapters/speech/transcriber';
 
 /** -40 dBFS. The engine invents characters for audio that never gets this loud. */
 const MIN_PEAK_AMPLITUDE = 0.01;
 
-const decodeAudio = await createAudioDecoder();
 let recognizeSpeech: SpeechEngine | undefined;
 
-function run(job: SpeechJob): SpeechResult {
-  const samples = decodeAudio(job.audio);
+async function run(job: SpeechJob): Promise<SpeechResult> {
+  const samples = await decodeAudio(job.audio);
   if (!samples) return { isDecodable: false };
   if (samples.every((sample) => Math.abs(sample) < MIN_PEAK_AMPLITUDE))
     return { isDecodable: true, text: '' };

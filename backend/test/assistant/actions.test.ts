@@ -30,6 +30,12 @@ describe('a pending action', () => {
     expect(await listExpenses()).toEqual([]);
   });
 
+  it('is not confirmed by a typed yes', async () => {
+    const reply = await sendRequest(owner, 'ガソリン代5000円');
+    await sendRequest(owner, 'はい、お願いします');
+    expect(await getStatus(reply)).toBe('proposed');
+  });
+
   it('runs once when it is confirmed many times at once', async () => {
     const reply = await sendRequest(owner, 'ガソリン代5000円');
     const results = await Promise.all(Array.from({ length: 8 }, () => confirmReply(owner, reply)));

@@ -113,7 +113,7 @@ export const TOOL_SCHEMAS = {
     })
     .describe('Drafts a business letter to clients'),
   help: z
-    .object({ reason: z.enum(['greeting', 'declined', 'unsupported', 'invalid_date', 'unknown']) })
+    .object({ reason: z.enum(['greeting', 'agreed', 'declined', 'unsupported', 'invalid_date', 'unknown']) })
     .describe('Anything else. Editing and deleting are unsupported; a request not to act is declined'),
 };
 

@@ -39,3 +39,13 @@ it.each([
     lines: [{ description: '配送料', qty: 1, unitPrice: 20_000 }],
   });
 });
+
+it.each([
+  ['引っ越し作業3万円の請求書', '引っ越し作業'],
+  ['請求書を作って、3万円', '配送料'],
+  ['3万円のチャーター代を請求して', 'チャーター代'],
+  ['宅配1個あたり160円で900個の請求書', '宅配'],
+  ['an invoice of 30,000 yen for charter work', 'charter work'],
+])('describes the line of %s as %s', (text, description) => {
+  expect(interpretWithClients(text, []).lines).toMatchObject([{ description }]);
+});

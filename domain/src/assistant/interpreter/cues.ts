@@ -1,5 +1,7 @@
 /** Words that signal what the user wants done. */
 export const CUES = {
+  agreed:
+    /^((はい|うん|それで|いいよ|お願い(します)?|よろしく|(確定|保存|登録|送信)(して)?|ok|okay|yes|confirm|go ahead|please)[、。,.! ]*)+$/i,
   declined:
     /(?<!て|てい|忘れ)ないで(?!す|しょ)|(登録|記録|計上|請求|作成|経費に)は?し(ない|ません)|作らない|(登録|入力|計上)済み?(です|だ|$)|\bi already\b|(?<!じゃ|で)なくても?(いい|よい|良い|大丈夫|結構|OK|おけ|平気|構)|するな|不要|いらない|要らない|やめ[てるとま]|中止|キャンセル(?!料)|なしで?$|^いいえ|\b(don'?t|do not|never ?mind|cancel|no need|forget it|stop)\b/i,
   destructive:

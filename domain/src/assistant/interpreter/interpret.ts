@@ -149,6 +149,7 @@ export function interpretRequest(input: string, conversation: Conversation): Too
   const request = parseRequest(input, today, knownNames);
   const { words } = request;
   if (CUES.destructive.test(words)) return { intent: 'help', reason: 'unsupported' };
+  if (CUES.agreed.test(words)) return { intent: 'help', reason: 'agreed' };
   if (CUES.declined.test(words)) return { intent: 'help', reason: 'declined' };
   if (CUES.howTo.test(words) || CUES.offTopic.test(words)) return { intent: 'help', reason: 'greeting' };
   if (request.periods.length < request.periodMentions.length)

@@ -35,6 +35,7 @@ export interface ParsedRequest {
 type FieldMention = NameMention & { field: NameField };
 
 const INVOICE_NUMBER = /(?<!\d)20\d\d-\d{4,6}(?![\d年])/;
+const LIST_ITEM = /■(さん|様)? ?(と|や|か(?!ら)|、|,|and|or|vs)|(と|や|か|、|,|\band|\bor|vs) ?■/;
 const RETRACTED_VALUE = /[^\s、はをにの]+(じゃなくて?|ではなくて?)/g;
 
 /** A known name beats an unknown one, and 山田運送 beats the 山田 inside it. */
@@ -50,11 +51,9 @@ function findNameMentions(text: string, knownNames: KnownNames): FieldMention[] 
   const mentions = NAME_FIELDS.flatMap((field) => {
     const first = findNameMention(text, field, knownNames[field]);
     if (!first) return [];
-    const second = findNameMention(maskSpans(text, [first]), field, knownNames[field]);
-    const isListed =
-      second?.isKnown &&
-      second.name !== first.name &&
-      /■(さん|様)? ?(と|や|か|、|,|and|or|vs) ?■/.test(maskSpans(text, [first, second]));
+    const rest = maskSpans(text, [first]);
+    const second = LIST_ITEM.test(rest) ? findNameMention(rest, field, knownNames[field]) : undefined;
+    const isListed = second?.isKnown && second.name !== first.name;
     return (isListed ? [first, second] : [first]).map((mention) => ({ ...mention, field }));
   });
   return mentions.filter((mention) => !mentions.some((rival) => isOutranked(mention, rival)));

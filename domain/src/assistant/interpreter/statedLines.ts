@@ -20,9 +20,9 @@ const UNIT =
 const NUMBER = /(?<![\d.])\d{1,15}(?:\.\d+)?(?![\d%割号番]|\.\d|時(?!間))円?/g;
 const LEADING_UNIT = new RegExp(`^ ?(?:${UNIT})分?`, 'i');
 const SEPARATOR = /と(?!して)|[、,。+]|それから|および|プラス|\b(?:and|plus)\b/i;
-const NOUN = /[\p{sc=Han}\p{sc=Katakana}ー]+(?:[きみりえち](?![ょゃゅ])[\p{sc=Han}]*)*/gu;
+const NOUN = /[\p{sc=Han}\p{sc=Katakana}ー]+(?:[きみりえち](?![ょゃゅ])\p{sc=Han}*|[っしけ]\p{sc=Han}+)*/gu;
 const NOT_A_DESCRIPTION =
-  /請求書?|インボイス|税込み?|税抜き?|税別|内税|外税|消費税|軽減|税率|単価|金額|合計|作成|作り?|発行|下書き|支払|期限|期日|御中|プラス|変更|追加|^[様宛分円払付出送願計当]て?$|^宛|[個件日]?当たり|^時間$/g;
+  /請求書?|インボイス|税込み?|税抜き?|税別|内税|外税|消費税|軽減|税率|単価|金額|合計|作成|^作[りっ]?$|作$|発行|下書き|支払|期限|期日|御中|プラス|変更|追加|^[様宛分円払付出送願計当]て?$|^宛|[個件日]?当たり|^時間$/g;
 const ENGLISH_DESCRIPTION =
   /\bfor (?:an? |the )?([a-z][a-z -]*?)(?= ?(?:$|[,.\d■]|\b(?:and|plus|due|to|at|with|including)\b))/i;
 

@@ -7,6 +7,10 @@ const REPLIES: Record<ToolCall<'help'>['reason'], Label> = {
     'お手伝いできるのは、売上・経費・利益・稼働の集計、未入金や点呼漏れの確認、CSVやPDFの作成、請求書・経費・入金・お知らせ文の下書きです。アプリの使い方はメニューのヘルプをご覧ください。',
     'I can total sales, expenses, profit and work, find unpaid invoices and missing roll-calls, make CSV and PDF files, and draft invoices, expenses, payments and notices. For how to use the app, see Help in the menu.',
   ],
+  agreed: [
+    '保存や送信は、カードの「確定」を押したときにだけ行います。',
+    'I save or send only when you press Confirm on the card.',
+  ],
   declined: ['承知しました。何も保存しません。', 'Understood. I will save nothing.'],
   unsupported: [
     '保存済みの記録の変更や削除は、ここではできません。それぞれの記録の画面から行ってください。',

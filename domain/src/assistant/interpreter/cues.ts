@@ -38,7 +38,7 @@ export const CUES = {
   invoice: /請求|インボイス|\b(invoice|bill)\b|\bcharge ■/i,
   unbilled: /未請求|請求漏れ|請求し(てい?ない|忘れ)|稼働|実績|\b(unbilled|uninvoiced|work)\b/i,
   payment:
-    /入金|着金|振り?込(?!手数料|先)|受け?取|受領|回収|もら[っい]|貰[っい]|いただ(き|い)|頂(き|い)|■.*円が? ?入[っり]|支払われ|(払っ|入れ)てくれ|消し?込|から.*(入っ|支払)|■.*(が|から).*払|\b(payments?|receiv\w+|deposit\w*|transferred|got paid|paid (me|us)|as paid)\b|■ (has |just )?(paid|sent)|\bfrom ■/i,
+    /入金|着金|振り?込(?!手数料|先)|受け?取|受領|回収|もら[っい]|貰[っい]|いただ(き|い)|頂(き|い)|■.*円が? ?入[っり]|支払われ|(払っ|入れ)てくれ|消し?込|から.*(入っ|届い|支払)|■.*(が|から).*払|\b(payments?|receiv\w+|deposit\w*|transferred|got paid|paid (me|us)|as paid)\b|■ (has |just )?(paid|sent)|\bfrom ■/i,
   unpaid:
     /未入金|未回収|ツケ|貸し|(もらい|取り)(損|そこ)ね|残高|残金|取りっぱぐれ|取りこぼし|これから入|入る予定|未払|未収|未納|未決済|売掛|滞納|延滞|滞って|(入金|支払い?|振込|回収)(待ち|予定|漏れ|状況)|請求.*(残って|入ってい?ない)|(入金|払|振り?込|回収|もらって|代金|お金).{0,10}(ない|ません|まだ|遅れ|遅い)|(期限|期日).{0,3}(切れ|過ぎ|すぎ|超|越)|\b(unpaid|overdue|outstanding|owe[sd]?|owing|receivables?|past due|late|awaiting|unsettled)\b|(n't|not|yet to) (\w+ )?(pa(id|y)|received)/i,
   overdue: /滞納|延滞|遅れ|(期限|期日).{0,3}(切れ|過ぎ|すぎ|超|越)|\b(overdue|past due|late)\b/i,

@@ -31,7 +31,8 @@ const HONORED_NAME = new RegExp(`${NAME_CHARACTER}{2,20}(?=さん|さま|様|く
 const NAME_ENDING =
   /^(?![様宛殿分今先去昨来未]|御中|一昨|令和|請求|入金|配送料|催促)(\p{sc=Han}{2}|[ァ-ー]+)/u;
 const ENGLISH_NAME = /(?<=\b(?:to|for|from|did) )[A-Z][a-z]{2,}(?: [A-Z][a-z]+)*/;
-const COMMON_NOUN = /客|皆|疲|苦労|ドライバー|運転手|取引先|得意|荷主|元請|業者|会社$|屋$|スタッフ/;
+const COMMON_NOUN =
+  /客|皆|士$|経理|担当|疲|苦労|ドライバー|運転手|取引先|得意|荷主|元請|業者|会社$|屋$|スタッフ/;
 
 /** `names` from the most to the least similar to `typedName`. */
 export function rankNames(typedName: string, names: string[]): { name: string; editDistance: number }[] {

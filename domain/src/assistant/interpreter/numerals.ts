@@ -43,7 +43,7 @@ function convertJapaneseNumeral(numeral: string, index: number, text: string): s
 /** Rewrites every number as plain digits, and every amount of money as digits followed by 円. */
 export function normalizeNumerals(text: string): string {
   return text
-    .replace(/(?<=\d)[,、](?=\d{3}(?!\d))/g, '')
+    .replace(/(?<=\d)(?<!\/\d{1,2}),(?=\d{3}(?!\d))/g, '')
     .replace(
       KANA_NUMERAL,
       (_, prefix: string | undefined, numeral: string) =>
@@ -51,6 +51,7 @@ export function normalizeNumerals(text: string): string {
     )
     .replace(/(?<=\d) ?(まん|マン|万)/g, '万')
     .replace(/(?<=\d)せん/g, '千')
+    .replace(/(?<=万) (?=\d千|\d{3,4}円)/g, '')
     .replace(/第([一二三四])四半期/g, (_, digit: string) => `第${KANJI_DIGITS.indexOf(digit)}四半期`)
     .replace(JAPANESE_NUMERAL, convertJapaneseNumeral)
     .replace(ENGLISH_NUMERAL, (numeral) => parseNumeral(numeral.toLowerCase(), 'en-us'))

@@ -26,7 +26,7 @@ export const METRIC_VERBS: Record<Metric, RegExp> = {
   distance: /走っ|走り|走れ|運転し|移動し|travell?ed|\b(how far|dr[io]ven?)\b/i,
   deliveries: /配っ|配り|配れ|配送し|宅配し|運ん|届け|荷物|\bdeliver\w*/i,
   hours: /働い|働き|稼働|勤務|労働|\b(how long|work(ed)?)\b/i,
-  expenses: /使っ|使い(?!方)|かかっ|掛かっ|かかり|払っ|支払|\b(spen[dt]|pa(y|id))\b/i,
+  expenses: /使っ|使い(?!方)|かかっ|掛かっ|かかり|払っ|支払|\b(spen[dt]|money go|went out|pa(y|id))\b/i,
   sales:
     /稼[いぎげぐ]|入ってき|\bmy take\b|売れ|売っ|請求|\b(earn\w*|(i|we) (make|made)|sell|sold|bill(ed)?|invoiced?|(br(ing|ought)|c[ao]me|t(ake|ook)) in)\b/i,
 };

@@ -1,3 +1,4 @@
+import { notifyMonthlySummaries } from '@hakobicho/backend/services/assistant/moneyAlerts';
 import { ASSISTANT_NOW, createExpense, sendRequest } from '@hakobicho/backend/test/support/assistant';
 import { createClient, createIssuedInvoice } from '@hakobicho/backend/test/support/invoices';
 import { createOwner } from '@hakobicho/dev/actors';
@@ -133,7 +134,9 @@ test('a failed request can be retried', async ({ app, page }) => {
   await expect(page.getByRole('group', { name: '売上 ¥14,240' })).toBeVisible();
 });
 
-test("the link of last month's summary opens that month", async ({ app, page }) => {
-  await app.openAs(owner, '/summary/2026-12');
+test("the notification of last month's summary opens that month", async ({ app, page, server }) => {
+  await notifyMonthlySummaries(server.services);
+  await app.openAs(owner, '/notifications');
+  await app.pressButton(/詳細を見る/);
   await expect(page.getByRole('group', { name: '利益 ¥8,740' })).toBeVisible();
 });

@@ -6,7 +6,7 @@ import { getAmountDue } from '../invoicing/status';
 import { formatNumber, sumBy } from '../money';
 import type { NoticeKind } from './tools';
 
-export interface NoticeFacts {
+interface NoticeFacts {
   today: Day;
   /** With its honorific. Without one, the letter is for every client. */
   addressee?: string;

@@ -117,7 +117,7 @@ export const TOOL_SCHEMAS = {
     .describe('Anything else. Editing and deleting are unsupported; a request not to act is declined'),
 };
 
-export type Intent = keyof typeof TOOL_SCHEMAS;
+type Intent = keyof typeof TOOL_SCHEMAS;
 export type ToolCall<Name extends Intent = Intent> = {
   [Key in Name]: { intent: Key } & z.output<(typeof TOOL_SCHEMAS)[Key]>;
 }[Name];

@@ -24,8 +24,8 @@ export interface Answer {
   fileSource?: FileSource;
 }
 
-export const MAX_CHOICES = 8;
-export const MAX_TABLE_ROWS = 100;
+const MAX_CHOICES = 8;
+const MAX_TABLE_ROWS = 100;
 
 export const buildText = (text: string, conditions?: string): ChatBlock => ({
   type: 'text',

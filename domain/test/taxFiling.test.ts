@@ -1,11 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { buildPreview } from '../src/tax/preview';
-import { buildAsset, buildCost, buildEntry, buildSale, calculateSource } from './support/taxSource';
+import {
+  buildAsset,
+  buildCost,
+  buildEntry,
+  buildSale,
+  calculateSource,
+  listWarningCodes,
+} from './support/taxSource';
 
 const UNREGISTERED = { name: 'みさき便', address: '', invoiceRegNo: null };
 const GENERAL = { consumption: { choice: 'general' } };
-
-const listWarningCodes = (fields) => buildPreview(calculateSource(fields)).warnings.map(({ code }) => code);
 
 describe('the consumption tax status', () => {
   it.each([

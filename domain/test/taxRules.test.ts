@@ -194,6 +194,12 @@ describe('consumption tax', () => {
     });
   });
 
+  it('rounds the credit on unregistered purchases only once', () => {
+    const transitionalPurchases = [{ rate: 10, creditPercent: 70, amount: 401_000 }];
+    // 401,000 × 7.8/110 × 70% = 19,904.18
+    expect(calculateConsumptionTax('general', { transitionalPurchases }).transitionalCredit[10]).toBe(19_904);
+  });
+
   it('credits an asset sale at 60% under the simplified method', () => {
     const input = { sales: { 10: 5_500_000 }, assetSales: { 10: 1_100_000 } };
     expect(calculateConsumptionTax('simplified', input).inputCredit[10]).toBe(156_000 + 46_800);

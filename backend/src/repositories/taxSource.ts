@@ -78,7 +78,7 @@ export function listVehicleMileage(scope: Scope, year: number): Promise<VehicleM
 }
 
 export function listYearEndInvoices(scope: Scope, year: number): Promise<YearEndInvoice[]> {
-  const january = getMonthPeriod(`${year + 1}-01`);
+  const [firstDay, lastDay] = [`${year + 1}-01-01`, getMonthPeriod(`${year + 1}-02`).to];
   const { number, status, clientName, issueDate, total, lines } = invoices;
   return scope.db
     .select({ number, status, clientName, issueDate, total, lines })
@@ -87,7 +87,7 @@ export function listYearEndInvoices(scope: Scope, year: number): Promise<YearEnd
       and(
         filterByTenant(scope, invoices),
         ne(status, 'void'),
-        or(eq(status, 'draft'), between(issueDate, january.from, january.to)),
+        or(eq(status, 'draft'), between(issueDate, firstDay, lastDay)),
       ),
     )
     .orderBy(issueDate, number, invoices.id);

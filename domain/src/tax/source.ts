@@ -45,7 +45,7 @@ export interface TaxSource {
   /** Earlier years whose interview did not answer "blue". */
   earlierWhiteYears: number[];
   mileage: VehicleMileage[];
-  /** Drafts, and invoices issued in the following January. */
+  /** Drafts, and invoices issued in the following January or February. */
   yearEndInvoices: YearEndInvoice[];
   /** Months with work records that are not yet on an issued invoice, income or driver statement. */
   unclosedMonths: Month[];

@@ -2,6 +2,7 @@ import { taxAnswers } from '../../src/contract/tax/answers';
 import { assetInput } from '../../src/contract/tax/assets';
 import { ETAX_FORMATS } from '../../src/tax/etax/versions';
 import { calculateReturn } from '../../src/tax/filing/calculation';
+import { listWarnings } from '../../src/tax/filing/warnings';
 
 let sourceCount = 0;
 
@@ -43,6 +44,8 @@ export function calculateSource({ answers = {}, ...fields } = {}) {
     ...fields,
   });
 }
+
+export const listWarningCodes = (fields) => listWarnings(calculateSource(fields)).map(({ code }) => code);
 
 export function buildEtaxContext(calculation) {
   const filer = {

@@ -23,7 +23,18 @@ const taxWarning = z.object({
   severity: z.enum(['info', 'caution', 'danger']),
   message: localizedText,
   /** Where the user resolves it. */
-  target: z.enum([...QUESTIONS, 'balances', 'assets', 'monthlyTotals', 'invoices', 'monthEnd']).nullable(),
+  target: z
+    .enum([
+      ...QUESTIONS,
+      'balances',
+      'assets',
+      'monthlyTotals',
+      'invoices',
+      'incomes',
+      'expenses',
+      'monthEnd',
+    ])
+    .nullable(),
 });
 export type TaxWarning = z.output<typeof taxWarning>;
 

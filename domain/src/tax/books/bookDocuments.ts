@@ -6,6 +6,8 @@ import { formatReiwaYear } from '../years';
 import type { AccountLedger } from './generalLedger';
 import type { JournalRow } from './journalRows';
 
+/** Bounds the memory of one rendering, and lets workers render a long journal in parallel. */
+const JOURNAL_ROWS_PER_VOLUME = 5000;
 const LINES_PER_TABLE_ROW = 10;
 /** Full-width characters that fit on one line of a dense table, per 100 units of column width. */
 const CHARACTERS_PER_PAGE_WIDTH = 67;
@@ -58,8 +60,8 @@ function buildBookDocument(
 const formatMonthDay = (date: string): string => formatSlashedDay(date.slice(5));
 const formatSideAmount = (amount: number): string => (amount === 0 ? '' : formatNumber(amount));
 
-export function buildJournalDocument(header: BookHeader, rows: JournalRow[]): PrintedDocument {
-  const table = buildBookTable(
+function buildJournalTable(rows: JournalRow[], totalRow: string[]): Block {
+  return buildBookTable(
     [
       { label: '日付', width: 6 },
       { label: '借方', width: 11 },
@@ -74,9 +76,26 @@ export function buildJournalDocument(header: BookHeader, rows: JournalRow[]): Pr
       formatNumber(amount),
       description + formatTaxNote(debit.taxClass ?? credit.taxClass),
     ]),
-    ['合計', '', '', formatNumber(sumAmounts(rows)), `${formatNumber(rows.length)}件`],
+    totalRow,
   );
-  return buildBookDocument('仕訳帳', header, '', [table]);
+}
+
+/** Each volume ends with the running total from 1 January. An empty journal has one volume. */
+export function buildJournalVolumes(header: BookHeader, rows: JournalRow[]): PrintedDocument[] {
+  const volumes = rows.length === 0 ? [[]] : splitIntoChunks(rows, JOURNAL_ROWS_PER_VOLUME);
+  return volumes.map((volumeRows, index) => {
+    const volumeNumber = index + 1;
+    const cumulativeRows = rows.slice(0, volumeNumber * JOURNAL_ROWS_PER_VOLUME);
+    const table = buildJournalTable(volumeRows, [
+      volumeNumber === volumes.length ? '合計' : '累計',
+      '',
+      '',
+      formatNumber(sumAmounts(cumulativeRows)),
+      `${formatNumber(cumulativeRows.length)}件`,
+    ]);
+    const name = volumes.length === 1 ? '仕訳帳' : `仕訳帳（第${volumeNumber}分冊）`;
+    return buildBookDocument(name, header, '', [table]);
+  });
 }
 
 /** The books must mark reduced-rate items and purchases under the transitional credit. */

@@ -10,7 +10,7 @@ import type { TaxCalculation } from './calculation';
 
 export type WarningCheck = (calculation: TaxCalculation) => TaxWarning | false;
 
-const MAX_NAMED_INVOICES = 5;
+const MAX_LISTED_RECORDS = 5;
 const ENGLISH_MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 function formatMonths(months: Month[]): TaxWarning['message'] {
@@ -85,26 +85,34 @@ const checkOverlappingTotals: WarningCheck = ({ source: { entries } }) => {
   );
 };
 
-function formatInvoices(invoices: YearEndInvoice[], separator: string): string {
-  const labels = invoices
-    .slice(0, MAX_NAMED_INVOICES)
-    .map(({ number, clientName, total }) => `${number} ${clientName} ${formatYen(total)}`);
-  return labels.join(separator) + (invoices.length > MAX_NAMED_INVOICES ? '…' : '');
+export function formatShortList(labels: string[], separator: string): string {
+  return (
+    labels.slice(0, MAX_LISTED_RECORDS).join(separator) + (labels.length > MAX_LISTED_RECORDS ? '…' : '')
+  );
 }
 
-/** A line is suspect if it spans the new year, or if its work date is merely the issue date. */
+function formatInvoices(invoices: YearEndInvoice[], separator: string): string {
+  return formatShortList(
+    invoices.map(({ number, clientName, total }) => `${number} ${clientName} ${formatYen(total)}`),
+    separator,
+  );
+}
+
+/** True if a line spans the new year, or if its work date is merely an issue date in January. */
+function mayIncludeDecemberWork({ issueDate, lines }: YearEndInvoice, year: number): boolean {
+  return lines.some(({ workFrom, workTo }) => {
+    const spansNewYear = getYear(workFrom) <= year && getYear(workTo) > year;
+    return spansNewYear || (workFrom === issueDate && getMonthNumber(issueDate) === 1);
+  });
+}
+
 const checkJanuaryInvoices: WarningCheck = ({ source: { year, yearEndInvoices } }) => {
   const invoices = yearEndInvoices.filter(
-    ({ status, issueDate, lines }) =>
-      status !== 'draft' &&
-      lines.some(
-        ({ workFrom, workTo }) =>
-          getYear(workTo) > year && (getYear(workFrom) <= year || workFrom === issueDate),
-      ),
+    (invoice) => invoice.status !== 'draft' && mayIncludeDecemberWork(invoice, year),
   );
   const message = {
-    ja: `1月発行の請求書${invoices.length}件（${formatInvoices(invoices, '、')}）は、${year + 1}年の売上になっています。12月の仕事が含まれるなら${year}年の売上です。取引日を12月分と1月分に分けて発行し直してください。`,
-    en: `January invoices count as ${year + 1} sales: ${formatInvoices(invoices, ', ')}. Any December work on them belongs to ${year}. Reissue them with December and January work on separate lines.`,
+    ja: `年明けに発行した請求書${invoices.length}件（${formatInvoices(invoices, '、')}）は、${year + 1}年の売上になっています。12月の仕事が含まれるなら${year}年の売上です。取引日を12月分と1月分に分けて発行し直してください。`,
+    en: `These invoices count as ${year + 1} sales: ${formatInvoices(invoices, ', ')}. Any December work on them belongs to ${year}. Reissue them with December and January work on separate lines.`,
   };
   return (
     invoices.length > 0 && { code: 'january_invoices', severity: 'caution', target: 'invoices', message }

@@ -8,6 +8,7 @@ import { FILING_CALENDAR } from '../years';
 import { isConsumptionDraft, type TaxCalculation } from './calculation';
 import { METHOD_NAMES } from './defaults';
 import { LEDGER_CHECKS, type WarningCheck } from './ledgerWarnings';
+import { RECORD_CHECKS } from './recordWarnings';
 
 const CAPITAL_GAIN_ALLOWANCE = 500_000;
 
@@ -177,6 +178,7 @@ const CHECKS = [
   checkUnreviewedAssets,
   checkRefusedWriteOffs,
   checkSelfMedication,
+  ...RECORD_CHECKS,
   ...LEDGER_CHECKS,
   checkMissingBaseSales,
   checkMissingBalances,

@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections';
 import type { ConsumptionMethod } from '../../contract/tax/preview';
 import { sumBy } from '../../money';
 import { applyPercent, multiplyRoundingDown, roundDownTo, roundPayable } from './arithmetic';
@@ -74,14 +75,10 @@ export function splitSalesByClass({
 }
 
 function calculateTransitionalCredit(purchases: TransitionalPurchase[]): RateAmounts {
-  const percents = [...new Set(purchases.map(({ creditPercent }) => creditPercent))];
-  const taxByPercent = percents.map((percent) => ({
-    percent,
-    tax: extractNationalTax(
-      sumPurchasesByRate(purchases.filter(({ creditPercent }) => creditPercent === percent)),
-    ),
-  }));
-  return mapRates((rate) => sumBy(taxByPercent, ({ percent, tax }) => applyPercent(tax[rate], percent)));
+  const credits = [...groupBy(purchases, ({ creditPercent }) => creditPercent)].map(([percent, group]) =>
+    extractNationalTax(sumPurchasesByRate(group), percent),
+  );
+  return mapRates((rate) => sumBy(credits, (credit) => credit[rate]));
 }
 
 /** With two classes, 原則計算 weights each class's percentage by its tax. */

@@ -16,10 +16,10 @@ export function removeTax(grossAmounts: Partial<RateAmounts> = {}): RateAmounts 
   return mapRates((rate) => multiplyRoundingDown(grossAmounts[rate] ?? 0, 100, 100 + rate));
 }
 
-/** The national tax contained in tax-inclusive amounts. */
-export function extractNationalTax(grossAmounts: Partial<RateAmounts> = {}): RateAmounts {
+/** `percent` of the national tax contained in `grossAmounts`, rounded down once. */
+export function extractNationalTax(grossAmounts: Partial<RateAmounts> = {}, percent = 100): RateAmounts {
   return mapRates((rate) =>
-    multiplyRoundingDown(grossAmounts[rate] ?? 0, NATIONAL_RATES[rate], (100 + rate) * 100),
+    multiplyRoundingDown(grossAmounts[rate] ?? 0, NATIONAL_RATES[rate] * percent, (100 + rate) * 10_000),
   );
 }
 

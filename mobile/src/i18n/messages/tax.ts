@@ -77,6 +77,8 @@ export const t = defineMessages('tax', {
   'resolve.assets': ['固定資産を開く', 'Open fixed assets'],
   'resolve.monthlyTotals': ['月ごとの合計を開く', 'Open monthly totals'],
   'resolve.monthEnd': ['月末締めを開く', 'Open month-end'],
+  'resolve.incomes': ['売上の記録を開く', 'Open income records'],
+  'resolve.expenses': ['経費を開く', 'Open expenses'],
   'resolve.invoices': ['請求書を開く', 'Open invoices'],
   comparison: ['消費税の計算方法をくらべる', 'Consumption tax by method'],
   comparisonIfTaxable: [

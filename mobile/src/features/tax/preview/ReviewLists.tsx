@@ -39,6 +39,10 @@ export function WarningList({ year, preview: { warnings } }: PreviewProps): Reac
         return { label: t('resolve.balances'), onPress: () => navigate('TaxBalances', { year }) };
       case 'invoices':
         return { label: t('resolve.invoices'), onPress: () => navigate('Invoices') };
+      case 'incomes':
+        return { label: t('resolve.incomes'), onPress: () => navigate('Incomes') };
+      case 'expenses':
+        return { label: t('resolve.expenses'), onPress: () => navigate('Expenses') };
       case 'monthEnd':
         return { label: t('resolve.monthEnd'), onPress: () => navigate('MonthEnd', { month: `${year}-12` }) };
       case 'monthlyTotals':

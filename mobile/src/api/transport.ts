@@ -2,6 +2,7 @@ import { type Envelope, ERROR_STATUS } from '@hakobicho/domain/contract/errors';
 import type { FileReply } from '@hakobicho/domain/contract/route';
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { checkIsOnline } from '../services/connectivity';
 import { ApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -13,8 +14,8 @@ export const httpClient = axios.create({
 });
 
 function sendRequest<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
-  return httpClient.request<Data>(config).catch((error: AxiosError) => {
-    if (!onlineManager.isOnline()) throw new ApiError('offline');
+  return httpClient.request<Data>(config).catch(async (error: AxiosError) => {
+    if (!onlineManager.isOnline() || !(await checkIsOnline())) throw new ApiError('offline');
     throw new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
   });
 }

@@ -45,6 +45,16 @@ describe('a text file', () => {
     expect(readCells(Buffer.from(`${firstLine}\n1,a`))[1]).toEqual(['1', 'a']);
   });
 
+  it('is read when it is an HTML table', () => {
+    expect(
+      readCells(Buffer.from('<html><table><tr><td>車種</td><td>N-VAN</td></tr></table></html>')),
+    ).toEqual([['車種', 'N-VAN']]);
+  });
+
+  it('is refused when a quote is never closed', () => {
+    expect(() => readSheets(Buffer.from('a,"b\nc,d'))).toThrow('never ends');
+  });
+
   it('numbers rows as a spreadsheet does', () => {
     const [{ rows }] = readSheets(Buffer.from('\na,b\n"two\nlines",1\n\nc,2'));
     expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([2, 3, 5]);

@@ -5,17 +5,17 @@ import {
   type SheetRow,
 } from '@hakobicho/domain/contract/imports/imports';
 import type { Sheet } from '@hakobicho/domain/imports/layout';
-import Encoding from 'encoding-japanese';
 import { unzipSync, zipSync } from 'fflate';
 import * as xlsx from 'xlsx';
 import { AppError } from '../../core/errors';
+import { prepareText } from './delimitedText';
 
 const MAX_UNZIPPED_BYTES = 40 * 1024 * 1024;
 const MAX_SHEET_COUNT = 100;
 /** Longer than any field, so that a shortened cell still fails validation. */
 const MAX_CELL_LENGTH = 1000;
-/** In order of preference, since commas also occur inside cells. */
-const SEPARATORS = ['\t', ';', ',', '|'];
+/** Exports write `="0123"` to keep a leading zero. */
+const FORCED_TEXT = /^="(.*)"$/;
 const ZIP_SIGNATURE = '504b0304';
 const XLS_SIGNATURE = 'd0cf11e0';
 
@@ -51,34 +51,17 @@ function decompressArchive(file: Uint8Array): Uint8Array {
   return zipSync(entries, { level: 0 });
 }
 
-function decodeText(file: Uint8Array): string {
-  const from = Encoding.detect(file, ['UTF16', 'UTF8', 'SJIS']);
-  const text = from && Encoding.convert(file, { from, to: 'UNICODE', type: 'string' });
-  if (text === false || text.includes('\0') || text.startsWith('%PDF')) throw new Error('file is not text');
-  return text.replace(/^\ufeff/, '');
-}
-
-/**
- * Adds Excel's `sep=` line, naming the separator that the most lines contain. Without it, xlsx splits
- * `1,200,000` in a tab-separated file, and parses a file whose title starts with `<` as XML.
- */
-function declareSeparator(text: string): string {
-  if (text.startsWith('sep=')) return text;
-  const lines = text.split(/[\r\n]+/, HEADER_SEARCH_ROW_COUNT);
-  const lineCounts = SEPARATORS.map((separator) => lines.filter((line) => line.includes(separator)).length);
-  return `sep=${SEPARATORS[lineCounts.indexOf(Math.max(...lineCounts))]}\r\n${text}`;
-}
-
 function parseWorkbook(file: Uint8Array): xlsx.WorkBook {
   const signature = Buffer.from(file.subarray(0, 4)).toString('hex');
   if (signature === ZIP_SIGNATURE) return xlsx.read(Buffer.from(decompressArchive(file)), READ_OPTIONS);
   if (signature === XLS_SIGNATURE) return xlsx.read(Buffer.from(file), READ_OPTIONS);
-  return xlsx.read(declareSeparator(decodeText(file)), { ...READ_OPTIONS, type: 'string' });
+  return xlsx.read(prepareText(file), { ...READ_OPTIONS, type: 'string' });
 }
 
 const toSingleLine = (text: string): string =>
   text
     .trim()
+    .replace(FORCED_TEXT, '$1')
     .slice(0, MAX_CELL_LENGTH)
     .replace(/[\r\n\t\xa0]+/g, ' ');
 

@@ -6,6 +6,10 @@ export const importErrorMessages = {
     'That file cannot be opened. Save it as Excel (.xlsx, .xls) or CSV, without a password.',
   ],
   import_empty: ['このファイルにはデータがありません。', 'That file holds no data.'],
+  import_unclosed_quote: [
+    '閉じられていない引用符（"）があります。Excelで開いて確認し、保存し直してください。',
+    'A quotation mark (") is never closed. Check the file in Excel and save it again.',
+  ],
   import_too_large: [
     'ファイルが大きすぎます。5MB・10,000行・100列までに分けてください。',
     'That file is too large. Split it into parts of up to 5 MB, 10,000 rows and 100 columns.',

@@ -1,6 +1,7 @@
 import { createOwner } from '@hakobicho/dev/actors';
 import { buildWorkbook } from '@hakobicho/dev/workbooks';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/safetySteps';
 import { chooseCsv, chooseFile } from '../support/uploads';
 
 async function openImport(app, kind, plan = 'personal') {
@@ -60,10 +61,9 @@ test('the free plan gets the upgrade card', async ({ app }) => {
   await expect(app.getButton('プランを見る')).toBeVisible();
 });
 
-test('import needs a connection', async ({ app, context }) => {
+test('import needs a connection', async ({ app }) => {
   await openImport(app, 'vehicles');
   await app.getButton('ファイルを選ぶ').waitFor();
-  await app.page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await goOffline(app);
   await expect(app.getText('接続が必要です')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { SAMPLE_RECEIPTS } from '@hakobicho/dev/receipts/samples';
 import { expenseRoutes } from '@hakobicho/domain/contract/expenses';
 import { receiptRoutes } from '@hakobicho/domain/contract/receipts/receipts';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/safetySteps';
 import { takePhoto, warmUpRecognizer } from '../support/uploads';
 
 const TOLL = { date: '2026-12-03', vendor: '東名高速', amount: 1070, category: 'toll' };
@@ -45,10 +46,9 @@ test('a file that is no photo is refused with the reason', async ({ app }) => {
   await expect(app.getText(/写真として開けません/)).toBeVisible();
 });
 
-test('capture needs a connection', async ({ app, context }) => {
+test('capture needs a connection', async ({ app }) => {
   await app.getButton('カメラで撮影').waitFor();
-  await app.page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await goOffline(app);
   await expect(app.getText('接続が必要です')).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import { type Chain, findChain } from './chains';
 import type { Extracted } from './extracted';
-import { getRowText, normalizeOcrText } from './ocrText';
+import { getRowText, normalizeOcrText, toMatchKey } from './ocrText';
 import { getBoxHeight, getBoxWidth, type TextBox, type TextRow } from './rows';
 
 const HEADER_ROW_COUNT = 6;
@@ -8,6 +8,7 @@ const FOOTER_ROW_COUNT = 5;
 const MIN_NAME_CONFIDENCE = 0.6;
 const MAX_NAME_LENGTH = 40;
 
+const COMMON_WORDS = ['パーキング', 'タクシー', 'ショップ', 'ドラッグ', 'サービス', 'ガレージ'];
 const COMPANY = /株式|有限会社|合同会社|\([株有]\)|公社/;
 const TRADE =
   /タクシー|交通|鉄道|地下鉄|駐車場|パーキング|ショップ|ストア|商店|書店|石油|ホテル|食堂|薬局|自動車/;
@@ -42,11 +43,22 @@ function getJapaneseText({ japanese }: TextBox): string {
   return (japanese?.text ?? '').normalize('NFKC').replace(/(?<![A-Za-z]) | (?![A-Za-z])/g, '');
 }
 
+/** Restores the voicing marks and small kana of common words, which OCR often drops. */
+function correctCommonWords(name: string): string {
+  return name.replace(/[ァ-ー]+/g, (katakana) => {
+    const word = COMMON_WORDS.find(
+      (candidate) => toMatchKey(katakana.slice(-candidate.length)) === toMatchKey(candidate),
+    );
+    return word ? katakana.slice(0, -word.length) + word : katakana;
+  });
+}
+
 /** Prefers the first engine for Latin letters and the second for Japanese. */
 function getNameText(box: TextBox): string {
   const text = normalizeOcrText(box.text);
   const isLatin = /^[ -~]{4,}$/.test(text) && box.confidence > 0.85;
-  if (!isLatin && (box.japanese?.confidence ?? 0) >= MIN_NAME_CONFIDENCE) return getJapaneseText(box);
+  if (!isLatin && (box.japanese?.confidence ?? 0) >= MIN_NAME_CONFIDENCE)
+    return correctCommonWords(getJapaneseText(box));
   return box.confidence >= MIN_NAME_CONFIDENCE ? text : '';
 }
 

@@ -41,8 +41,14 @@ function matchSpelling(key: string, text: string): number | undefined {
       text.startsWith(key) && !/^([a-z]{2}|[ア-ン]{2})|^.[市町区]/.test(text.slice(key.length - 1));
     return isWholeWord ? 0 : undefined;
   }
-  // Kanji are read reliably, and one of them is all that separates 東日本 from 西日本.
-  if (/\p{Script=Han}/u.test(key)) return text.includes(key) ? 0 : undefined;
+  if (text.includes(key)) return 0;
+  // One kanji is all that separates 東日本 from 西日本, so only an inserted character is tolerated.
+  if (/\p{Script=Han}/u.test(key)) {
+    const hasInsertion = [...text].some((_, index) =>
+      (text.slice(0, index) + text.slice(index + 1)).includes(key),
+    );
+    return hasInsertion ? 1 : undefined;
+  }
   const distance = getSubstringDistance(key, text);
   const isAlone = text.length >= key.length && text.length <= key.length + 3;
   const maxDistance = Number(key.length >= LONG_KEY_LENGTH) + Number(isAlone);

@@ -147,6 +147,7 @@ describe('the registration number', () => {
 describe('the vendor', () => {
   it.each([
     ['EMEOS', 'ENEOS'],
+    ['コスモ有石油', 'コスモ石油'],
     ['セフンーイルブン', 'セブン-イレブン'],
     ['西日本旅客鉄道株式会社', '西日本旅客鉄道'],
     ['ローソン品川店', 'LAWSON'],

@@ -4,7 +4,7 @@ import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsy
 import { ApiError } from '../../api/errors';
 import type { LocalFile } from '../../services/device';
 
-export type PhotoSource = 'camera' | 'library';
+type PhotoSource = 'camera' | 'library';
 
 export class CameraDeniedError extends Error {}
 

@@ -3,7 +3,6 @@ import {
   invitationInput,
   invitationRoutes,
 } from '@hakobicho/domain/contract/team/invitations';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { mutateApi } from '../../api/mutations';
@@ -17,9 +16,9 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n/messages/drivers';
 import { showToast } from '../../store/toast';
+import { ImportButton } from '../imports/ImportButton';
 
 export function InviteForm(): ReactNode {
-  const navigation = useNavigation();
   const form = useSchemaForm(invitationInput, { email: '' });
   const { isDirty, errors } = form.formState;
   useDiscardGuard(isDirty);
@@ -50,12 +49,7 @@ export function InviteForm(): ReactNode {
       />
       {errorMessage !== undefined && !errors.email && <Notice tone="danger" message={errorMessage} />}
       <Button label={t('invite')} icon="paper-plane-outline" isLoading={isSubmitting} onPress={submitForm} />
-      <Button
-        label={t('inviteFromFile')}
-        variant="text"
-        onPress={() => navigation.navigate('Import', { kind: 'drivers' })}
-        className="-my-2"
-      />
+      <ImportButton kind="drivers" />
     </Card>
   );
 }

@@ -18,7 +18,6 @@ export const t = defineMessages('drivers', {
     'We mail a link to join. It is valid for {{days}} days.',
   ],
   invite: ['招待メールを送る', 'Send the invitation'],
-  inviteFromFile: ['Excel・CSVからまとめて招待', 'Invite from a spreadsheet'],
   invited: ['招待メールを送りました', 'The invitation was sent'],
   mailFailed: [
     '招待メールを送信できませんでした。一覧から再送してください。',

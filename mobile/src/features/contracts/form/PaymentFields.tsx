@@ -1,6 +1,6 @@
 import { exceedsPaymentLimit } from '@hakobicho/domain/contracts/terms';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { Card, Section } from '../../../components/Card';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { FieldRow } from '../../../components/form/Field';
@@ -8,15 +8,14 @@ import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
 import { YenField } from '../../../components/form/YenField';
 import { Notice } from '../../../components/Notice';
-import { t as tClients } from '../../../i18n/messages/clients';
 import { t } from '../../../i18n/messages/contractTerms';
-import { getDayNumberOptions, getMonthOffsetOptions } from '../../clients/options';
+import { TermsFields } from '../../clients/TermsFields';
 import { getPayUnitOptions } from '../../jobs/options';
 import { getTermLabel, type TermFieldsProps, TermTextFields } from './TermTextFields';
 
-function DueDateFields({ form: { control }, template }: TermFieldsProps): ReactNode {
+function DueDateFields({ form, template }: TermFieldsProps): ReactNode {
   const [closingDay, paymentMonths, paymentDay] = useWatch({
-    control,
+    control: form.control,
     name: ['terms.closingDay', 'terms.paymentMonths', 'terms.paymentDay'],
   });
   const isLate = exceedsPaymentLimit({
@@ -24,31 +23,11 @@ function DueDateFields({ form: { control }, template }: TermFieldsProps): ReactN
     paymentMonths: Number(paymentMonths),
     paymentDay: Number(paymentDay),
   });
-  const dayOptions = getDayNumberOptions();
   return (
     <>
-      <SelectField
-        control={control}
-        name="terms.closingDay"
-        label={tClients('closingDay')}
-        options={dayOptions}
-      />
-      <FieldRow>
-        <SelectField
-          control={control}
-          name="terms.paymentMonths"
-          label={tClients('paymentMonths')}
-          options={getMonthOffsetOptions()}
-          className="flex-1"
-        />
-        <SelectField
-          control={control}
-          name="terms.paymentDay"
-          label={tClients('paymentDay')}
-          options={dayOptions}
-          className="flex-1"
-        />
-      </FieldRow>
+      <FormProvider {...form}>
+        <TermsFields namePrefix="terms." />
+      </FormProvider>
       {isLate && template !== 'vehicle_lease' && <Notice tone="caution" message={t('paymentTooLate')} />}
     </>
   );

@@ -28,6 +28,8 @@ function buildRow(inspection: Audited<Values>): Cell[] {
   ];
 }
 
+/** Where an item's label may wrap in its narrow column. */
+const WORD_BOUNDARY = /・|(?<=の|駐車)/g;
 const ITEMS = INSPECTION_KEYS.map((key) => INSPECTION_ITEMS[key]);
 
 export const inspectionForm = defineMonthlyForm<Values>({
@@ -37,7 +39,7 @@ export const inspectionForm = defineMonthlyForm<Values>({
     { label: '点検日時', width: 6.4 },
     { label: '点検者', width: 5.6 },
     ...ITEMS.map(({ label }) => ({
-      label: label.replace(/・|(?<=の|駐車)/g, '\n'),
+      label: label.replace(WORD_BOUNDARY, '\n'),
       width: 4.3,
       align: 'center' as const,
       group: '点検項目（○ 良、× 否）',

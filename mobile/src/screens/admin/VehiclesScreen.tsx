@@ -6,6 +6,7 @@ import { Box } from '../../components/Box';
 import { IconTile } from '../../components/Icon';
 import { RecordCard } from '../../components/RecordCard';
 import { ArchivableList } from '../../features/business/ArchivableList';
+import { ImportButton } from '../../features/imports/ImportButton';
 import { listExpiries } from '../../features/vehicles/ExpiryNotices';
 import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/vehicles';
@@ -41,6 +42,7 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactNo
       searchPlaceholder={t('searchPlaceholder')}
       add={{ label: t('add'), onPress: () => navigation.navigate('VehicleForm') }}
       empty={{ icon: 'car-outline', title: t('emptyTitle'), hint: t('emptyHint') }}
+      footer={<ImportButton kind="vehicles" />}
       renderItem={(vehicle) => (
         <VehicleCard
           vehicle={vehicle}

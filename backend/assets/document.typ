@@ -10,8 +10,9 @@
 #let weighted(item) = if item.at("bold", default: false) { "bold" } else { "regular" }
 
 // Lets a long unbroken run, such as an address or a hash, wrap inside its cell.
-#let wrapping(value) = if value.len() < 24 { value } else {
-  show regex("[!-~]{24,}"): run => run.text.clusters().map(box).join()
+#let long-run = regex("[!-~]{24,}")
+#let wrapping(value) = if value.len() < 24 or not value.contains(long-run) { value } else {
+  show long-run: run => run.text.clusters().map(box).join()
   value
 }
 

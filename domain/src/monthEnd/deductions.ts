@@ -5,7 +5,7 @@ import type { Account } from '../ledger/entry';
 import { STANDARD_RATE, type TaxRate, UNTAXED } from '../money';
 
 export const DEDUCTION_KINDS = ['royalty', 'lease', 'insurance', 'advance'] as const;
-export type DeductionKind = (typeof DEDUCTION_KINDS)[number];
+type DeductionKind = (typeof DEDUCTION_KINDS)[number];
 
 interface DeductionRule {
   /** Printed on the statement. */

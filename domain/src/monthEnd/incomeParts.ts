@@ -9,10 +9,7 @@ import { groupBy } from '../collections';
 import { toDeductionLine } from './statement';
 import { getWorkPeriod } from './workLines';
 
-export type IncomePart = Pick<
-  IncomeInput,
-  'gross' | 'taxRate' | 'tolls' | 'deductions' | 'workFrom' | 'workDate'
->;
+type IncomePart = Pick<IncomeInput, 'gross' | 'taxRate' | 'tolls' | 'deductions' | 'workFrom' | 'workDate'>;
 
 /**
  * An income record has one date and one tax rate, so `lines` become one record per year and rate.

@@ -40,6 +40,10 @@ describe('work lines', () => {
     ]);
   });
 
+  it('split where the transitional tax credit changes', () => {
+    expect(buildLines([{ date: '2026-09-30' }, { date: '2026-10-01' }], { closingDay: 20 })).toHaveLength(2);
+  });
+
   it('split at the closing day', () => {
     expect(buildLines([{ date: '2026-11-20' }, { date: '2026-11-21' }], { closingDay: 20 })).toHaveLength(2);
   });

@@ -2,6 +2,7 @@ import { groupBy } from '../collections';
 import type { InvoiceLine } from '../contract/invoices';
 import { type Day, getDayNumber, getMonthNumber, getYear, type Period } from '../dates';
 import { STANDARD_RATE, sumBy, UNTAXED } from '../money';
+import { getTransitionalPercent } from '../tax/rules/purchaseCredit';
 import { findRate, QUANTITY_FIELDS, type Rate, type WorkUnit } from './rates';
 
 const UNIT_LABELS: Record<WorkUnit, string> = { parcel: '個建', day: '日当', hour: '時間制', run: '便建' };
@@ -64,11 +65,19 @@ function toDailyLines({ date, description, qty, unitPrice, tolls }: PricedWork):
 
 const isTollLine = (line: InvoiceLine): boolean => line.description === TOLL_DESCRIPTION && line.qty === 1;
 
-/** Lines merge only within one billing period and one tax year. */
+/** Lines merge only within one billing period, one tax year and one step of the transitional tax credit. */
 function getMergeKey(line: InvoiceLine, closingDay: number): string {
   const closingMonthNumber = getMonthNumber(line.workTo) + (getDayNumber(line.workTo) > closingDay ? 1 : 0);
+  const creditPercent = getTransitionalPercent(line.workTo);
   const price = isTollLine(line) ? 'any' : line.unitPrice;
-  return [getYear(line.workTo), closingMonthNumber, line.taxRate, price, line.description].join();
+  return [
+    getYear(line.workTo),
+    creditPercent,
+    closingMonthNumber,
+    line.taxRate,
+    price,
+    line.description,
+  ].join();
 }
 
 /** The shortest period that contains all of `periods`, which must not be empty. */

@@ -7,18 +7,27 @@ import { FirstStepsCard } from '../../features/home/FirstStepsCard';
 import { FAQ_TOPICS, t } from '../../i18n/messages/help';
 import { useMembership } from '../../store/session';
 
+function FaqSection({ group }: { group: keyof typeof FAQ_TOPICS }): ReactNode {
+  return (
+    <Section title={t(group)}>
+      {FAQ_TOPICS[group].map((topic) => (
+        <Collapsible key={topic} title={t(`${topic}.question`)}>
+          <Text className="text-muted">{t(`${topic}.answer`)}</Text>
+        </Collapsible>
+      ))}
+    </Section>
+  );
+}
+
 export function HelpScreen(): ReactNode {
   const isAdmin = useMembership()?.role === 'admin';
   return (
     <Screen title={t('title')}>
       {isAdmin && <FirstStepsCard />}
-      <Section title={t('faq')}>
-        {FAQ_TOPICS.map((topic) => (
-          <Collapsible key={topic} title={t(`${topic}.question`)}>
-            <Text className="text-muted">{t(`${topic}.answer`)}</Text>
-          </Collapsible>
-        ))}
-      </Section>
+      <FaqSection group="driving" />
+      {isAdmin && <FaqSection group="money" />}
+      <FaqSection group="team" />
+      <FaqSection group="account" />
     </Screen>
   );
 }

@@ -170,6 +170,10 @@ describe('the return', () => {
     );
   });
 
+  it('refuses an earlier loss without an amount', () => {
+    expect(() => calculateSource({ answers: { loss: { choice: 'entered' } } })).toThrow('lastYear');
+  });
+
   it('marks 2027 as an estimate', () => {
     expect(listWarningCodes({ year: 2027 })).toContain('estimate');
   });

@@ -32,6 +32,23 @@ describe('an outsourcing expense', () => {
   });
 });
 
+describe('wages recorded as an expense', () => {
+  const relatives = [
+    { name: '山田 花子', relation: 'spouse', birthDate: '1987-02-03', isFamilyWorker: true },
+  ];
+  const answers = { deductions: { choice: 'entered', relatives } };
+
+  it('are flagged when paid to a listed relative', () => {
+    const entries = [buildCost('wages', 80_000, { counterparty: '山田花子' })];
+    expect(listWarningCodes({ entries, answers })).toContain('family_wages');
+  });
+
+  it('are not flagged when paid to an employee', () => {
+    const entries = [buildCost('wages', 80_000, { counterparty: '佐藤 健' })];
+    expect(listWarningCodes({ entries, answers })).not.toContain('family_wages');
+  });
+});
+
 describe('a sale without a tax rate', () => {
   const entries = [buildSale(440_000, { taxRate: 0, workDate: '2026-06-30' })];
 

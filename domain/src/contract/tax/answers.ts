@@ -129,12 +129,18 @@ export const deductionsAnswer = z
   );
 export type DeductionsAnswer = z.output<typeof deductionsAnswer>;
 
-export const lossAnswer = z.object({
-  choice: z.enum(['entered', 'none', 'unknown']),
-  threeYearsAgo: optionalYen,
-  twoYearsAgo: optionalYen,
-  lastYear: optionalYen,
-});
+export const lossAnswer = z
+  .object({
+    choice: z.enum(['entered', 'none', 'unknown']),
+    threeYearsAgo: optionalYen,
+    twoYearsAgo: optionalYen,
+    lastYear: optionalYen,
+  })
+  .refine(
+    ({ choice, threeYearsAgo, twoYearsAgo, lastYear }) =>
+      choice !== 'entered' || threeYearsAgo + twoYearsAgo + lastYear > 0,
+    reportOnField('lastYear', 'required'),
+  );
 
 const salary = z
   .object({

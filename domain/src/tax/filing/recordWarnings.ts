@@ -59,6 +59,20 @@ const checkDuplicateDriverPay: WarningCheck = ({ source: { entries } }) => {
   );
 };
 
+/** Pay to a relative in the household is deductible only as 専従者給与, which the interview takes. */
+const checkFamilyWages: WarningCheck = ({ source: { entries }, settings: { deductions } }) => {
+  const relativeNames = new Set(deductions.relatives.map(({ name }) => toNameKey(name)));
+  const wages = entries.filter(
+    ({ debit, counterparty }) => debit === 'wages' && relativeNames.has(toNameKey(counterparty)),
+  );
+  const amount = formatYen(sumAmounts(wages));
+  const message = {
+    ja: `家族への給料${amount}が経費に入っています。生計が同じ家族への給料は経費にできません。経費から削除し、控除の質問で事業専従者として入力してください。`,
+    en: `${amount} of wages to family is in your expenses, where it is not deductible. Delete it there, and enter the person as a family worker in the deductions question.`,
+  };
+  return wages.length > 0 && { code: 'family_wages', severity: 'danger', target: 'expenses', message };
+};
+
 const checkUntaxedSales: WarningCheck = ({ source: { entries }, settings: { consumption } }) => {
   if (!consumption.method) return false;
   const sales = entries.filter(
@@ -74,4 +88,9 @@ const checkUntaxedSales: WarningCheck = ({ source: { entries }, settings: { cons
 };
 
 /** Records that, entered as they are, may understate the tax. */
-export const RECORD_CHECKS = [checkPossibleAssets, checkDuplicateDriverPay, checkUntaxedSales];
+export const RECORD_CHECKS = [
+  checkPossibleAssets,
+  checkDuplicateDriverPay,
+  checkFamilyWages,
+  checkUntaxedSales,
+];

@@ -118,19 +118,31 @@ export function buildTripValues(
   };
 }
 
-const TRIP_START_FIELDS = [
+/** The stops and the notes are absent, because they are a plan until the trip ends. */
+const RECORDED_TRIP_FIELDS = [
   'driverUserId',
   'vehicleId',
   'startAt',
   'startKm',
   'startPlace',
+  'rests',
+  'handovers',
+  'siteWork',
   'incidentSummary',
+  'incidentCause',
 ] as const;
+
+/** True if `after` differs from `before` only by filled blanks and appended elements. */
+function isAppendOnly(before: unknown, after: unknown): boolean {
+  if (before === '' || before === null || before === false) return true;
+  if (typeof before !== 'object') return before === after;
+  const afterValues = after as Record<string, unknown> | undefined;
+  return Object.entries(before).every(([key, value]) => isAppendOnly(value, afterValues?.[key]));
+}
 
 /** Adding to a trip that is under way, or ending it, is not a correction. */
 export function isTripProgress(before: RecordValues<Trip>, after: RecordValues<Trip>): boolean {
   return (
-    before.endAt === null &&
-    TRIP_START_FIELDS.every((field) => before[field] === '' || before[field] === after[field])
+    before.endAt === null && RECORDED_TRIP_FIELDS.every((field) => isAppendOnly(before[field], after[field]))
   );
 }

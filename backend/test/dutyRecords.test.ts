@@ -153,6 +153,22 @@ describe('a trip', () => {
     expect(await listItems(owner, historyRoutes)).toEqual([]);
   });
 
+  describe('under way with a wait recorded', () => {
+    const site = { date: DAY, place: '平和島センター', arrivedTime: '08:20' };
+
+    it.each([
+      { change: 'completing the wait', siteWork: [{ ...site, departedTime: '09:40' }], entryCount: 0 },
+      { change: 'adding a second wait', siteWork: [site, site], entryCount: 0 },
+      { change: 'changing its time', siteWork: [{ ...site, arrivedTime: '09:00' }], entryCount: 1 },
+      { change: 'removing it', siteWork: [], entryCount: 1 },
+    ])('has $entryCount history entries after $change', async ({ siteWork, entryCount }) => {
+      await updateRecord(tripRoutes, await createTrip(owner, { ...UNDER_WAY, siteWork: [site] }), {
+        siteWork,
+      });
+      expect(await listItems(owner, historyRoutes)).toHaveLength(entryCount);
+    });
+  });
+
   it('records a changed start as a correction, even while under way', async () => {
     await updateRecord(tripRoutes, await createTrip(owner, UNDER_WAY), { startAt: toInstant(DAY, '09:00') });
     expect(await listItems(owner, historyRoutes)).toMatchObject([{ recordType: 'trip', action: 'edited' }]);
@@ -200,6 +216,15 @@ describe('the duty list', () => {
     expect(await listDuties(owner)).toMatchObject([
       { date: DAY, missingSteps: ['inspection', 'preRollCall', 'tripStart', 'postRollCall'] },
     ]);
+  });
+
+  it("accepts another member's inspection from just before midnight", async () => {
+    await createInspection(owner, { date: '2026-11-30', inspectedAt: toInstant('2026-11-30', '23:50') });
+    await createTrip(driver, {
+      startAt: toInstant('2026-12-01', '00:10'),
+      endAt: toInstant('2026-12-01', '06:00'),
+    });
+    expect(await listDuties(driver)).toMatchObject([{ missingSteps: ['preRollCall', 'postRollCall'] }]);
   });
 
   it("hides other drivers' duties from a driver", async () => {

@@ -39,6 +39,29 @@ describe('listMissingSteps', () => {
     ['a whole day', WHOLE_DAY, '12 09:00', [[]]],
     ['a duty across midnight', [...NIGHT, buildPost('11 06:10')], '12 09:00', [[]]],
     ['a forgotten post-duty roll-call', [...MORNING, DAY_TRIP], '11 09:00', [['postRollCall']]],
+    [
+      'two nights, the first with no post-duty roll-call',
+      [
+        ...NIGHT,
+        buildInspection('11 21:30'),
+        buildPre('11 21:45'),
+        buildTrip('11 22:00', '12 06:00'),
+        buildPost('12 06:10'),
+      ],
+      '13 09:00',
+      [['postRollCall'], []],
+    ],
+    [
+      'two duties that begin on one day, the first with no post-duty roll-call',
+      [
+        buildInspection('10 00:20'),
+        buildPre('10 00:30'),
+        buildTrip('10 00:40', '10 08:00'),
+        buildPre('10 23:30'),
+      ],
+      '11 00:05',
+      [['postRollCall'], []],
+    ],
     ['a duty still under way', [...MORNING, buildTrip('10 08:00')], '10 12:00', [[]]],
     [
       'a trip that was never ended',
@@ -80,6 +103,7 @@ describe('getDutyProgress', () => {
     ['a trip left open for days', [...MORNING, buildTrip('10 08:00')], '13 07:00', 'tripEnd'],
     ['a night trip', NIGHT, '11 06:05', 'postRollCall'],
     ["yesterday's forgotten roll-call", [...MORNING, DAY_TRIP], '11 07:00', 'inspection'],
+    ["last night's forgotten roll-call", NIGHT, '11 21:00', 'inspection'],
     ['the rest that follows a night duty', [...NIGHT, buildPost('11 06:10')], '11 21:00', 'inspection'],
     ['a whole day', WHOLE_DAY, '10 22:00', undefined],
   ])('finds the next step after %s', (_, records, now, expected) => {

@@ -1,4 +1,5 @@
 import type { Day, Period } from '@hakobicho/domain/dates';
+import type { DutyInspection, DutyRollCall, DutyTrip } from '@hakobicho/domain/safety/duties';
 import { and, between, count, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Scope } from '../database/scope';
@@ -66,6 +67,46 @@ export async function listInPeriod<Table extends DutyTable>(
       and(filterByPeriod(scope, table, filter), filter.includesDeleted ? undefined : isNull(table.deletedAt)),
     );
   return rows as Table['$inferSelect'][];
+}
+
+function selectSubjectColumns<Table extends DutyTable>(
+  table: Table,
+): Pick<Table, 'id' | 'driverUserId' | 'driverName' | 'vehicleId' | 'date'> {
+  const { id, driverUserId, driverName, vehicleId, date } = table;
+  return { id, driverUserId, driverName, vehicleId, date };
+}
+
+/** Reads only the columns that define duties. `filter.driverUserId` does not apply to inspections, which are per vehicle. */
+export async function listDutyEvents(
+  scope: Scope,
+  filter: DutyFilter,
+): Promise<{ rollCalls: DutyRollCall[]; trips: DutyTrip[]; inspections: DutyInspection[] }> {
+  const buildCondition = (table: DutyTable, driverUserId = filter.driverUserId): SQL | undefined =>
+    and(filterByPeriod(scope, table, { ...filter, driverUserId }), isNull(table.deletedAt));
+  return {
+    rollCalls: await scope.db
+      .select({
+        ...selectSubjectColumns(rollCalls),
+        kind: rollCalls.kind,
+        at: rollCalls.at,
+        passed: rollCalls.passed,
+      })
+      .from(rollCalls)
+      .where(buildCondition(rollCalls)),
+    trips: await scope.db
+      .select({ ...selectSubjectColumns(trips), startAt: trips.startAt, endAt: trips.endAt })
+      .from(trips)
+      .where(buildCondition(trips)),
+    inspections: await scope.db
+      .select({
+        ...selectSubjectColumns(inspections),
+        inspectedAt: inspections.inspectedAt,
+        enteredAt: inspections.enteredAt,
+        passed: inspections.passed,
+      })
+      .from(inspections)
+      .where(buildCondition(inspections, null)),
+  };
 }
 
 export interface DayCount {

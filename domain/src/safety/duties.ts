@@ -3,11 +3,13 @@ import type { Inspection } from '../contract/safety/inspections';
 import type { RollCall } from '../contract/safety/rollCalls';
 import type { Trip } from '../contract/safety/trips';
 import { sortBy } from '../collections';
-import { getJstDay, HOUR_MS, type Instant } from '../dates';
-import { MAX_DUTY_HOURS } from './workingTime';
+import { addMilliseconds, type Day, getJstDay, HOUR_MS, type Instant } from '../dates';
+import { countHoursBetween, MAX_DUTY_HOURS } from './workingTime';
 
 /** A shorter pause is never a legal rest period, so the duty continues over midnight. */
 const MAX_PAUSE_HOURS = 8;
+/** An inspection this close to the start of a duty belongs to it, even across midnight. */
+const INSPECTION_WINDOW_MS = 2 * HOUR_MS;
 
 type Subject = Pick<DutyRecord, 'driverUserId' | 'driverName' | 'vehicleId' | 'date'>;
 export type DutyRollCall = Subject & Pick<RollCall, 'id' | 'kind' | 'at' | 'passed'>;
@@ -24,8 +26,13 @@ export interface Duty<Call extends DutyRollCall = DutyRollCall> extends Subject 
 }
 
 export function isSameDayOrWithin(earlier: Instant, later: Instant, hourCount: number): boolean {
+  return countHoursBetween(earlier, later) < hourCount || getJstDay(earlier) === getJstDay(later);
+}
+
+/** Compares with the day on which `duty` began, so that a night duty cannot absorb the next night's. */
+function canContinueAt(duty: Duty, timestamp: Instant, maxPauseHours: number): boolean {
   return (
-    getJstDay(earlier) === getJstDay(later) || Date.parse(later) - Date.parse(earlier) < hourCount * HOUR_MS
+    countHoursBetween(duty.lastActivityAt, timestamp) < maxPauseHours || duty.date === getJstDay(timestamp)
   );
 }
 
@@ -34,15 +41,16 @@ export function canEndAt(duty: Duty, timestamp: Instant): boolean {
   const lastTrip = duty.trips.at(-1);
   const mayBeDriving = lastTrip ? lastTrip.endAt === null : duty.preRollCalls.at(-1)?.passed === true;
   const hourCount = mayBeDriving && duty.postRollCalls.length === 0 ? MAX_DUTY_HOURS : MAX_PAUSE_HOURS;
-  return isSameDayOrWithin(duty.lastActivityAt, timestamp, hourCount);
+  return canContinueAt(duty, timestamp, hourCount);
 }
 
 const getEventTime = (event: DutyRollCall | DutyTrip): Instant => ('at' in event ? event.at : event.startAt);
 
 function belongsToDuty(event: DutyRollCall | DutyTrip, duty: Duty): boolean {
   if ('kind' in event && event.kind === 'post') return canEndAt(duty, event.at);
-  const isOpen = duty.postRollCalls.length === 0;
-  return isOpen && isSameDayOrWithin(duty.lastActivityAt, getEventTime(event), MAX_PAUSE_HOURS);
+  if (duty.postRollCalls.length > 0) return false;
+  if ('startAt' in event) return canContinueAt(duty, event.startAt, MAX_PAUSE_HOURS);
+  return countHoursBetween(duty.lastActivityAt, event.at) < MAX_PAUSE_HOURS;
 }
 
 function createDuty<Call extends DutyRollCall>(event: Call | DutyTrip): Duty<Call> {
@@ -85,13 +93,21 @@ export function groupDuties<Call extends DutyRollCall>(rollCalls: Call[], trips:
 export const getInspectionTime = (inspection: DutyInspection): Instant =>
   inspection.inspectedAt ?? inspection.enteredAt;
 
+/** The days on which `findDutyInspection` can find an inspection for `duty`. */
+export function listInspectionDays({ firstActivityAt }: Duty): Day[] {
+  const firstDay = getJstDay(addMilliseconds(firstActivityAt, -INSPECTION_WINDOW_MS));
+  const lastDay = getJstDay(addMilliseconds(firstActivityAt, INSPECTION_WINDOW_MS));
+  return firstDay === lastDay ? [firstDay] : [firstDay, lastDay];
+}
+
 /** The latest inspection of the duty's vehicle, whoever made it. */
 export function findDutyInspection(
   duty: Pick<Duty, 'vehicleId' | 'date' | 'firstActivityAt'>,
   inspections: DutyInspection[],
 ): DutyInspection | undefined {
   const isNearStart = (timestamp: Instant | null): boolean =>
-    timestamp !== null && Math.abs(Date.parse(timestamp) - Date.parse(duty.firstActivityAt)) < 2 * HOUR_MS;
+    timestamp !== null &&
+    Math.abs(Date.parse(timestamp) - Date.parse(duty.firstActivityAt)) < INSPECTION_WINDOW_MS;
   const matches = inspections.filter(
     ({ vehicleId, date, inspectedAt }) =>
       vehicleId === duty.vehicleId && (date === duty.date || isNearStart(inspectedAt)),

@@ -1,12 +1,16 @@
 import { groupBy, sortBy } from '@hakobicho/domain/collections';
 import type { DutySummary, SafetyRecords } from '@hakobicho/domain/contract/safety/duties';
 import { addDays, type Day, getJstDay, type Period } from '@hakobicho/domain/dates';
-import { groupDuties } from '@hakobicho/domain/safety/duties';
+import {
+  type Duty,
+  type DutyInspection,
+  groupDuties,
+  listInspectionDays,
+} from '@hakobicho/domain/safety/duties';
 import { listMissingSteps } from '@hakobicho/domain/safety/dutySteps';
 import type { BusinessContext } from '../../core/context';
 import type { Scope } from '../../database/scope';
-import { inspections, rollCalls, trips } from '../../models/dutyRecords';
-import { type DutyFilter, listInPeriod } from '../../repositories/dutyRecords';
+import { type DutyFilter, listDutyEvents } from '../../repositories/dutyRecords';
 import { listWorkedDays } from '../../repositories/workedDays';
 import type { RecordService } from '../records';
 import { inspectionService } from './inspections';
@@ -27,18 +31,21 @@ export function restrictToCaller<Filter extends DutyFilter>(
 export async function listDuties(scope: Scope, filter: DutyFilter, now: Date): Promise<DutySummary[]> {
   // A duty may cross midnight at either end of the period.
   const padded = { ...filter, from: addDays(filter.from, -1), to: addDays(filter.to, 1) };
-  const duties = groupDuties(
-    await listInPeriod(scope, rollCalls, padded),
-    await listInPeriod(scope, trips, padded),
-  );
-  const allInspections = await listInPeriod(scope, inspections, { ...padded, driverUserId: null });
-  const inspectionsByVehicle = groupBy(allInspections, ({ vehicleId }) => vehicleId);
+  const { rollCalls, trips, inspections } = await listDutyEvents(scope, padded);
+  const duties = groupDuties(rollCalls, trips);
+  const inspectionsByVehicleDay = groupBy(inspections, ({ vehicleId, date }) => vehicleId + date);
+  const listInspections = (duty: Duty): DutyInspection[] =>
+    listInspectionDays(duty).flatMap((day) => inspectionsByVehicleDay.get(duty.vehicleId + day) ?? []);
+  const currentTime = now.toISOString();
 
   const recordedDuties = duties
     .filter(({ date }) => date >= filter.from && date <= filter.to)
     .map((duty): DutySummary => ({
-      ...duty,
-      missingSteps: listMissingSteps(duty, inspectionsByVehicle.get(duty.vehicleId) ?? [], now.toISOString()),
+      date: duty.date,
+      driverUserId: duty.driverUserId,
+      driverName: duty.driverName,
+      vehicleId: duty.vehicleId,
+      missingSteps: listMissingSteps(duty, listInspections(duty), currentTime),
       openTripId: duty.trips.find(({ endAt }) => endAt === null)?.id ?? null,
     }));
   const dutyDays = new Set(

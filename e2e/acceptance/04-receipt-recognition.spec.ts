@@ -3,9 +3,9 @@ import { drawReceipt } from '@hakobicho/dev/receipts/drawReceipt';
 import { SAMPLE_RECEIPTS } from '@hakobicho/dev/receipts/samples';
 import { expenseRoutes } from '@hakobicho/domain/contract/expenses';
 import { expect, test } from '../support/fixtures';
-import { takePhoto, warmUpRecognizer } from '../support/uploads';
+import { takePhoto } from '../support/uploads';
 
-test.beforeAll(({ server }) => warmUpRecognizer(server));
+test.beforeAll(({ server }) => server.services.receiptRecognizer.loadModels());
 
 test('a photographed receipt pre-fills the form and saves with source ocr', async ({ app, server }) => {
   const owner = await createOwner(server, { plan: 'personal' });

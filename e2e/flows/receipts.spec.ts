@@ -5,11 +5,11 @@ import { expenseRoutes } from '@hakobicho/domain/contract/expenses';
 import { receiptRoutes } from '@hakobicho/domain/contract/receipts/receipts';
 import { expect, test } from '../support/fixtures';
 import { goOffline } from '../support/safetySteps';
-import { takePhoto, warmUpRecognizer } from '../support/uploads';
+import { takePhoto } from '../support/uploads';
 
 const TOLL = { date: '2026-12-03', vendor: '東名高速', amount: 1070, category: 'toll' };
 
-test.beforeAll(({ server }) => warmUpRecognizer(server));
+test.beforeAll(({ server }) => server.services.receiptRecognizer.loadModels());
 
 let owner;
 test.beforeEach(async ({ app, server }) => {

@@ -1,7 +1,3 @@
-import { drawReceipt } from '@hakobicho/dev/receipts/drawReceipt';
-import type { TemporaryServer } from '@hakobicho/dev/temporaryServer';
-import { getToday } from '@hakobicho/domain/dates';
-import { expect } from '@playwright/test';
 import type { AppDriver } from './appDriver';
 
 /** Presses `buttonName` and answers the picker that it opens. */
@@ -24,10 +20,4 @@ export function chooseCsv(app: AppDriver, lines: string[]) {
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\r\n')),
   });
-}
-
-/** On a busy machine, loading the models can use up the first receipt's deadline. */
-export async function warmUpRecognizer({ services }: TemporaryServer) {
-  const photo = await drawReceipt([['領収書']]);
-  await expect(() => services.receiptRecognizer.recognize(photo, getToday())).toPass();
 }

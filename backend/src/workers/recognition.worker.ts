@@ -4,7 +4,7 @@ import type { TextRow } from '@hakobicho/domain/receipts/rows';
 import sharp from 'sharp';
 import workerpool from 'workerpool';
 import { loadPaddleEngine, type PaddleEngine } from '../adapters/recognition/paddle';
-import type { Recognition, RecognitionJob } from '../adapters/recognition/recognizer';
+import type { LoadJob, Recognition, RecognitionJob } from '../adapters/recognition/recognizer';
 import { rescanTextArea, type ScannedBox, scanPhoto } from '../adapters/recognition/scan';
 import { loadJapaneseLineReader } from '../adapters/recognition/tesseract';
 
@@ -12,7 +12,7 @@ import { loadJapaneseLineReader } from '../adapters/recognition/tesseract';
 sharp.cache(false);
 
 const japaneseLineReader = loadJapaneseLineReader();
-let engine: PaddleEngine | undefined;
+let paddleEngine: PaddleEngine | undefined;
 
 async function readFields(rows: TextRow<ScannedBox>[], { today }: RecognitionJob): Promise<ReceiptFields> {
   for (const box of selectBoxesToReread(rows)) {
@@ -22,9 +22,8 @@ async function readFields(rows: TextRow<ScannedBox>[], { today }: RecognitionJob
   return extractFields(rows, today);
 }
 
-async function run(job: RecognitionJob): Promise<Recognition> {
+async function recognizePhoto(engine: PaddleEngine, job: RecognitionJob): Promise<Recognition> {
   if (Date.now() > job.deadlineMs) throw new Error('The deadline passed while the job was queued');
-  engine ??= await loadPaddleEngine(job.modelPaths);
 
   const startMs = Date.now();
   const scan = await scanPhoto(engine, job.photo);
@@ -39,4 +38,11 @@ async function run(job: RecognitionJob): Promise<Recognition> {
   return { fields: mergeFields(fields, rescannedFields), rotation: scan.rotation };
 }
 
-workerpool.worker({ run });
+async function runJob(job: LoadJob | RecognitionJob): Promise<Recognition | undefined> {
+  paddleEngine ??= await loadPaddleEngine(job.modelPaths);
+  if ('photo' in job) return recognizePhoto(paddleEngine, job);
+  await japaneseLineReader;
+  return undefined;
+}
+
+workerpool.worker({ run: runJob });

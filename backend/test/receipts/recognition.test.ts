@@ -1,3 +1,5 @@
+import { mkdtemp, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { createOwner } from '@hakobicho/dev/actors';
 import { drawReceipt } from '@hakobicho/dev/receipts/drawReceipt';
 import { SAMPLE_RECEIPTS } from '@hakobicho/dev/receipts/samples';
@@ -68,6 +70,16 @@ describe('the real engine', () => {
     expect(await interrupted).toMatchObject({ code: 'unavailable' });
     expect((await recognizer.recognize(tollPhoto, TODAY)).fields.amount.value).toBe(1070);
   });
+
+  it('replaces a crashed process before the next receipt arrives', async () => {
+    const recognizer = server.services.receiptRecognizer;
+    await recognizer.loadModels();
+    const { pid } = await findWorkerProcess('recognition');
+    const interrupted = recognizer.recognize(tollPhoto, TODAY).catch((error) => error);
+    process.kill(pid, 'SIGKILL');
+    await interrupted;
+    expect((await findWorkerProcess('recognition')).pid).not.toBe(pid);
+  });
 });
 
 describe('the recognizer', () => {
@@ -87,6 +99,15 @@ describe('the recognizer', () => {
     const recognizer = startRecognizer({});
     const jobs = Array.from({ length: 10 }, () => recognizer.recognize(tollPhoto, TODAY));
     await expect(Promise.race(jobs)).rejects.toThrow('is full');
+  });
+
+  it('reads the model files in loadModels, before any receipt', async () => {
+    const directory = await mkdtemp(join(server.environment.FILES_DIR, 'models-'));
+    for (const name of ['det.onnx', 'rec.onnx', 'dict.txt'])
+      await writeFile(join(directory, name), 'invalid');
+    await expect(startRecognizer({ RECEIPT_MODELS_DIR: directory }).loadModels()).rejects.toMatchObject({
+      cause: { message: expect.stringContaining('.onnx') },
+    });
   });
 
   it('refuses to start when the model directory lacks a file', () => {

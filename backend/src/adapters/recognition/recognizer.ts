@@ -11,10 +11,13 @@ import { createWorkerPool } from '../../workers/pool';
 import type { ModelPaths } from './paddle';
 import type { Rotation } from './scan';
 
-export interface RecognitionJob {
+export interface LoadJob {
+  modelPaths: ModelPaths;
+}
+
+export interface RecognitionJob extends LoadJob {
   photo: Uint8Array;
   today: Day;
-  modelPaths: ModelPaths;
   /** Epoch time after which nobody waits for the result. */
   deadlineMs: number;
 }
@@ -26,6 +29,8 @@ export interface Recognition {
 }
 
 export interface ReceiptRecognizer {
+  /** Starts every worker, so that loading the models does not count against a receipt's deadline. */
+  loadModels(): Promise<void>;
   /** Rejects with `unavailable` when the queue is full, the deadline passes or the engine crashes. */
   recognize(photo: Uint8Array, today: Day): Promise<Recognition>;
   close(): Promise<void>;
@@ -58,21 +63,41 @@ export function createReceiptRecognizer(environment: Environment): ReceiptRecogn
   const settings = parseSettings(recognitionSettings, environment);
   const timeoutMs = settings.RECEIPT_TIMEOUT_MS;
   const modelPaths = resolveModelPaths(settings.RECEIPT_MODELS_DIR);
-  const pool = createWorkerPool<RecognitionJob, Recognition>('recognition', {
+  const pool = createWorkerPool<LoadJob | RecognitionJob, Recognition | undefined>('recognition', {
     maxWorkers: settings.RECEIPT_WORKERS,
     maxQueueSize: settings.RECEIPT_WORKERS * QUEUE_SIZE_PER_WORKER,
     timeoutMs: timeoutMs + KILL_DELAY_MS,
   });
+  let isClosed = false;
+
+  async function loadModels(): Promise<void> {
+    await Promise.all(Array.from({ length: settings.RECEIPT_WORKERS }, () => pool.run({ modelPaths })));
+  }
+
+  async function runJob(job: RecognitionJob): Promise<Recognition | undefined> {
+    try {
+      return await pool.run(job);
+    } catch (error) {
+      // Replaces a crashed worker before the next job. If that fails too, the next job reports it.
+      if (!isClosed) loadModels().catch(() => undefined);
+      throw error;
+    }
+  }
+
   return {
+    loadModels,
     async recognize(photo, today) {
       // The pool's own timeout does not count the time in the queue.
       const recognition = await Promise.race([
-        pool.run({ photo, today, modelPaths, deadlineMs: Date.now() + timeoutMs }),
+        runJob({ photo, today, modelPaths, deadlineMs: Date.now() + timeoutMs }),
         sleep(timeoutMs, undefined, { ref: false }),
       ]);
       if (!recognition) throw new AppError('unavailable', `Recognition took longer than ${timeoutMs} ms`);
       return recognition;
     },
-    close: pool.close,
+    close() {
+      isClosed = true;
+      return pool.close();
+    },
   };
 }

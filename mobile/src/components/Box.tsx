@@ -1,9 +1,9 @@
 import type { ClassValue } from 'clsx';
-import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 
-export type BoxProps = ViewProps & { className?: ClassValue };
+export type BoxProps = ComponentProps<typeof View> & { className?: ClassValue };
 
 export function Box({ className, style, ...props }: BoxProps): ReactNode {
   const { toStyle } = useTheme();

@@ -16,6 +16,7 @@ export function Checkbox({ label, hint, isChecked, onChange }: Props): ReactNode
     <Touchable
       role="checkbox"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       className="flex-row items-center gap-3"

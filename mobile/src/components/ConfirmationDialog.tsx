@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type ReactNode, useEffect, useId, useState } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
+import { create } from 'zustand';
 import { tCommon } from '../i18n/messages/common';
 import { useConfirmationStore } from '../store/confirmation';
 import { useTheme } from '../theme/useTheme';
@@ -9,14 +10,31 @@ import { Button } from './Button';
 import { Input } from './Input';
 import { Text } from './Text';
 
-/** Mounted once at the root. Open it with `requestConfirmation`. */
+const useMountedIds = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+function useIsLastMounted(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useMountedIds.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useMountedIds.setState(({ ids }) => ({ ids: ids.filter((otherId) => otherId !== id) }));
+  }, [id]);
+  return useMountedIds(({ ids }) => ids.at(-1) === id);
+}
+
+/**
+ * Open it with `requestConfirmation`. It is mounted at the root and in each sheet, and only the innermost
+ * instance renders, because iOS can present a modal only from the topmost one.
+ */
 export function ConfirmationDialog(): ReactNode {
   const { options, isVisible } = useConfirmationStore();
   const { toStyle } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [reason, setReason] = useState('');
-  if (!options) return null;
+  const isInnermost = useIsLastMounted();
+  if (!options || !isInnermost) return null;
   const { title, message, confirmLabel, isDestructive, hasReasonField, onConfirm } = options;
+  // react-native-dialog avoids the keyboard only on iOS, so on Android the dialog sits above its area.
+  const marginBottom = hasReasonField && Platform.OS === 'android' ? height * 0.35 : 0;
 
   function closeDialog(): void {
     useConfirmationStore.setState({ isVisible: false });
@@ -39,11 +57,12 @@ export function ConfirmationDialog(): ReactNode {
       contentStyle={{
         ...toStyle('rounded-3xl bg-card'),
         margin: 0,
+        marginBottom,
         padding: 20,
         width: Math.min(400, width - 32),
       }}
     >
-      <Box className="gap-3">
+      <Box className="gap-3" onAccessibilityEscape={closeDialog}>
         <Text variant="title" role="heading">
           {title}
         </Text>

@@ -29,6 +29,7 @@ function CalendarDay({ date }: { date?: DateData }): ReactNode {
   return (
     <Touchable
       aria-label={mark ? `${formatDay(day)} ${mark.label}` : formatDay(day)}
+      accessibilityState={{ selected: isSelected }}
       onPress={() => calendar.onDayPress(day)}
       className={[
         'w-full min-w-0 items-center rounded-xl',

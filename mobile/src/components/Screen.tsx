@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ComponentProps, type PropsWithChildren, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { type PropsWithChildren, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/useTheme';
 import { Box } from './Box';
+import { ContentScrollView, type ScrollViewRef } from './ContentScrollView';
 import { Header, type HeaderProps } from './Header';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -15,7 +16,7 @@ interface Props extends HeaderProps {
   /** Pass false when the children scroll by themselves, as a list does. */
   isScrollable?: boolean;
   isRefreshable?: boolean;
-  scrollRef?: ComponentProps<typeof ScrollView>['ref'];
+  scrollRef?: ScrollViewRef;
 }
 
 export function Screen({
@@ -29,27 +30,32 @@ export function Screen({
   const { toStyle } = useTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
   const refreshControl = useRefreshControl();
   return (
     // Android draws edge to edge and does not resize for the keyboard, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={toStyle('flex-1 bg-page')}>
+    // The offset removes the bottom inset, which the keyboard covers.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={toStyle('flex-1 bg-page')}
+    >
       <Header {...header} />
       {isScrollable ? (
-        <ScrollView
+        <ContentScrollView
           ref={scrollRef}
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           refreshControl={isRefreshable ? refreshControl : undefined}
           contentContainerStyle={toStyle(CONTENT_CLASSES, 'pb-8')}
         >
           {children}
-        </ScrollView>
+        </ContentScrollView>
       ) : (
         <Box className="flex-1">{children}</Box>
       )}
       <Box
         className={Boolean(footer) && 'border-t border-line bg-card'}
-        style={{ paddingBottom: hasTabBar ? 0 : insets.bottom }}
+        style={{ paddingBottom: bottomInset }}
       >
         {Boolean(footer) && <Box className={[CONTENT_CLASSES, 'gap-2 py-3']}>{footer}</Box>}
       </Box>

@@ -20,6 +20,7 @@ export function StatCard({ icon, tone, label, value, note }: Props): ReactNode {
       accessible
       role="group"
       aria-label={`${label} ${value}`}
+      accessibilityHint={note}
       className="min-w-[45%] max-w-full grow gap-2"
     >
       <Row className="gap-2">

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 interface ConfirmationOptions {
@@ -18,5 +19,6 @@ export const useConfirmationStore = create<{ options: ConfirmationOptions | null
 );
 
 export function requestConfirmation(options: ConfirmationOptions): void {
+  Keyboard.dismiss();
   useConfirmationStore.setState({ options, isVisible: true });
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Box } from '../Box';
 import { Checkbox } from '../Checkbox';
 import { FieldError, type FieldProps } from './Field';
+import { FocusTarget } from './FocusTarget';
 
 export function CheckboxField<Values extends FieldValues, Output>({
   control,
@@ -11,11 +11,14 @@ export function CheckboxField<Values extends FieldValues, Output>({
   hint,
   className,
 }: FieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Box className={className}>
-      <Checkbox label={label} hint={hint} isChecked={field.value === true} onChange={field.onChange} />
+    <FocusTarget fieldRef={ref} className={className}>
+      <Checkbox label={label} hint={hint} isChecked={value === true} onChange={onChange} />
       <FieldError problem={fieldState.error?.message} />
-    </Box>
+    </FocusTarget>
   );
 }

@@ -13,15 +13,13 @@ export function ChoiceField<Values extends FieldValues, Output>({
   options,
   ...layout
 }: Props<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <Field {...layout} problem={fieldState.error?.message}>
-      <SegmentedControl
-        label={layout.label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
+    <Field {...layout} fieldRef={ref} problem={fieldState.error?.message}>
+      <SegmentedControl label={layout.label} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }

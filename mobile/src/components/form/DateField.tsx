@@ -1,6 +1,7 @@
 import { type Day, formatSlashedDay, getMonth, getToday } from '@hakobicho/domain/dates';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { tCommon } from '../../i18n/messages/common';
 import { Box, Row } from '../Box';
 import { Button } from '../Button';
@@ -22,22 +23,31 @@ export function DateField<Values extends FieldValues, Output>({
   onSelect,
   ...layout
 }: Props<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  const day = (field.value as Day | null) || undefined;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const day = (value as Day | null) || undefined;
   const [visibleMonth, setVisibleMonth] = useState<string>();
   const text = day ? formatSlashedDay(day) : '—';
 
+  function openCalendar(): void {
+    // Otherwise iOS refocuses the previous text input, and scrolls back to it, when the sheet closes.
+    Keyboard.dismiss();
+    setVisibleMonth(getMonth(day ?? getToday()));
+  }
+
   function selectDay(selectedDay: Day | null): void {
-    field.onChange(selectedDay);
+    onChange(selectedDay);
     onSelect?.(selectedDay);
     setVisibleMonth(undefined);
   }
 
   return (
-    <Field {...layout} problem={fieldState.error?.message}>
+    <Field {...layout} fieldRef={ref} problem={fieldState.error?.message}>
       <Touchable
         aria-label={`${layout.label} ${text}`}
-        onPress={() => setVisibleMonth(getMonth(day ?? getToday()))}
+        onPress={openCalendar}
         className={[INPUT_CLASSES, 'flex-row items-center gap-0 pr-2', fieldState.invalid && 'border-danger']}
       >
         <Text className="flex-1">{text}</Text>

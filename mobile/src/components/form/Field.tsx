@@ -1,9 +1,10 @@
 import type { ClassValue } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues, RefCallBack } from 'react-hook-form';
 import { translateProblem } from '../../i18n/errors';
 import { Box } from '../Box';
 import { Text } from '../Text';
+import { FocusTarget } from './FocusTarget';
 
 interface LayoutProps {
   label: string;
@@ -27,16 +28,23 @@ export function FieldError({ problem }: { problem: string | undefined }): ReactN
   );
 }
 
+interface Props extends LayoutProps {
+  problem?: string;
+  /** `field.ref` of a control that is not a text input. See `FocusTarget`. */
+  fieldRef?: RefCallBack;
+}
+
 export function Field({
   label,
   hint,
   isRequired,
   className,
   problem,
+  fieldRef,
   children,
-}: PropsWithChildren<LayoutProps & { problem?: string }>): ReactNode {
+}: PropsWithChildren<Props>): ReactNode {
   return (
-    <Box className={['gap-1.5', className]}>
+    <FocusTarget fieldRef={fieldRef} className={['gap-1.5', className]}>
       <Text variant="label">
         {label}
         {isRequired && <Text className="text-sm text-danger"> *</Text>}
@@ -44,7 +52,7 @@ export function Field({
       {children}
       <FieldError problem={problem} />
       {hint !== undefined && <Text className="text-xs text-muted">{hint}</Text>}
-    </Box>
+    </FocusTarget>
   );
 }
 

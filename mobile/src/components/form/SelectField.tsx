@@ -1,15 +1,16 @@
-import { normalizeText } from '@hakobicho/domain/normalize';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Dropdown } from 'react-native-element-dropdown';
+import { Keyboard } from 'react-native';
 import { tCommon } from '../../i18n/messages/common';
-import { FONT_FAMILIES } from '../../theme/fonts';
-import { useTheme } from '../../theme/useTheme';
+import { Box } from '../Box';
 import type { Option } from '../Chips';
 import { Icon } from '../Icon';
 import { INPUT_CLASSES } from '../Input';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { Field, type FieldProps } from './Field';
+import { OptionDropdown } from './OptionDropdown';
+import { OptionSheet } from './OptionSheet';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
 
@@ -18,51 +19,59 @@ interface Props<Values extends FieldValues, Output, Value> extends FieldProps<Va
   onSelect?: (value: Value) => void;
 }
 
-function matchesSearch(keyword: string, label: string): boolean {
-  return normalizeText(label).toLowerCase().includes(normalizeText(keyword).toLowerCase());
-}
-
+/** A short list opens as a dropdown. A long one opens as a searchable sheet, which avoids the keyboard. */
 export function SelectField<Values extends FieldValues, Output, Value>(
   props: Props<Values, Output, Value>,
 ): ReactNode {
   const { control, name, options, onSelect, ...layout } = props;
-  const { field, fieldState } = useController({ control, name });
-  const { colors, toStyle } = useTheme();
-  // Dropdown mutates its items and treats null as no selection, so it gets copies with string keys.
-  const items = options.map((option) => ({ ...option, key: String(option.value) }));
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedOption = options.find((option) => String(option.value) === String(value));
+  const text = selectedOption?.label ?? tCommon('select');
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  function selectValue(newValue: Value): void {
+    setIsSheetOpen(false);
+    onChange(newValue);
+    onSelect?.(newValue);
+  }
+
+  const listProps = { label: layout.label, options, selectedOption, onSelect: selectValue };
+  const triggerProps = {
+    role: 'combobox',
+    'aria-label': layout.label,
+    // Both lists are modal, so the trigger is reachable only while they are closed.
+    'aria-expanded': false,
+    accessibilityHint: text,
+  } as const;
+  const triggerClasses = [INPUT_CLASSES, fieldState.invalid && 'border-danger'];
   return (
-    <Field {...layout} problem={fieldState.error?.message}>
-      <Dropdown
-        mode="modal"
-        data={items}
-        labelField="label"
-        valueField="key"
-        value={String(field.value)}
-        onChange={({ value }: Option<Value>) => {
-          field.onChange(value);
-          onSelect?.(value);
-        }}
-        accessibilityLabel={layout.label}
-        placeholder={tCommon('select')}
-        search={options.length >= MIN_SEARCHABLE_OPTION_COUNT}
-        searchPlaceholder={tCommon('search')}
-        searchPlaceholderTextColor={colors.muted}
-        searchQuery={matchesSearch}
-        autoScroll={false}
-        fontFamily={FONT_FAMILIES.medium}
-        activeColor={colors['accent-wash']}
-        backgroundColor={colors.scrim}
-        style={toStyle(INPUT_CLASSES, 'gap-0', fieldState.invalid && 'border-danger')}
-        containerStyle={toStyle('my-20 w-76 overflow-hidden rounded-2xl border-line bg-card')}
-        inputSearchStyle={toStyle('rounded-xl border-line-strong text-primary')}
-        placeholderStyle={toStyle('py-3 text-base text-muted')}
-        selectedTextStyle={toStyle('py-3 text-base text-primary')}
-        selectedTextProps={{ numberOfLines: 1 }}
-        renderRightIcon={() => <Icon name="chevron-down" size={18} />}
-        renderItem={({ label }: Option<Value>, isSelected) => (
-          <Text className={['px-4 py-3', isSelected && 'font-bold text-accent']}>{label}</Text>
-        )}
-      />
+    <Field {...layout} fieldRef={ref} problem={fieldState.error?.message}>
+      {options.length >= MIN_SEARCHABLE_OPTION_COUNT ? (
+        <Touchable
+          {...triggerProps}
+          onPress={openSheet}
+          className={[triggerClasses, 'flex-row items-center']}
+        >
+          <Text numberOfLines={1} className={['flex-1 py-3', !selectedOption && 'text-muted']}>
+            {text}
+          </Text>
+          <Icon name="chevron-down" size={18} />
+        </Touchable>
+      ) : (
+        // Dropdown's modal is a single accessibility element on iOS, so VoiceOver opens the sheet instead.
+        <Box {...triggerProps} accessible onAccessibilityTap={openSheet} className={triggerClasses}>
+          <OptionDropdown {...listProps} />
+        </Box>
+      )}
+      {isSheetOpen && <OptionSheet {...listProps} onClose={() => setIsSheetOpen(false)} />}
     </Field>
   );
 }

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type FieldPath, type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { ApiError, getErrorMessage } from '../../api/errors';
 import { tError } from '../../i18n/errors';
 
@@ -28,12 +29,20 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     } catch (error) {
       setSubmitMessage(getErrorMessage(error));
       const problems = error instanceof ApiError ? error.details : [];
-      for (const { field, problem } of problems)
-        form.setError(field as FieldPath<Values>, { message: problem });
+      problems.forEach(({ field, problem }, index) =>
+        form.setError(field as FieldPath<Values>, { message: problem }, { shouldFocus: index === 0 }),
+      );
     }
     isInFlight.current = false;
   }
 
   const validationMessage = Object.keys(errors).length > 0 ? tError('validation_failed') : undefined;
-  return { submitForm, isSubmitting, errorMessage: submitMessage ?? validationMessage };
+  const errorMessage = submitMessage ?? validationMessage;
+
+  // Neither VoiceOver nor TalkBack announces a view because of its `alert` role.
+  useEffect(() => {
+    if (errorMessage && !isSubmitting) AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage, isSubmitting]);
+
+  return { submitForm, isSubmitting, errorMessage };
 }

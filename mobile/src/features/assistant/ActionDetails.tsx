@@ -6,7 +6,7 @@ import { type DetailRow, DetailRows } from '../../components/DetailRows';
 import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/assistant';
 import { tCommon } from '../../i18n/messages/common';
-import { t as tExpenses } from '../../i18n/messages/expenses';
+import { tCategory } from '../../i18n/messages/expenses';
 import { t as tInvoices } from '../../i18n/messages/invoices';
 import { LinesCard } from '../invoices/LinesCard';
 import { LetterText } from './blocks/LetterText';
@@ -35,7 +35,7 @@ function listExpenseRows(expense: Payload<'add_expense'>): DetailRow[] {
     { label: t('date'), value: formatDay(expense.date) },
     {
       label: t('category'),
-      value: expense.category ? tExpenses(`category.${expense.category}`) : t('missing'),
+      value: expense.category ? tCategory(expense.category) : t('missing'),
     },
     { label: t('vendor'), value: expense.vendor },
     { label: t('vehicle'), value: expense.vehicleName },

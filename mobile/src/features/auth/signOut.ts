@@ -3,9 +3,8 @@ import { callApi } from '../../api/client';
 import { endSession } from '../../api/session';
 import { t } from '../../i18n/messages/auth';
 import { t as tQueue } from '../../i18n/messages/queue';
-import { getRecordId } from '../../services/offlineQueue/storage';
 import { requestConfirmation } from '../../store/confirmation';
-import { offlineQueue } from '../queue/queue';
+import { countUnsentRecords } from '../queue/queue';
 
 /** Signing out works offline: the token is deleted locally even when the API cannot revoke it. */
 async function signOut(): Promise<void> {
@@ -13,7 +12,7 @@ async function signOut(): Promise<void> {
 }
 
 export function confirmSignOut(): void {
-  const recordCount = new Set(offlineQueue.listUserItems().map(getRecordId)).size;
+  const recordCount = countUnsentRecords();
   requestConfirmation({
     title: t('signOutTitle'),
     message: recordCount > 0 ? tQueue('signOutWarning', { recordCount }) : t('signOutMessage'),

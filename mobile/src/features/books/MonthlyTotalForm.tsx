@@ -21,7 +21,7 @@ import { type SchemaForm, useSchemaForm } from '../../components/form/useSchemaF
 import { Text } from '../../components/Text';
 import { formatMonth } from '../../i18n/format';
 import { t } from '../../i18n/messages/books';
-import { t as tExpenses } from '../../i18n/messages/expenses';
+import { tCategory } from '../../i18n/messages/expenses';
 import { OptionalAmountField } from '../tax/fields';
 
 type ControlProps = Pick<SchemaForm<typeof monthlyTotalInput>, 'control'>;
@@ -48,7 +48,7 @@ function CategoryGrid({ control, categories }: ControlProps & { categories: Expe
           key={category}
           control={control}
           name={`expenses.${category}`}
-          label={tExpenses(`category.${category}`)}
+          label={tCategory(category)}
           className="w-[45%] grow"
         />
       ))}

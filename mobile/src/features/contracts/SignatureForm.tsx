@@ -24,7 +24,10 @@ interface Props {
 export function SignatureForm({ contractTitle, note, ...formProps }: Props): ReactNode {
   const navigation = useNavigation();
   const form = useSchemaForm(signatureInput, { signatureImage: '', signerName: useAccount()?.displayName });
-  const { field, fieldState } = useController({ control: form.control, name: 'signatureImage' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control: form.control, name: 'signatureImage' });
 
   // From iOS 26 the back swipe starts anywhere on the screen, so a rightward stroke would trigger it.
   useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
@@ -48,7 +51,7 @@ export function SignatureForm({ contractTitle, note, ...formProps }: Props): Rea
           autoComplete="name"
           isRequired
         />
-        <Field label={t('signTitle')} problem={fieldState.error?.message} isRequired>
+        <Field label={t('signTitle')} fieldRef={ref} problem={fieldState.error?.message} isRequired>
           <SignaturePad onChange={field.onChange} />
         </Field>
       </Card>

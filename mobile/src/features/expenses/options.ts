@@ -1,10 +1,10 @@
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '@hakobicho/domain/expenses/categories';
 import { TAX_RATES, type TaxRate, UNTAXED } from '@hakobicho/domain/money';
 import type { Option } from '../../components/Chips';
-import { t } from '../../i18n/messages/expenses';
+import { t, tCategory } from '../../i18n/messages/expenses';
 
 export function getCategoryOptions(): Option<ExpenseCategory>[] {
-  return EXPENSE_CATEGORIES.map((value) => ({ value, label: t(`category.${value}`) }));
+  return EXPENSE_CATEGORIES.map((value) => ({ value, label: tCategory(value) }));
 }
 
 export function getTaxRateOptions(untaxedLabel = t('untaxed')): Option<TaxRate>[] {

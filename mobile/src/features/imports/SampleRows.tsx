@@ -8,7 +8,7 @@ import { Box, Row } from '../../components/Box';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { formatDay } from '../../i18n/format';
-import { t as tExpenses } from '../../i18n/messages/expenses';
+import { tCategory } from '../../i18n/messages/expenses';
 
 interface Summary {
   title: string;
@@ -29,7 +29,7 @@ const SUMMARIZERS: { [Kind in ImportKind]: (record: ImportedRecords[Kind]) => Su
   incomes: ({ payer, workDate, gross }) => ({ title: payer, details: [formatDay(workDate)], amount: gross }),
   expenses: ({ vendor, date, category, amount }) => ({
     title: vendor,
-    details: [formatDay(date), tExpenses(`category.${category}`)],
+    details: [formatDay(date), tCategory(category)],
     amount,
   }),
 };

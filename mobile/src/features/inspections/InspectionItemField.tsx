@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Box, Row } from '../../components/Box';
 import { FieldError } from '../../components/form/Field';
+import { FocusTarget } from '../../components/form/FocusTarget';
 import { TextField } from '../../components/form/TextField';
 import type { SchemaForm } from '../../components/form/useSchemaForm';
 import { Text } from '../../components/Text';
@@ -18,7 +19,10 @@ const CHOICES = [
 type Props = Pick<SchemaForm<typeof inspectionInput>, 'control'> & { itemKey: InspectionKey; index: number };
 
 export function InspectionItemField({ control, itemKey, index }: Props): ReactNode {
-  const { field, fieldState } = useController({ control, name: `items.${index}.ok` });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: `items.${index}.ok` });
   const note = useWatch({ control, name: `items.${index}.note` });
   const { label, criteria } = getItemText(itemKey);
 
@@ -28,7 +32,7 @@ export function InspectionItemField({ control, itemKey, index }: Props): ReactNo
   }
 
   return (
-    <Box className={['gap-2 py-3', index > 0 && 'border-t border-line']}>
+    <FocusTarget fieldRef={ref} className={['gap-2 py-3', index > 0 && 'border-t border-line']}>
       <Row className="gap-2">
         <Box className="flex-1">
           <Text variant="strong">{label}</Text>
@@ -62,6 +66,6 @@ export function InspectionItemField({ control, itemKey, index }: Props): ReactNo
           isRequired={!field.value}
         />
       )}
-    </Box>
+    </FocusTarget>
   );
 }

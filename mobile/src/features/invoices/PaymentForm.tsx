@@ -1,8 +1,9 @@
 import { yen } from '@hakobicho/domain/contract/fields';
-import { type Invoice, invoiceRoutes } from '@hakobicho/domain/contract/invoices';
+import { type Invoice, invoiceRoutes, type PaymentInput } from '@hakobicho/domain/contract/invoices';
 import { getToday } from '@hakobicho/domain/dates';
 import { getAmountDue } from '@hakobicho/domain/invoicing/status';
 import { formatYen } from '@hakobicho/domain/money';
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,10 +15,22 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { YenField } from '../../components/form/YenField';
 import { Notice } from '../../components/Notice';
+import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/invoices';
+import { showToast } from '../../store/toast';
 import { InvoiceOverview } from './InvoiceOverview';
 
+/** Returns false if an earlier attempt had committed `body.id` with other values, which the API then keeps. */
+async function recordPayment(invoiceId: string, body: PaymentInput & { id?: string }): Promise<boolean> {
+  const { payments } = await mutateApi(invoiceRoutes.recordPayment, { params: { id: invoiceId }, body });
+  return payments.some(
+    ({ id, amount, fee, date }) =>
+      id === body.id && amount === body.amount && fee === body.fee && date === body.date,
+  );
+}
+
 export function PaymentForm({ invoice }: { invoice: Invoice }): ReactNode {
+  const navigation = useNavigation();
   const amountDue = getAmountDue(invoice);
   const form = useSchemaForm(invoiceRoutes.recordPayment.body, {
     id: randomUUID(),
@@ -26,11 +39,19 @@ export function PaymentForm({ invoice }: { invoice: Invoice }): ReactNode {
   });
   const { control } = form;
   const excess = (yen.safeParse(useWatch({ control, name: 'amount' })).data ?? 0) - amountDue;
+
+  function closeForm(isSavedAsEntered: boolean): void {
+    if (isSavedAsEntered) showToast(tCommon('saved'));
+    else showToast(t('earlierPaymentSaved'), 'danger');
+    navigation.goBack();
+  }
+
   return (
     <FormScreen
       title={t('recordPayment')}
       form={form}
-      onSubmit={(body) => mutateApi(invoiceRoutes.recordPayment, { params: { id: invoice.id }, body })}
+      onSubmit={(body) => recordPayment(invoice.id, body)}
+      onSuccess={closeForm}
     >
       <Card>
         <FieldRow>

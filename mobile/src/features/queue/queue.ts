@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { callApi } from '../../api/client';
 import { queryClient } from '../../api/queryClient';
 import { OfflineQueue } from '../../services/offlineQueue/OfflineQueue';
-import type { QueueItem } from '../../services/offlineQueue/storage';
+import { getRecordId, type QueueItem } from '../../services/offlineQueue/storage';
 import { useSession } from '../../store/session';
 
 /** Items that the server has but the query cache may not. Lists show them until the refetch ends. */
@@ -23,6 +23,8 @@ export const offlineQueue = new OfflineQueue({
   },
   onSaved: (savedItems) => useSentItems.setState(({ items }) => ({ items: [...items, ...savedItems] })),
 });
+
+export const countUnsentRecords = (): number => new Set(offlineQueue.listUserItems().map(getRecordId)).size;
 
 async function refetchSentRecords(): Promise<void> {
   if (!isCacheStale) return;

@@ -34,6 +34,11 @@ export const t = defineMessages('account', {
     '有料プランの課金は、アカウントを削除しても止まりません。先にプランを解約してください。',
     'Deleting the account does not stop the store’s billing. Cancel your plan first.',
   ],
+  openPlan: ['プランを開く', 'Open Plan'],
+  unsentWarning: [
+    '送信待ちの記録が{{recordCount}}件あります。いま削除すると、送信されずに消えます。',
+    'Records still waiting to be sent: {{recordCount}}. Deleting the account now discards them.',
+  ],
   confirmEmail: ['確認のためメールアドレスを入力', 'Enter your e-mail address to confirm'],
   delete: ['アカウントを完全に削除', 'Delete my account for good'],
   deleted: ['アカウントを削除しました', 'Your account was deleted'],

@@ -1,3 +1,4 @@
+import { CATEGORY_LABELS } from '@hakobicho/domain/expenses/categoryLabels';
 import { defineMessages } from '../defineMessages';
 
 export const t = defineMessages('expenses', {
@@ -40,25 +41,6 @@ export const t = defineMessages('expenses', {
     'この科目は事業の経費にならないため、利益からは引かれません。',
     'This category is not a business expense, so it does not reduce profit.',
   ],
-  'category.fuel': ['燃料費', 'Fuel'],
-  'category.toll': ['高速代', 'Tolls'],
-  'category.parking': ['駐車料金', 'Parking'],
-  'category.travel': ['電車・タクシー・宿泊', 'Travel'],
-  'category.repair': ['整備・修理', 'Repairs'],
-  'category.lease': ['車両リース料', 'Vehicle lease'],
-  'category.garage': ['月極駐車場', 'Garage rent'],
-  'category.insurance': ['自動車保険', 'Vehicle insurance'],
-  'category.vehicle_tax': ['軽自動車税・重量税', 'Vehicle tax'],
-  'category.interest': ['ローンの利息', 'Loan interest'],
-  'category.phone': ['通信費', 'Phone'],
-  'category.supplies': ['消耗品・備品', 'Supplies'],
-  'category.outsourcing': ['外注費', 'Outsourcing'],
-  'category.fees': ['手数料・ロイヤリティ', 'Fees and royalty'],
-  'category.entertainment': ['接待交際費', 'Entertainment'],
-  'category.cargo_insurance': ['貨物保険', 'Cargo insurance'],
-  'category.taxes': ['事業税・印紙など', 'Business taxes'],
-  'category.wages': ['給料', 'Wages'],
-  'category.other': ['その他', 'Other'],
-  'category.social_insurance': ['国保・年金（所得控除）', 'Health insurance and pension'],
-  'category.private': ['経費外（反則金・元本など）', 'Private (fines, principal)'],
 });
+
+export const tCategory = defineMessages('expenseCategories', CATEGORY_LABELS);

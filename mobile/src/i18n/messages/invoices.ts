@@ -84,6 +84,10 @@ export const t = defineMessages('invoices', {
     'The fee becomes an expense and counts as paid.',
   ],
   feeAmount: ['ほかに手数料 {{amount}}', 'Plus a fee of {{amount}}'],
+  earlierPaymentSaved: [
+    '変更前の内容ですでに記録されていました。直すには、入金を取り消して記録し直してください。',
+    'The payment was already saved with your earlier input. To correct it, reverse it and record it again.',
+  ],
   overpayment: ['未入金の額より {{amount}} 多い金額です。', 'This is {{amount}} more than is due.'],
   reverse: ['入金を取り消す', 'Reverse payment'],
   reverseTitle: ['入金を取り消しますか？', 'Reverse this payment?'],

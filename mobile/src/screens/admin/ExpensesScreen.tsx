@@ -15,7 +15,7 @@ import { ExpenseFilterSheet } from '../../features/expenses/ExpenseFilterSheet';
 import { useReceiptCapture } from '../../features/receipts/useReceiptCapture';
 import { formatDay } from '../../i18n/format';
 import { tCommon } from '../../i18n/messages/common';
-import { t } from '../../i18n/messages/expenses';
+import { t, tCategory } from '../../i18n/messages/expenses';
 import { t as tReceipts } from '../../i18n/messages/receipts';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -36,7 +36,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactNo
       renderItem={({ id, vendor, date, category, amount, receiptId }) => (
         <RecordCard
           title={vendor}
-          subtitle={`${formatDay(date)}・${t(`category.${category}`)}`}
+          subtitle={`${formatDay(date)}・${tCategory(category)}`}
           trailing={
             <Row className="gap-1.5">
               {Boolean(receiptId) && <Icon name="image-outline" size={16} />}

@@ -1,5 +1,6 @@
 import { accountRoutes } from '@hakobicho/domain/contract/account';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { callApi } from '../../api/client';
 import { endSession } from '../../api/session';
 import { Button } from '../../components/Button';
@@ -10,17 +11,22 @@ import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { countUnsentRecords, offlineQueue } from '../../features/queue/queue';
 import { t } from '../../i18n/messages/account';
-import { useAccount } from '../../store/session';
+import { useAccount, useMembership } from '../../store/session';
 import { showToast } from '../../store/toast';
+import type { ScreenProps } from '../../types/navigation';
 
-export function DeleteAccountScreen(): ReactNode {
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const account = useAccount();
   const hasPaidPlan = account?.memberships.some(({ role, plan }) => role === 'admin' && plan !== 'free');
+  const isAdmin = useMembership()?.role === 'admin';
+  const planAction = { label: t('openPlan'), onPress: () => navigation.navigate('Plan') };
+  const recordCount = useStore(offlineQueue.store, countUnsentRecords);
   const form = useSchemaForm(accountRoutes.deleteAccount.body, {});
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (body) => {
     await callApi(accountRoutes.deleteAccount, { body });
-    await endSession();
+    await offlineQueue.discardUserItems().finally(endSession);
     showToast(t('deleted'));
   });
   return (
@@ -29,7 +35,10 @@ export function DeleteAccountScreen(): ReactNode {
       footer={<Button label={t('delete')} variant="danger" isLoading={isSubmitting} onPress={submitForm} />}
     >
       <Notice tone="caution" message={t('deleteWarning')} />
-      {hasPaidPlan && <Notice tone="caution" message={t('subscriptionWarning')} />}
+      {hasPaidPlan && (
+        <Notice tone="caution" message={t('subscriptionWarning')} action={isAdmin ? planAction : undefined} />
+      )}
+      {recordCount > 0 && <Notice tone="caution" message={t('unsentWarning', { recordCount })} />}
       <Card className="gap-1">
         <Text variant="strong">{t('deletedHeading')}</Text>
         <Text variant="caption">{t('deletedItems')}</Text>

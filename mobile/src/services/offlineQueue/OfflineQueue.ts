@@ -80,6 +80,10 @@ export class OfflineQueue {
     await this.removeItems(this.listRecordItems(recordId).reverse());
   }
 
+  async discardUserItems(): Promise<void> {
+    await this.removeItems(this.listUserItems());
+  }
+
   /** Sends the signed-in user's items, after any sync that is in progress. Rejects if some are still unsent. */
   syncItems(): Promise<void> {
     const sync = this.latestSync.then(() => this.syncAllBusinesses());

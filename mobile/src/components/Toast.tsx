@@ -5,7 +5,7 @@ import { useToastStore } from '../store/toast';
 import { Box } from './Box';
 import { Notice } from './Notice';
 
-const DURATION_MS = { success: 2500, danger: 6000 };
+const DURATION_MS = { success: 2500, info: 6000, danger: 6000 };
 
 /** Mounted once at the root. Show a message with `showToast`. */
 export function Toast(): ReactNode {

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 interface Toast {
   message: string;
-  tone: 'success' | 'danger';
+  tone: 'success' | 'info' | 'danger';
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));

@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     // Without it, Android may deliver the roll-call reminder late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: '#F3EEFF' },

@@ -75,7 +75,7 @@ try {
     DATABASE_URL,
     SMTP_URL: mail.url,
   };
-  const server = await startServer(environment, createApiStandIns());
+  const server = await startServer(environment, createApiStandIns(), { preloadsModels: true });
   if (!(await findUserByEmail(server.services.db, SAMPLE_EMAILS.owner))) {
     console.log('Loading the sample business…');
     await seedSampleData(server);

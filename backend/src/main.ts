@@ -3,7 +3,7 @@ import { startServer } from './server';
 import { startPeriodicJobs } from './workers/periodicJobs';
 
 try {
-  const { services, port, close } = await startServer(process.env);
+  const { services, port, close } = await startServer(process.env, {}, { preloadsModels: true });
   const stopPeriodicJobs = startPeriodicJobs(services);
   services.log.info(`Listening on ${services.settings.HOST}:${port}`);
 

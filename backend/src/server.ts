@@ -25,6 +25,7 @@ export interface Server {
 export async function startServer(
   environment: Environment,
   overrides: Partial<Services> = {},
+  { preloadsModels = false } = {},
 ): Promise<Server> {
   const settings = readSettings(environment);
   await migrateDatabase(settings.DATABASE_URL);
@@ -52,6 +53,12 @@ export async function startServer(
   };
 
   const app = await buildApp(services);
+  if (preloadsModels) {
+    // Without the engine the API still runs, and receipts fall back to manual entry.
+    await services.receiptRecognizer
+      .loadModels()
+      .catch((error: unknown) => log.warn({ error }, 'Receipt recognition models failed to load'));
+  }
   await app.listen({ port: settings.PORT, host: settings.HOST });
   return {
     services,

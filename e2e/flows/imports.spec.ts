@@ -30,7 +30,7 @@ test('going back from the preview keeps the chosen columns', async ({ app }) => 
   await expect(app.getText('例: 白バン')).toBeVisible();
 });
 
-test('another sheet of a workbook can be chosen', async ({ app }) => {
+async function chooseTwoSheetWorkbook(app) {
   await openImport(app, 'clients');
   const buffer = buildWorkbook({ 東京: [['会社名'], ['さくら物流']], 大阪: [['会社名'], ['なにわ運輸']] });
   await chooseFile(app, 'ファイルを選ぶ', {
@@ -38,6 +38,19 @@ test('another sheet of a workbook can be chosen', async ({ app }) => {
     mimeType: 'application/octet-stream',
     buffer,
   });
+}
+
+test('another sheet of a workbook can be chosen', async ({ app }) => {
+  await chooseTwoSheetWorkbook(app);
+  await app.selectOption('シート', '大阪');
+  await expect(app.getText('例: なにわ運輸')).toBeVisible();
+});
+
+test('the result leads to the sheets that were not imported', async ({ app }) => {
+  await chooseTwoSheetWorkbook(app);
+  await app.pressButton('内容を確認');
+  await app.pressButton('1件を取り込む');
+  await app.pressButton('ほかのシートを選ぶ');
   await app.selectOption('シート', '大阪');
   await expect(app.getText('例: なにわ運輸')).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { addDays } from '../dates';
-import { MONTH_END } from '../invoicing/terms';
+import { day } from '../contract/fields';
+import { addDays, getMonth, getMonthPeriod } from '../dates';
 import { normalizeDay, normalizeText } from '../normalize';
 
 /** The text of a row's mapped cells, by field. A blank cell is undefined. */
@@ -43,6 +43,13 @@ export function cleanDay(cell: string | undefined): string | undefined {
     : normalizeDay(reorderYearLastDate(text));
 }
 
+/** A month such as `2026年1月分` becomes its last day, since monthly income is booked when the month closes. */
+export function cleanDayOrMonth(cell: string | undefined): string | undefined {
+  const monthText = /^(\d{4}[-/]\d\d?|\D{0,2}\d+年\d\d?)(月[分度]?)?$/.exec(normalizeText(cell ?? ''))?.[1];
+  const firstDay = monthText && day.safeParse(`${monthText}/1`).data;
+  return firstDay ? getMonthPeriod(getMonth(firstDay)).to : cleanDay(cell);
+}
+
 /** Names the cause when a cell that failed as a date is a date of an ambiguous kind. */
 export function explainDateProblem(cell: string): string {
   const text = normalizeText(cell);
@@ -63,18 +70,4 @@ export function parseTaxRate(cell: string | undefined): number | string | undefi
   if (!Number.isNaN(rate)) return rate < 1 ? Math.round(rate * 100) : rate;
   if (text.includes('軽')) return 8;
   return /課税|標準|税込|内税/.test(text) ? 10 : cell;
-}
-
-/** Reads the day in `20日`, `月末` or `翌月10日払い`. */
-export function parseDayOfMonth(cell: string | undefined): number | string | undefined {
-  if (!cell) return undefined;
-  return /末|end/i.test(cell) ? MONTH_END : (/(\d+)\D*$/.exec(normalizeText(cell))?.[1] ?? cell);
-}
-
-/** Reads the month in `翌月`, `翌々月末` or `3か月後`. */
-export function parseMonthOffset(cell: string | undefined): number | undefined {
-  const text = normalizeText(cell ?? '');
-  const count = /(\d)[かヶケカヵ]月/.exec(text)?.[1];
-  if (count) return Number(count);
-  return text.includes('当月') ? 0 : text.match(/[翌々]/g)?.length;
 }

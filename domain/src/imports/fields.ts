@@ -34,7 +34,6 @@ export const isMoneyKind = (kind: ImportKind): boolean => kind === 'incomes' || 
 
 export function formatMapping(mapping: ColumnMapping): string {
   return Object.entries(mapping)
-
     .map(([field, column]) => `${field}:${column}`)
     .join();
 }

@@ -20,15 +20,16 @@ const HEADER_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } 
     email: EMAIL,
     closingDay: '締め日 締日 closingday',
     paymentMonths: '支払月 支払い月 入金月 paymentmonths',
-    paymentDay: '支払日 支払い日 入金日 paymentday',
+    paymentDay: '支払日 支払い日 入金日 支払条件 支払い条件 入金条件 回収条件 paymentday',
   },
   drivers: {
     email: EMAIL,
     displayName: '氏名 名前 ドライバー名 運転者 従業員名 ドライバー displayname name driver',
   },
   incomes: {
-    workDate: '稼働日 売上日 取引日 発生日 日付 作業日 配送日 計上日 締め日 締日 年月日 workdate date',
-    payer: '支払元 取引先 得意先 売上先 請求先 荷主 元請 会社名 顧客 相手先 payer client customer',
+    workDate:
+      '稼働日 売上日 取引日 発生日 日付 作業日 配送日 計上日 締め日 締日 年月日 年月 対象月 稼働月 workdate date',
+    payer: '支払元 取引先 得意先 売上先 請求先 荷主 元請 委託元 会社名 顧客 相手先 payer client customer',
     gross: '金額（税込） 税込金額 税込 総額 売上金額 売上高 売上 合計 報酬 金額 収入 gross amount total',
     fee: '手数料 ロイヤリティ fee',
     taxRate: TAX_RATE,
@@ -38,7 +39,7 @@ const HEADER_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } 
   expenses: {
     date: '日付 取引日 利用日 発生日 購入日 支払日 年月日 日時 date',
     vendor: '支払先 支払い先 取引先 店名 店舗 購入先 利用先 利用店 仕入先 相手先 vendor payee supplier',
-    amount: '金額（税込） 税込金額 税込 合計 支払金額 支払額 金額 支出 出金 料金 amount total',
+    amount: '金額（税込） 税込金額 税込 合計 利用金額 支払金額 支払額 金額 支出 出金 料金 amount total',
     category: '科目 勘定科目 費目 カテゴリ 分類 項目 category',
     tax: '消費税 消費税額 税額 tax',
     taxRate: TAX_RATE,
@@ -53,7 +54,7 @@ const QUALIFIER =
 const EXACT_MATCH_SCORE = 100;
 const PARTIAL_MATCH_SCORE = 50;
 
-function toHeaderKey(header: string): string {
+export function toHeaderKey(header: string): string {
   return header
     .normalize('NFKC')
     .toLowerCase()

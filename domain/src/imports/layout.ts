@@ -4,6 +4,7 @@ import { parseNumber } from '../normalize';
 import { normalizePlate } from '../vehicles/plate';
 import { type ColumnMapping, getImportFields, type ImportField, type ImportKind } from './fields';
 import { matchHeaders } from './headers';
+import { joinSplitColumns } from './splitColumns';
 
 /** `rows` holds only the rows that have a value. */
 export interface Sheet {
@@ -15,12 +16,15 @@ export interface Table {
   sheetIndex: number;
   headerRow: number;
   mapping: ColumnMapping;
+  /** Every row of the sheet, with split columns joined and ditto marks resolved. */
+  rows: SheetRow[];
   dataRows: SheetRow[];
 }
 
 const TOTAL_LABEL = /^(\S{0,4}[合小]計|総?計|(grand|sub)?totals?|sum):?$/i;
 const FOOTNOTE = /^(※|#|`|\*|\/\/|注[:：)）]|以上$)/;
-
+const DITTO_MARK = /^(〃|同上|々)$/;
+const ROW_NUMBER_HEADER = /^(no\.?|#|連番|項番)$/i;
 const UNIT = /^([(（[].{0,10}[)）\]]|円|km|-)$/i;
 
 const isEmail = (cell: string): boolean => email.safeParse(cell).success;
@@ -61,6 +65,24 @@ function findHeader(kind: ImportKind, sheet: Sheet): { rowNumber: number; matchC
   };
 }
 
+function resolveDittoMarks(rows: SheetRow[]): SheetRow[] {
+  const resolvedRows: SheetRow[] = [];
+  for (const { rowNumber, cells } of rows) {
+    const previousCells = resolvedRows.at(-1)?.cells ?? [];
+    resolvedRows.push({
+      rowNumber,
+      cells: cells.map((cell, index) => (DITTO_MARK.test(cell) ? (previousCells[index] ?? '') : cell)),
+    });
+  }
+  return resolvedRows;
+}
+
+/** Drops the rows at the end of a form that were numbered in advance and never filled in. */
+function trimUnusedRows(rows: SheetRow[], [firstHeader = '']: string[]): SheetRow[] {
+  if (!ROW_NUMBER_HEADER.test(firstHeader.normalize('NFKC'))) return rows;
+  return rows.slice(0, rows.findLastIndex(({ cells }) => !/^\d+$/.test(cells.join())) + 1);
+}
+
 /** False for totals, a row of units, footnotes and a header that is repeated on every printed page. */
 function isDataRow(row: SheetRow, headerText: string): boolean {
   const [firstCell = '', ...otherCells] = row.cells.filter(Boolean);
@@ -87,12 +109,16 @@ export function locateTable(sheets: Sheet[], query: LayoutQuery): Table | undefi
   const sheetHeaders = sheets.map((sheet) => findHeader(query.kind, sheet));
   const matchCounts = sheetHeaders.map(({ matchCount }) => matchCount);
   const sheetIndex = query.sheetIndex ?? matchCounts.indexOf(Math.max(...matchCounts));
-  const rows = sheets[sheetIndex]?.rows;
-  if (!rows) return undefined;
+  const sheet = sheets[sheetIndex];
+  if (!sheet) return undefined;
 
   const headerRow = query.headerRow ?? sheetHeaders[sheetIndex]?.rowNumber ?? 0;
+  const rows = joinSplitColumns(resolveDittoMarks(sheet.rows), headerRow);
   const headers = rows.find(({ rowNumber }) => rowNumber === headerRow)?.cells ?? [];
   const headerText = headers.join();
-  const dataRows = rows.filter((row) => row.rowNumber > headerRow && isDataRow(row, headerText));
-  return { sheetIndex, headerRow, dataRows, mapping: suggestMapping(query.kind, headers, dataRows) };
+  const dataRows = trimUnusedRows(
+    rows.filter((row) => row.rowNumber > headerRow && isDataRow(row, headerText)),
+    headers,
+  );
+  return { sheetIndex, headerRow, rows, dataRows, mapping: suggestMapping(query.kind, headers, dataRows) };
 }

@@ -7,8 +7,9 @@ import { vehicleRoutes } from '../contract/vehicles';
 import type { Honorific } from '../invoicing/honorific';
 import { parseNumber } from '../normalize';
 import { resolveCategory } from './category';
-import { type Cells, cleanDay, cleanNumber, parseDayOfMonth, parseMonthOffset, parseTaxRate } from './cells';
+import { type Cells, cleanDay, cleanDayOrMonth, cleanNumber, parseTaxRate } from './cells';
 import type { ImportField, ImportKind } from './fields';
+import { parsePaymentTerms } from './paymentTerms';
 
 export interface ImportedRecords {
   vehicles: z.output<typeof vehicleRoutes.update.body>;
@@ -75,9 +76,7 @@ export const ROW_RULES: { [Kind in ImportKind]: RowRule<Kind> } = {
       ...cells,
       name: cells.name?.replace(NAME_SUFFIX, ''),
       honorific: parseHonorific(cells.honorific ?? cells.name?.match(NAME_SUFFIX)?.[1]),
-      closingDay: parseDayOfMonth(cells.closingDay),
-      paymentMonths: parseMonthOffset(cells.paymentMonths ?? cells.paymentDay) ?? cells.paymentMonths,
-      paymentDay: parseDayOfMonth(cells.paymentDay),
+      ...parsePaymentTerms(cells),
     }),
     getKey: ({ name }) => toNameKey(name),
   },
@@ -90,7 +89,7 @@ export const ROW_RULES: { [Kind in ImportKind]: RowRule<Kind> } = {
     schema: incomeInput,
     toInput: (cells) => ({
       ...cells,
-      workDate: cleanDay(cells.workDate),
+      workDate: cleanDayOrMonth(cells.workDate),
       paidDate: cleanDay(cells.paidDate),
       gross: cleanNumber(cells.gross),
       taxRate: parseTaxRate(cells.taxRate),

@@ -12,6 +12,17 @@ export interface CheckedRow<Record> extends SheetRow {
 }
 
 const PLACEHOLDER = /^([-－ー―—−]+|n\/a|null)$/i;
+const NO_VALUE = /^(な[しい]|無し?|不明|未|未定|未確認|未入金)$/;
+/** In other fields such a word is a value: なし as a tax rate is 0%, whereas a blank one is 10%. */
+const NO_VALUE_FIELDS = [
+  'email',
+  'address',
+  'odometerKm',
+  'shakenExpiresOn',
+  'insuranceExpiresOn',
+  'paidDate',
+  'fee',
+];
 const MAX_QUOTED_LENGTH = 40;
 const NUMBER_FIELDS = ['odometerKm', 'gross', 'fee', 'amount', 'tax'];
 
@@ -21,9 +32,13 @@ export function isImportable<Record>(row: CheckedRow<Record>): row is Required<C
   return row.problems.length === 0;
 }
 
+function isBlankCell(field: string, cell: string): boolean {
+  return cell === '' || PLACEHOLDER.test(cell) || (NO_VALUE_FIELDS.includes(field) && NO_VALUE.test(cell));
+}
+
 function readCells({ cells }: SheetRow, mapping: ColumnMapping): Cells<string> {
   const entries = Object.entries(mapping).map(([field, column]) => [field, cells[column] ?? ''] as const);
-  return Object.fromEntries(entries.filter(([, cell]) => cell !== '' && !PLACEHOLDER.test(cell)));
+  return Object.fromEntries(entries.filter(([field, cell]) => !isBlankCell(field, cell)));
 }
 
 /** The import field behind a field of the record's schema. */

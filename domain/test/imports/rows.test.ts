@@ -139,6 +139,73 @@ it('reads payment terms written in words', () => {
   expect(record).toMatchObject({ closingDay: 20, paymentMonths: 2, paymentDay: 31 });
 });
 
+it.each([
+  [{ 支払条件: '20日締め翌月末払い' }, [20, 1, 31]],
+  [{ 支払条件: '月末締め 翌々月１０日払い' }, [31, 2, 10]],
+  [{ 締日: '15日締 当月25日払' }, [15, 0, 25]],
+  [{ 締日: '20日締め', 支払条件: '60日サイト' }, [20, 2, 20]],
+])('reads the payment terms %j', (cells, [closingDay, paymentMonths, paymentDay]) => {
+  const [{ record }] = checkRows(
+    'clients',
+    ['取引先名', ...Object.keys(cells)],
+    ['さくら物流', ...Object.values(cells)],
+  );
+  expect(record).toMatchObject({ closingDay, paymentMonths, paymentDay });
+});
+
+it('does not read a number of days as a day of the month', () => {
+  const [{ problems }] = checkRows('clients', ['取引先名', '支払条件'], ['さくら物流', '14日以内']);
+  expect(problems).toMatchObject([{ field: 'paymentDay', value: '14日以内' }]);
+});
+
+it.each([
+  ['drivers', { 姓: '山田', 名: '太郎', メール: 'taro@example.com' }, { name: '山田 太郎' }],
+  [
+    'clients',
+    { 会社名: 'さくら物流', 住所1: '港区芝1-1', 住所2: '芝ビル3F' },
+    { address: '港区芝1-1 芝ビル3F' },
+  ],
+  [
+    'vehicles',
+    { 地域: '品川', 分類番号: '480', かな: 'り', 一連番号: '1234' },
+    { plate: '品川 480 り 12-34' },
+  ],
+  ['expenses', { 年: '2026', 月: '3', 日: '5', 支払先: 'ENEOS', 金額: '5000' }, { date: '2026-03-05' }],
+])('joins the split columns of %s', (kind, row, expected) => {
+  expect(checkRows(kind, Object.keys(row), Object.values(row))[0].record).toMatchObject(expected);
+});
+
+it('reads a ditto mark as the cell above', () => {
+  const rows = checkRows(
+    'expenses',
+    ['日付', '支払先', '金額'],
+    ['2026/1/5', 'タイムズ', '600'],
+    ['〃', '同上', '800'],
+  );
+  expect(rows[1].record).toMatchObject({ date: '2026-01-05', vendor: 'タイムズ' });
+});
+
+it('ignores numbered but unused rows at the end', () => {
+  const table = locateInRows('clients', ['No.', '取引先名'], ['1', 'さくら物流'], ['2'], ['3']);
+  expect(table.dataRows).toHaveLength(1);
+});
+
+describe('an income row', () => {
+  it.each(['2026年2月', '2026/2', '令和8年2月分'])('dated %s falls on the last day of the month', (month) => {
+    const [{ record }] = checkRows('incomes', ['年月', '委託元', '売上'], [month, 'さくら物流', '450000']);
+    expect(record.workDate).toBe('2026-02-28');
+  });
+
+  it('marked 未入金 is unpaid', () => {
+    const [{ record }] = checkRows(
+      'incomes',
+      ['日付', '元請', '売上', '入金日'],
+      ['2026/2/3', 'さくら物流', '18000', '未入金'],
+    );
+    expect(record.paidDate).toBeNull();
+  });
+});
+
 it('reports a company that repeats under its abbreviation', () => {
   const rows = checkRows('clients', ['取引先名'], ['株式会社さくら物流'], ['㈱ さくら物流']);
   expect(rows[1].problems).toMatchObject([{ problem: 'import_repeated:2' }]);

@@ -80,13 +80,11 @@ export async function inspectFile(
   file: Uint8Array,
   query: LayoutQuery,
 ): Promise<ImportLayout> {
-  const { sheets, dataRows, ...layout } = await readTable(context, file, query);
-  const firstRows = (sheets[layout.sheetIndex]?.rows ?? [])
-    .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map(({ rowNumber, cells }) => ({
-      rowNumber,
-      cells: cells.map((cell) => cell.slice(0, MAX_SAMPLE_LENGTH)),
-    }));
+  const { sheets, rows, dataRows, ...layout } = await readTable(context, file, query);
+  const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ rowNumber, cells }) => ({
+    rowNumber,
+    cells: cells.map((cell) => cell.slice(0, MAX_SAMPLE_LENGTH)),
+  }));
   return { ...layout, firstRows, sheetNames: sheets.map(({ name }) => name), rowCount: dataRows.length };
 }
 

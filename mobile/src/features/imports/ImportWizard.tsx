@@ -11,7 +11,7 @@ type WizardState =
   | { step: 'file' }
   | { step: 'columns'; source: InspectedFile }
   | { step: 'review'; preview: Preview }
-  | { step: 'result'; report: ImportReport };
+  | { step: 'result'; source: InspectedFile; report: ImportReport };
 
 const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
@@ -47,10 +47,17 @@ export function ImportWizard({ kind }: { kind: ImportKind }): ReactNode {
         <PreviewStep
           preview={state.preview}
           onPreviewed={showPreview}
-          onImported={(report) => setState({ step: 'result', report })}
+          onImported={(report) => setState({ step: 'result', source: state.preview.source, report })}
         />
       );
     case 'result':
-      return <ResultStep kind={kind} report={state.report} onRestart={() => setState({ step: 'file' })} />;
+      return (
+        <ResultStep
+          source={state.source}
+          report={state.report}
+          onChooseSheet={() => showColumns(state.source)}
+          onRestart={() => setState({ step: 'file' })}
+        />
+      );
   }
 }

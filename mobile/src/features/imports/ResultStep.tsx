@@ -1,5 +1,4 @@
 import type { ImportReport } from '@hakobicho/domain/contract/imports/imports';
-import type { ImportKind } from '@hakobicho/domain/imports/fields';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -7,16 +6,18 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n/messages/imports';
 import { FailedRowList } from './FailedRowList';
+import type { InspectedFile } from './FileStep';
 import { getImportTitle, LIST_SCREENS } from './kinds';
 import { ReportCounts } from './ReportCounts';
 
 interface Props {
-  kind: ImportKind;
+  source: InspectedFile;
   report: ImportReport;
+  onChooseSheet: () => void;
   onRestart: () => void;
 }
 
-export function ResultStep({ kind, report, onRestart }: Props): ReactNode {
+export function ResultStep({ source: { kind, layout }, report, onChooseSheet, onRestart }: Props): ReactNode {
   const navigation = useNavigation();
   const { failedRows, unsentMailCount } = report;
   const footer = (
@@ -32,6 +33,13 @@ export function ResultStep({ kind, report, onRestart }: Props): ReactNode {
     <Screen title={getImportTitle(kind)} isScrollable={false} footer={footer}>
       <FailedRowList kind={kind} title={t('skipped')} rows={failedRows}>
         <Notice tone="success" message={t(failedRows.length > 0 ? 'doneWithErrors' : 'done')} />
+        {layout.sheetNames.length > 1 && (
+          <Notice
+            tone="info"
+            message={t('importedSheet', { sheetName: layout.sheetNames[layout.sheetIndex] ?? '' })}
+            action={{ label: t('chooseSheet'), onPress: onChooseSheet }}
+          />
+        )}
         {unsentMailCount > 0 && (
           <Notice tone="caution" message={t('unsentMails', { itemCount: unsentMailCount })} />
         )}

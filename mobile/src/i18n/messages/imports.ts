@@ -77,6 +77,11 @@ export const t = defineMessages('imports', {
     '招待メールを{{itemCount}}件送れませんでした。ドライバーの一覧から再送できます。',
     'Invitations that could not be mailed: {{itemCount}}. Resend them from the driver list.',
   ],
+  importedSheet: [
+    '今回取り込んだのはシート「{{sheetName}}」だけです。',
+    'Only the sheet “{{sheetName}}” was imported this time.',
+  ],
+  chooseSheet: ['ほかのシートを選ぶ', 'Choose another sheet'],
   openList: ['一覧を見る', 'See the list'],
   importAnother: ['別のファイルを取り込む', 'Import another file'],
   'field.plate': ['ナンバー', 'Plate'],

@@ -11,6 +11,9 @@ it.each([
   ['京都市中京区', '京都府'],
   ['横浜市内', '神奈川県'],
   ['品川区', undefined],
+  ['福島区・此花区', undefined],
+  ['石川町駅周辺', undefined],
+  ['東京23区', '東京都'],
 ])('detects the prefecture of %s as %s', (address, expected) => {
   expect(detectPrefecture(address)).toBe(expected);
 });

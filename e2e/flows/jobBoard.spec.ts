@@ -1,5 +1,6 @@
 import { applyToJob, postJob } from '@hakobicho/backend/test/support/jobs';
 import { createOwner } from '@hakobicho/dev/actors';
+import { pageQuery } from '@hakobicho/domain/contract/records';
 import { expect, test } from '../support/fixtures';
 
 test('a job is posted, applied for and accepted, and leads to a contract', async ({
@@ -88,4 +89,28 @@ test('closing a post rejects its pending applicant', async ({ app, server }) => 
   await app.pressButton('募集を終了');
   await app.confirmDialog('募集を終了');
   await expect(app.getText('見送り')).toBeVisible();
+});
+
+test('scrolling a post loads its next page of applicants', async ({ app, page, server }) => {
+  const poster = await createOwner(server);
+  const job = await postJob(poster);
+  const pageSize = pageQuery.parse({}).limit;
+  const applicants = await Promise.all(Array.from({ length: pageSize }, () => createOwner(server)));
+  await Promise.all(applicants.map((applicant) => applyToJob(applicant, job)));
+  await applyToJob(await createOwner(server), job, { message: '最後の応募です' });
+  await app.openAs(poster, `/jobs/${job.id}`);
+  await app.getText('応募者').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await app.getText('最後の応募です').count()).toBe(1);
+  }).toPass();
+});
+
+test("a ward named like another prefecture keeps the poster's prefecture", async ({ app, server }) => {
+  const poster = await createOwner(server, { business: { address: '大阪府大阪市北区梅田1-2-3' } });
+  await app.openAs(poster, '/job-editor');
+  await app.getField('エリア').pressSequentially('福島区');
+  await app.getField('報酬（税込）').fill('18000');
+  await app.pressButton('掲載する');
+  await expect(app.getText('大阪府 福島区')).toBeVisible();
 });

@@ -26,11 +26,16 @@ const CITY_PREFECTURES: Record<string, Prefecture> = {
   北九州: '福岡県',
 };
 
+/** Follows a name that only resembles a prefecture's, as in 福島区 (Osaka) or 石川町 (Yokohama). */
+const DISTRICT_SUFFIX = /^[区町村]/;
+
 /** The prefecture that `address` starts with, as in `〒140-0002 東京都品川区`, `大阪市北区` or `横浜市内`. */
 export function detectPrefecture(address: string): Prefecture | undefined {
   const locality = normalizeText(address).replace(/^[〒\d\s-]+/, '');
+  const startsWithName = (name: string): boolean =>
+    locality.startsWith(name) && !DISTRICT_SUFFIX.test(locality.slice(name.length));
   return (
-    PREFECTURES.find((name) => locality.startsWith(name.slice(0, -1))) ??
+    PREFECTURES.find((name) => startsWithName(name.slice(0, -1))) ??
     Object.entries(CITY_PREFECTURES).find(([city]) => locality.startsWith(city))?.[1]
   );
 }

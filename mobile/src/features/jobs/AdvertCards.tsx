@@ -3,7 +3,7 @@ import { getJstDay, getYear, getToday } from '@hakobicho/domain/dates';
 import { formatJobArea } from '@hakobicho/domain/jobs/prefectures';
 import type { ReactNode } from 'react';
 import { Box, Row } from '../../components/Box';
-import { Card, Section } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { DetailRows } from '../../components/DetailRows';
 import { Text } from '../../components/Text';
 import { formatDay, formatShortDay } from '../../i18n/format';
@@ -40,13 +40,7 @@ export function AdvertCard({ job }: { job: JobDetail }): ReactNode {
   );
 }
 
-export function PosterSection({ job }: { job: JobDetail }): ReactNode {
+export function PosterRows({ job }: { job: JobDetail }): ReactNode {
   const fields = ['posterName', 'posterAddress', 'posterContact'] as const;
-  return (
-    <Section title={t('poster')}>
-      <Card>
-        <DetailRows rows={fields.map((field) => ({ label: t(field), value: job[field] }))} />
-      </Card>
-    </Section>
-  );
+  return <DetailRows rows={fields.map((field) => ({ label: t(field), value: job[field] }))} />;
 }

@@ -8,7 +8,7 @@ import {
 } from '@hakobicho/domain/contract/jobs/jobs';
 import { addDays, getToday } from '@hakobicho/domain/dates';
 import { detectPrefecture } from '@hakobicho/domain/jobs/prefectures';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Card, Section } from '../../components/Card';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/Field';
@@ -51,13 +51,15 @@ function buildInitialValues({ business, job, isCopy }: Props, email: string | un
 
 export function JobForm(props: Props): ReactNode {
   const jobId = props.isCopy ? undefined : props.job?.id;
-  const form = useSchemaForm(jobInput, buildInitialValues(props, useAccount()?.email));
+  const initialValues = buildInitialValues(props, useAccount()?.email);
+  const form = useSchemaForm(jobInput, initialValues);
   const { saveRecord } = useRecordEditor(jobRoutes, jobId);
   const { control } = form;
+  const [isPrefectureSelected, setIsPrefectureSelected] = useState(false);
 
   function selectDetectedPrefecture(area: string): void {
-    const prefecture = detectPrefecture(area);
-    if (prefecture && !form.getFieldState('prefecture').isDirty) form.setValue('prefecture', prefecture);
+    if (isPrefectureSelected) return;
+    form.setValue('prefecture', detectPrefecture(area) ?? initialValues.prefecture ?? null);
   }
 
   return (
@@ -83,6 +85,7 @@ export function JobForm(props: Props): ReactNode {
             name="prefecture"
             label={t('prefecture')}
             options={getPrefectureOptions()}
+            onSelect={() => setIsPrefectureSelected(true)}
             className="flex-1"
           />
           <DateField control={control} name="date" label={t('date')} isRequired className="flex-1" />

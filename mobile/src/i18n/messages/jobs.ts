@@ -24,12 +24,9 @@ export const t = defineMessages('jobBoard', {
     'Jobs you apply for, and their results, appear here.',
   ],
   browse: ['案件を探す', 'Browse jobs'],
-  awaitingApplicants: [
-    '応募はまだありません。届くとお知らせします。',
-    'No applications yet. You are notified when one arrives.',
-  ],
-  noApplicants: ['応募はありませんでした。', 'There were no applications.'],
-  moreApplicants: ['さらに表示', 'Show more'],
+  awaitingApplicantsHint: ['応募が届くとお知らせします。', 'You are notified when one arrives.'],
+  noApplicants: ['応募はありませんでした', 'There were no applications'],
+  noApplicantsHint: ['この募集は終了しています。', 'This post is closed.'],
 
   prefecture: ['都道府県', 'Prefecture'],
   area: ['エリア', 'Area'],
@@ -61,6 +58,7 @@ export const t = defineMessages('jobBoard', {
     'Give the hours, the cargo, the volume and who pays expenses.',
   ],
   poster: ['募集者', 'Posted by'],
+  posterDetails: ['募集に載せた名称・連絡先', 'Your details on the advert'],
   posterNote: [
     'フリーランス法により、募集には名称・住所・連絡先の表示が必要です。募集中は、ほかの事業者に公開されます。',
     'The Freelance Act requires an advert to show a name, an address and a contact. Other operators see them while the job is open.',
@@ -69,8 +67,8 @@ export const t = defineMessages('jobBoard', {
   posterAddress: ['住所', 'Address'],
   posterContact: ['連絡先', 'Contact'],
   addressMissing: [
-    '募集に住所がありません。法令上、表示が必要です。',
-    'This advert has no address, which the law requires.',
+    '募集に住所がありません。法令上、表示が必要です。募集を編集して入力してください。',
+    'This advert has no address, which the law requires. Edit the post to add one.',
   ],
   postedOn: ['掲載日', 'Posted on'],
   rules: [
@@ -88,8 +86,8 @@ export const t = defineMessages('jobBoard', {
     'Pending applicants are turned down and notified.',
   ],
   deleteMessage: [
-    '募集を一覧から削除します。選考中の応募は見送りになります。',
-    'The post leaves your list, and pending applicants are turned down.',
+    '募集と応募者の一覧を見られなくなります。元に戻せません。',
+    'You will no longer see the post or its applicants. This cannot be undone.',
   ],
   takenDownNote: [
     '掲載ルールに反するため、運営がこの募集の掲載を停止しました。',

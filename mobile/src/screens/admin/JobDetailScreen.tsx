@@ -5,10 +5,8 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { QueryScreen } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { AdvertCard } from '../../features/jobs/AdvertCards';
-import { MatchCard } from '../../features/jobs/MatchCard';
-import { OwnJobSections } from '../../features/jobs/OwnJobSections';
-import { SeekerJobSections } from '../../features/jobs/SeekerJobSections';
+import { OwnJobView } from '../../features/jobs/OwnJobView';
+import { SeekerJobView } from '../../features/jobs/SeekerJobView';
 import { t } from '../../i18n/messages/jobs';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -43,13 +41,12 @@ export function JobDetailScreen({ navigation, route: { params } }: ScreenProps<'
         <Screen
           key={job.id}
           title={t('job')}
+          isScrollable={!job.isOwn}
           isRefreshable
           headerRight={job.isOwn && job.status === 'open' && editButton}
           footer={renderMainAction(job)}
         >
-          {job.contact && <MatchCard contact={job.contact} />}
-          <AdvertCard job={job} />
-          {job.isOwn ? <OwnJobSections job={job} /> : <SeekerJobSections job={job} />}
+          {job.isOwn ? <OwnJobView job={job} /> : <SeekerJobView job={job} />}
         </Screen>
       )}
     </QueryScreen>

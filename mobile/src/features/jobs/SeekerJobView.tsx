@@ -5,15 +5,16 @@ import type { ReactNode } from 'react';
 import { mutateApi } from '../../api/mutations';
 import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { Button } from '../../components/Button';
-import { Section } from '../../components/Card';
+import { Card, Section } from '../../components/Card';
 import { MenuGroup } from '../../components/MenuGroup';
 import { t } from '../../i18n/messages/jobs';
-import { PosterSection } from './AdvertCards';
+import { AdvertCard, PosterRows } from './AdvertCards';
 import { ApplicationCard } from './ApplicationCard';
+import { MatchCard } from './MatchCard';
 import { useBlockConfirmation } from './useBlockConfirmation';
 
-/** What any business but the poster sees below the advert. */
-export function SeekerJobSections({ job }: { job: JobDetail }): ReactNode {
+/** The view of `job` for any business but its poster. */
+export function SeekerJobView({ job }: { job: JobDetail }): ReactNode {
   const navigation = useNavigation();
   const params = { id: job.id };
   const confirmBlock = useBlockConfirmation(job.posterName, { jobId: job.id }, navigation.goBack);
@@ -24,6 +25,8 @@ export function SeekerJobSections({ job }: { job: JobDetail }): ReactNode {
 
   return (
     <>
+      {job.contact && <MatchCard contact={job.contact} />}
+      <AdvertCard job={job} />
       {job.application && (
         <Section title={t('ownApplication')}>
           <ApplicationCard application={job.application}>
@@ -33,7 +36,11 @@ export function SeekerJobSections({ job }: { job: JobDetail }): ReactNode {
           </ApplicationCard>
         </Section>
       )}
-      <PosterSection job={job} />
+      <Section title={t('poster')}>
+        <Card>
+          <PosterRows job={job} />
+        </Card>
+      </Section>
       <MenuGroup
         rows={[
           {

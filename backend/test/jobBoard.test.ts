@@ -45,6 +45,17 @@ describe('posting', () => {
     await expect(postJob(poster, { description: '白ﾅﾝﾊﾞｰ ＯＫ' })).rejects.toThrow('job_prohibited_phrase');
   });
 
+  it('accepts adjacent words that spell a prohibited phrase', async () => {
+    const description = '8時に倉庫で荷受け\n子供服を20店舗へ配送';
+    expect(await postJob(poster, { description })).toMatchObject({ description });
+  });
+
+  it('is a 404 for its poster once deleted', async () => {
+    const job = await postJob(poster);
+    await poster.call(jobRoutes.remove, { params: { id: job.id } });
+    await expect(getJobDetail(poster, job)).rejects.toThrow('not_found');
+  });
+
   it('ignores a repeated id', async () => {
     const job = await postJob(poster, { id: randomUUID() });
     expect(await postJob(poster, { id: job.id, pay: 1 })).toEqual(job);

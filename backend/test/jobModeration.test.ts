@@ -4,10 +4,13 @@ import { createOwner } from '@hakobicho/dev/actors';
 import { applicationRoutes } from '@hakobicho/domain/contract/jobs/applications';
 import { jobRoutes } from '@hakobicho/domain/contract/jobs/jobs';
 import { moderationRoutes } from '@hakobicho/domain/contract/jobs/moderation';
+import { notificationRoutes } from '@hakobicho/domain/contract/notifications/notifications';
 import { describe, expect, it } from 'vitest';
 import { resolveBackendPath } from '../src/core/paths';
+import { takeDownJob } from '../src/services/jobs/moderation';
 import {
   applyToJob,
+  buildDecisionRequest,
   getJobDetail,
   JOB_INPUT,
   listBoardIds,
@@ -111,4 +114,13 @@ describe('the take-down command', async () => {
     const error = await poster.callForError(jobRoutes.update, { params: { id: job.id }, body: JOB_INPUT });
     expect(error.code).toBe('job_not_open');
   });
+});
+
+it('notifies the accepted applicant when a filled job is taken down', async () => {
+  const applicant = await createOwner(server);
+  const application = await applyToJob(applicant, await postJob(poster));
+  await poster.call(applicationRoutes.accept, buildDecisionRequest(application));
+  await takeDownJob(server.services.db, application.jobId, new Date());
+  const { items } = await applicant.call(notificationRoutes.list);
+  expect(items.map(({ type }) => type)).toContain('job_taken_down');
 });

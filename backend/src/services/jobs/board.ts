@@ -9,7 +9,7 @@ import { findJob } from '../../repositories/jobs';
 import { applyExpiry } from './state';
 
 async function isVisible(context: BusinessContext, job: JobRow, hasApplied: boolean): Promise<boolean> {
-  if (job.posterBusinessId === context.businessId) return true;
+  if (job.posterBusinessId === context.businessId) return job.deletedAt === null;
   if (job.takenDownAt) return false;
   return hasApplied || (job.status === 'open' && !(await isBlocked(context, job.posterBusinessId)));
 }

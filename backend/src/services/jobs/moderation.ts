@@ -90,7 +90,14 @@ export function takeDownJob(outerDb: Db, jobId: string, now: Date): Promise<JobR
   return withJobLock({ db: outerDb }, jobId, async ({ db }, before) => {
     if (before.takenDownAt) return before;
     const job = await updateJob(db, jobId, { takenDownAt: now.toISOString() });
-    await notifyInBulk(db, [buildJobNotification('job_taken_down', job, job.posterBusinessId)]);
+    const accepted = await findApplication(db, job, 'status', 'accepted');
+    const businessIds = accepted
+      ? [job.posterBusinessId, accepted.applicantBusinessId]
+      : [job.posterBusinessId];
+    await notifyInBulk(
+      db,
+      businessIds.map((businessId) => buildJobNotification('job_taken_down', job, businessId)),
+    );
     return closeLockedJob(db, job);
   });
 }

@@ -11,7 +11,7 @@ const TITLES = {
   job_rejected: { ja: '応募は見送りになりました', en: 'Your application was not accepted' },
   job_changed: { ja: '応募した案件の内容が変わりました', en: 'A job you applied for has changed' },
   job_closed: { ja: '応募した案件の募集が終了しました', en: 'A job you applied for has closed' },
-  job_taken_down: { ja: '運営が案件の掲載を停止しました', en: 'Your post was taken down' },
+  job_taken_down: { ja: '運営が案件の掲載を停止しました', en: 'A job post was taken down' },
 } satisfies Record<string, LocalizedText>;
 
 export type JobNotificationType = keyof typeof TITLES;

@@ -117,6 +117,12 @@ describe('after the code is entered', () => {
     });
   });
 
+  it('submitting the used code again opens the contract', async () => {
+    const link = await createVerifiedLink();
+    const code = server.mail.getLatestCode(link.contract.counterpartyEmail);
+    expect((await submitForm(link, 'verify', { code })).status).toBe(303);
+  });
+
   it('an empty signature is refused', async () => {
     const response = await submitForm(await createVerifiedLink(), 'sign', {
       ...SIGN_FORM,

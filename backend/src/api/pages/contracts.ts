@@ -43,6 +43,8 @@ const FORM_ACTIONS: Record<string, FormAction> = {
   verify: {
     buildPage: buildCodePage,
     async submit(visit, reply) {
+      // A code works once, and going back in the browser submits it again.
+      if (visit.isVerified) return;
       const sessionToken = await startSignerSession(
         visit.context,
         visit.contract,

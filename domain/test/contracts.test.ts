@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { replaceClause, splitClauses } from '../src/contracts/clauses';
 import { buildContractDocument } from '../src/contracts/contractDocument';
 import { buildKeyTerms, formatContractText } from '../src/contracts/keyTerms';
-import { buildNewDraft, buildRoleTerms } from '../src/contracts/newDraft';
+import { buildFeeTerms, buildNewDraft, buildRoleTerms } from '../src/contracts/newDraft';
 import { TEMPLATE_BODIES } from '../src/contracts/templates/bodies';
 import { exceedsPaymentLimit, listMissingTerms } from '../src/contracts/terms';
 import { signatureImage } from '../src/documents/signature';
@@ -72,6 +72,22 @@ describe('the key terms', () => {
   });
 });
 
+describe('buildFeeTerms', () => {
+  const rates = [
+    { from: null, billRate: 190, payRate: 0 },
+    { from: '2027-04-01', billRate: 200, payRate: 170 },
+  ];
+
+  it.each([
+    ['first', '2027-04-01', 170],
+    ['second', '2027-04-01', 200],
+    ['second', '2027-03-31', 190],
+    ['first', '2027-03-31', null],
+  ])('for senderRole %s and startDate %s returns a fee of %s', (senderRole, startDate, expected) => {
+    expect(buildFeeTerms({ unit: 'parcel', rates }, senderRole, startDate).fee).toBe(expected);
+  });
+});
+
 describe('listMissingTerms', () => {
   it('lists the blank required terms', () => {
     expect(listMissingTerms(createDraft('services'))).toEqual(['location', 'fee']);
@@ -105,6 +121,20 @@ describe('clauses', () => {
   it('do not start at a sentence that cites an article', () => {
     expect(splitClauses('第１条　目的\n第2条の規定による。')).toEqual([
       { heading: '第１条　目的', text: '第2条の規定による。' },
+    ]);
+  });
+
+  it('start at a caption on the line above the article number', () => {
+    expect(splitClauses('（目的）\n第1条　甲は委託する。\n\n（報酬）\n第2条　甲は支払う。')).toEqual([
+      { heading: '（目的）', text: '第1条　甲は委託する。' },
+      { heading: '（報酬）', text: '第2条　甲は支払う。' },
+    ]);
+  });
+
+  it('start at an article number in kanji', () => {
+    expect(splitClauses('前文\n第十二条（報酬）\n甲は支払う。')).toEqual([
+      { heading: '', text: '前文' },
+      { heading: '第十二条（報酬）', text: '甲は支払う。' },
     ]);
   });
 

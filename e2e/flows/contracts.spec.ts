@@ -1,7 +1,9 @@
 import { createDraftContract, sendContractTo } from '@hakobicho/backend/test/support/contracts';
 import { createClient } from '@hakobicho/backend/test/support/invoices';
+import { createCarrier } from '@hakobicho/backend/test/support/monthEnd';
 import { extractPdfText } from '@hakobicho/backend/test/support/pdf';
 import { createDriver, createOwner, createUser } from '@hakobicho/dev/actors';
+import { payeeRoutes } from '@hakobicho/domain/contract/monthEnd/payees';
 import { expect, test } from '../support/fixtures';
 import { drawSignature } from '../support/signaturePad';
 
@@ -63,6 +65,26 @@ test("choosing a client fills in the client's payment terms", async ({ app, serv
   await app.selectOption('ドライバー・取引先から入力', name);
   await app.pressButton('保存して確認');
   await expect(app.getText('毎月20日締め、翌月末日払い')).toBeVisible();
+});
+
+test("choosing a driver fills in the driver's payment terms", async ({ app, server }) => {
+  const { owner, driver } = await createCarrier(server);
+  const body = { closingDay: 20, paymentMonths: 1, paymentDay: 10 };
+  await owner.call(payeeRoutes.setTerms, { params: { userId: driver.user.id }, body });
+  await app.openAs(owner, '/contract-editor?template=services');
+  await app.selectOption('ドライバー・取引先から入力', driver.user.displayName);
+  await expect(app.getText('20日')).toBeVisible();
+  await app.pressButton('保存して確認');
+  await expect(app.getText('毎月20日締め、翌月10日払い')).toBeVisible();
+});
+
+test('choosing an assignment fills in its pay rate before tax', async ({ app, server }) => {
+  const { owner, assignment } = await createCarrier(server);
+  await app.openAs(owner, '/contract-editor?template=services');
+  await app.selectOption('案件の単価から入力', assignment.name);
+  await app.getField('相手のメールアドレス').fill('driver@example.com');
+  await app.pressButton('保存して確認');
+  await expect(app.getText('1個あたり160円（税別）')).toBeVisible();
 });
 
 test('an edited clause survives a change of terms', async ({ app, server }) => {

@@ -1,8 +1,10 @@
 import type { BusinessInput } from '../contract/businesses';
 import type { ContractInput } from '../contract/contracts/contracts';
 import type { BusinessContact, JobDetail } from '../contract/jobs/board';
+import type { Assignment } from '../contract/monthEnd/assignments';
 import type { Day } from '../dates';
 import { formatJobArea } from '../jobs/prefectures';
+import { findRate } from '../monthEnd/rates';
 import {
   type ContractTemplate,
   contractTerms,
@@ -45,6 +47,22 @@ export function buildRoleTerms(
   return {
     paymentMethod: isSenderPaid && sender.bankInfo ? `${transfer}\n${sender.bankInfo}` : transfer,
     harassmentContact: isClient ? `${sender.name}（${sender.phone || sender.email}）` : '',
+  };
+}
+
+/** The rate of `assignment` on `startDate`: the pay rate when the sender is 甲, and the bill rate when it is 乙. */
+export function buildFeeTerms(
+  assignment: Pick<Assignment, 'unit' | 'rates'>,
+  senderRole: PartyRole,
+  startDate: Day,
+): Pick<ContractTerms, 'fee' | 'feeUnit' | 'isTaxIncluded'> {
+  const rate = findRate(assignment.rates, startDate);
+  const fee = senderRole === 'first' ? rate?.payRate : rate?.billRate;
+  // A rate of 0 means that none was entered.
+  return {
+    fee: fee || null,
+    feeUnit: assignment.unit === 'run' ? 'job' : assignment.unit,
+    isTaxIncluded: false,
   };
 }
 

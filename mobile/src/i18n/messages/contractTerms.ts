@@ -37,6 +37,7 @@ export const t = defineMessages('contractTerms', {
   isAutoRenewed: ['終了日のあと自動で更新する', 'Renew automatically at the end'],
 
   paymentSection: ['金額と支払い', 'Price and payment'],
+  chooseRate: ['案件の単価から入力', "Fill in from an assignment's rate"],
   'services.fee': ['報酬', 'Pay'],
   'transport.fee': ['運賃', 'Freight charge'],
   'vehicle_lease.fee': ['貸与料', 'Rent'],

@@ -1,5 +1,9 @@
-import { driverRoutes } from '@hakobicho/domain/contract/team/drivers';
+import { payeeRoutes } from '@hakobicho/domain/contract/monthEnd/payees';
+import { type Driver, driverRoutes } from '@hakobicho/domain/contract/team/drivers';
+import type { Terms } from '@hakobicho/domain/invoicing/terms';
 import type { ReactNode } from 'react';
+import { callApi } from '../../../api/client';
+import { useAction } from '../../../api/mutations';
 import { useApiQuery } from '../../../api/queries';
 import { Card, Section } from '../../../components/Card';
 import { TextField } from '../../../components/form/TextField';
@@ -19,20 +23,31 @@ export function CounterpartyFields({ form }: Pick<TermFieldsProps, 'form'>): Rea
     setValue('counterpartyAddress', address, PREFILL_OPTIONS);
   }
 
+  function fillPaymentTerms(terms: Terms): void {
+    for (const name of ['closingDay', 'paymentMonths', 'paymentDay'] as const)
+      setValue(`terms.${name}`, terms[name]);
+  }
+
+  const driverPrefill = useAction(async ({ userId, displayName, email }: Driver) => {
+    fillCounterparty(displayName, email, '');
+    const terms = await callApi(payeeRoutes.terms, { params: { userId } });
+    // Another counterparty may have been selected while the request was in flight.
+    if (form.getValues('counterpartyEmail') === email) fillPaymentTerms(terms);
+  });
+
   const driverSources = drivers
     .filter(({ status }) => status === 'active')
-    .map(({ userId, displayName, email }): PrefillSource => ({
-      id: userId,
-      label: displayName,
-      fillFields: () => fillCounterparty(displayName, email, ''),
+    .map((driver): PrefillSource => ({
+      id: driver.userId,
+      label: driver.displayName,
+      fillFields: () => driverPrefill.mutate(driver),
     }));
   const clientSources = clients.map((client): PrefillSource => ({
     id: client.id,
     label: client.name,
     fillFields() {
       fillCounterparty(client.name, client.email ?? '', client.address);
-      for (const name of ['closingDay', 'paymentMonths', 'paymentDay'] as const)
-        setValue(`terms.${name}`, client[name]);
+      fillPaymentTerms(client);
     },
   }));
 

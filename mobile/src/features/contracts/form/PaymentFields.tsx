@@ -11,6 +11,7 @@ import { Notice } from '../../../components/Notice';
 import { t } from '../../../i18n/messages/contractTerms';
 import { TermsFields } from '../../clients/TermsFields';
 import { getPayUnitOptions } from '../../jobs/options';
+import { RatePrefillSelect } from './RatePrefillSelect';
 import { getTermLabel, type TermFieldsProps, TermTextFields } from './TermTextFields';
 
 function DueDateFields({ form, template }: TermFieldsProps): ReactNode {
@@ -43,6 +44,7 @@ export function PaymentFields(props: TermFieldsProps): ReactNode {
   return (
     <Section title={t('paymentSection')}>
       <Card>
+        {template !== 'vehicle_lease' && <RatePrefillSelect form={props.form} />}
         <FieldRow>
           <YenField
             control={control}

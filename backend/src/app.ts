@@ -15,6 +15,7 @@ import type { Services } from './core/context';
 import { createNotFoundError } from './core/errors';
 import { createAuthorizer } from './middlewares/access';
 import { createErrorHandler } from './middlewares/errors';
+import { limitJsonValueCount } from './middlewares/jsonBody';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
@@ -27,6 +28,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     frameworkErrors: handleError,
     return503OnClosing: false,
   });
+  limitJsonValueCount(app);
   app.setValidatorCompiler(validatorCompiler);
   // Parsing strips the fields that the contract does not name.
   app.setSerializerCompiler<ZodType>(

@@ -18,6 +18,18 @@ describe('limits', () => {
     expect(error).toMatchObject({ status: 413, code: 'too_large' });
   });
 
+  it('rejects a small body with too many JSON values with 413', async () => {
+    const owner = await createOwner(server);
+    const error = await owner.callForError(businessRoutes.update, { body: { name: Array(20_000).fill(0) } });
+    expect(error).toMatchObject({ status: 413, code: 'too_large' });
+  });
+
+  it('does not count commas inside a string as JSON values', async () => {
+    const owner = await createOwner(server);
+    const body = { name: '屋号', ignoredField: '",'.repeat(40_000) };
+    expect((await owner.send(businessRoutes.update, { body })).status).toBe(200);
+  });
+
   it('rejects requests over the per-user rate with 429 and Retry-After', async () => {
     const owner = await createOwner(server);
     for (let index = 0; index < 5; index++) await owner.send(authRoutes.me);

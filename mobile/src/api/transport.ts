@@ -5,19 +5,41 @@ import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } f
 import { checkIsOnline } from '../services/connectivity';
 import { ApiError } from './errors';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+const IDLE_TIMEOUT_MS = 15_000;
 
 export const httpClient = axios.create({
-  timeout: REQUEST_TIMEOUT_MS,
   validateStatus: null,
   transitional: { clarifyTimeoutError: true },
 });
 
-function sendRequest<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
-  return httpClient.request<Data>(config).catch(async (error: AxiosError) => {
+/**
+ * Aborts after `IDLE_TIMEOUT_MS` without progress. axios's `timeout` is not used, because Android reports it
+ * as a plain network error and applies it to the whole transfer of a file.
+ */
+async function sendRequest<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function restartTimer(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+  }
+
+  restartTimer();
+  try {
+    return await httpClient.request<Data>({
+      ...config,
+      signal: controller.signal,
+      onUploadProgress: restartTimer,
+      // A listener makes React Native decode a text response in chunks, so only files get one.
+      onDownloadProgress: config.responseType === 'arraybuffer' ? restartTimer : undefined,
+    });
+  } catch (error) {
+    const isTimeout = controller.signal.aborted || (error as AxiosError).code === 'ETIMEDOUT';
     if (!onlineManager.isOnline() || !(await checkIsOnline())) throw new ApiError('offline');
-    throw new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
-  });
+    throw new ApiError(isTimeout ? 'timeout' : 'unreachable');
+  } finally {
+    clearTimeout(timer);
+  }
 }
 
 const getContentType = (response: AxiosResponse): string => String(response.headers['content-type']);

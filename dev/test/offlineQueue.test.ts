@@ -86,3 +86,11 @@ it('reads version 1 of the stored format', async () => {
   await storage.multiSet([[`queue:v1:user:business:${item.id}`, JSON.stringify(item)]]);
   expect(await loadAfterRestart(storage)).toEqual([item]);
 });
+
+it('discards only the signed-in user’s items', async () => {
+  const { queue, storage } = createQueue();
+  await queue.addItem(buildItem());
+  await queue.addItem(buildItem({ userId: 'otherUser' }));
+  await queue.discardUserItems();
+  expect(await storage.getAllKeys()).toEqual([expect.stringContaining('otherUser')]);
+});

@@ -72,3 +72,10 @@ test('saving without a connection shows an error and keeps the input', async ({ 
   await expect(app.getText(/接続が必要です。/)).toBeVisible();
   await expect(app.getField('取引先名')).toHaveValue('圏外商事');
 });
+
+test('a rejected code is cleared from the input', async ({ app }) => {
+  await app.open('/code/taro@example.com');
+  await app.getField('確認コード').fill('123456');
+  await expect(app.getText('コードが違うか、有効期限が切れています。')).toBeVisible();
+  await expect(app.getField('確認コード')).toHaveValue('');
+});

@@ -1,8 +1,10 @@
 import { clientRoutes } from '@hakobicho/domain/contract/clients';
 import { vehicleRoutes } from '@hakobicho/domain/contract/vehicles';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { AccessibilityInfo } from 'react-native';
 import { ApiError } from '../src/api/errors';
+import { requestConfirmation } from '../src/store/confirmation';
 import { createBusinessApi } from './support/businessApi';
 import { fillField, pressButton, renderApp } from './support/renderApp';
 
@@ -19,6 +21,36 @@ it('warns on a draft when the registration number is missing', async () => {
   await fillField('単価', '1000');
   await pressButton('保存して確認');
   expect(await screen.findByText(/登録番号が未設定/)).toBeOnTheScreen();
+});
+
+it('warns on a draft when the bank details are missing', async () => {
+  await renderApp('invoice-editor', createBusinessApi());
+  await fillField('内容', '配送料');
+  await fillField('単価', '1000');
+  await pressButton('保存して確認');
+  expect(await screen.findByText(/振込先が未設定/)).toBeOnTheScreen();
+});
+
+it('opens a short option list as a sheet when VoiceOver activates it', async () => {
+  await renderApp('clients/edit', createBusinessApi());
+  await fireEvent(await screen.findByRole('combobox', { name: '支払月' }), 'accessibilityTap');
+  expect(await screen.findByRole('radio', { name: /^翌月/ })).toBeChecked();
+});
+
+it('announces a failed submission to screen readers', async () => {
+  await renderApp('clients/edit', createBusinessApi());
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await pressButton('保存');
+  await screen.findByText('入力してください');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
+});
+
+it('presents a confirmation from the open sheet', async () => {
+  await renderApp('expenses/edit', createBusinessApi());
+  await fireEvent.press(await screen.findByRole('combobox', { name: '科目' }));
+  await act(() => requestConfirmation({ title: '確認', confirmLabel: '続ける', onConfirm: jest.fn() }));
+  const [sheet] = screen.root.queryAll(({ type }) => type === 'Modal');
+  expect(within(sheet).getByText('続ける')).toBeOnTheScreen();
 });
 
 it('warns about a wrong check digit', async () => {

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { queryClient } from '../../src/api/queryClient';
 import { httpClient } from '../../src/api/transport';
 import { App } from '../../src/App';
+import { useConfirmationStore } from '../../src/store/confirmation';
 import { SIGNED_OUT, useSession } from '../../src/store/session';
 import { useToastStore } from '../../src/store/toast';
 import { createDeviceServices } from './deviceServices';
@@ -13,6 +14,7 @@ export async function renderApp(path: string, { api, account }, services = creat
   await AsyncStorage.clear();
   queryClient.clear();
   useToastStore.setState({ toast: null });
+  useConfirmationStore.setState({ options: null, isVisible: false });
   useSession.setState({ ...SIGNED_OUT, account });
   httpClient.defaults.adapter = api.adapter;
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`hakobicho://${path}`);

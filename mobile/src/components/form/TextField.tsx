@@ -39,6 +39,8 @@ export function TextField<Values extends FieldValues, Output>(props: Props<Value
         onChangeText={onChange}
         onBlur={onBlur}
         hasError={fieldState.invalid}
+        // iOS scrolls a focused multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={false}
         {...KEYBOARDS[keyboard]}
         {...inputProps}
       />

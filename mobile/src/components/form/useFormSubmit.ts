@@ -15,7 +15,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   onSubmit: (values: Output) => Promise<unknown>,
 ): FormSubmit {
-  const { isSubmitting, errors } = useFormState({ control: form.control });
+  const { isSubmitting, isSubmitted, errors } = useFormState({ control: form.control });
   const [submitMessage, setSubmitMessage] = useState<string>();
   // A second tap can arrive before `isSubmitting` has disabled the button.
   const isInFlight = useRef(false);
@@ -37,7 +37,8 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   }
 
   const validationMessage = Object.keys(errors).length > 0 ? tError('validation_failed') : undefined;
-  const errorMessage = submitMessage ?? validationMessage;
+  // `form.reset` clears `isSubmitted`, and with it the last submission's error.
+  const errorMessage = (isSubmitted ? submitMessage : undefined) ?? validationMessage;
 
   // Neither VoiceOver nor TalkBack announces a view because of its `alert` role.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { type Dashboard, dashboardRoutes } from '@hakobicho/domain/contract/dashboard';
-import { getMonth, getToday, type Month } from '@hakobicho/domain/dates';
+import { getJstDay, getMonth, type Month } from '@hakobicho/domain/dates';
 import { formatYen } from '@hakobicho/domain/money';
 import { type ReactNode, useState } from 'react';
 import { useApiQuery } from '../../api/queries';
@@ -13,6 +13,7 @@ import { StatCard } from '../../components/StatCard';
 import { Text } from '../../components/Text';
 import { formatMonthName } from '../../i18n/format';
 import { t } from '../../i18n/messages/home';
+import { useCurrentMinute } from '../../services/clock';
 
 function FigureTiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const salesNotes = (['otherIncome', 'passThrough'] as const)
@@ -66,8 +67,9 @@ function TrendCard({ months }: Pick<Dashboard, 'months'>): ReactNode {
 }
 
 export function DashboardView({ initialMonth }: { initialMonth?: Month }): ReactNode {
-  const currentMonth = getMonth(getToday());
-  const [month, setMonth] = useState(initialMonth ?? currentMonth);
+  const currentMonth = getMonth(getJstDay(useCurrentMinute()));
+  const [selectedMonth, setSelectedMonth] = useState(initialMonth);
+  const month = selectedMonth ?? currentMonth;
   const query = useApiQuery(
     dashboardRoutes.get,
     { query: { month } },
@@ -75,7 +77,10 @@ export function DashboardView({ initialMonth }: { initialMonth?: Month }): React
   );
   return (
     <>
-      <MonthSwitcher month={month} onChange={setMonth} />
+      <MonthSwitcher
+        month={month}
+        onChange={(newMonth) => setSelectedMonth(newMonth === currentMonth ? undefined : newMonth)}
+      />
       <QueryView query={query}>
         {(dashboard) => (
           <>

@@ -27,6 +27,7 @@ export function DraftInvoiceView({ invoice }: { invoice: Invoice }): ReactNode {
   const business = useApiQuery(businessRoutes.get, {}).data;
   const problems = validateForIssue(invoice);
   const editAction = { label: tCommon('edit'), onPress: () => navigation.navigate('InvoiceForm', params) };
+  const issuerAction = { label: t('openIssuer'), onPress: () => navigation.navigate('Issuer') };
   const issuing = useAction(async () => {
     await mutateApi(invoiceRoutes.issue, { params });
     showToast(t('issued'));
@@ -58,11 +59,10 @@ export function DraftInvoiceView({ invoice }: { invoice: Invoice }): ReactNode {
         <Notice key={problem} tone="caution" message={translateProblem(problem)} action={editAction} />
       ))}
       {business?.invoiceRegNo === null && (
-        <Notice
-          tone="caution"
-          message={t('missingRegistrationNumber')}
-          action={{ label: t('openIssuer'), onPress: () => navigation.navigate('Issuer') }}
-        />
+        <Notice tone="caution" message={t('missingRegistrationNumber')} action={issuerAction} />
+      )}
+      {business?.bankInfo === '' && (
+        <Notice tone="caution" message={t('missingBankInfo')} action={issuerAction} />
       )}
       {problems.length === 0 && (
         <OverlapWarnings

@@ -39,6 +39,7 @@ function MailFields({
           label={t('mailMessage')}
           hint={t('mailHint')}
           multiline
+          scrollEnabled
           style={{ height: 380 }}
         />
       </Card>

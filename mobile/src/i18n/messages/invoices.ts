@@ -53,6 +53,10 @@ export const t = defineMessages('invoices', {
     '登録番号が未設定のため、適格請求書（インボイス）になりません。',
     'With no registration number, this will not be a qualified invoice.',
   ],
+  missingBankInfo: [
+    '振込先が未設定です。発行したあとで請求書に追加することはできません。',
+    'No bank details are set. They cannot be added to an invoice after it is issued.',
+  ],
   openIssuer: ['発行者情報を開く', 'Open issuer details'],
   deleteDraft: ['この下書きを削除します。', 'This draft will be deleted.'],
   copy: ['コピーして作成', 'Copy to a new invoice'],

@@ -2,6 +2,7 @@ import { authRoutes, CODE_RULES } from '@hakobicho/domain/contract/auth';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { callApi } from '../../api/client';
+import { hasErrorCode } from '../../api/errors';
 import { useAction } from '../../api/mutations';
 import { startSession } from '../../api/session';
 import { useFormSubmit } from '../../components/form/useFormSubmit';
@@ -21,7 +22,11 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
   const [resendCount, setResendCount] = useState(0);
 
   const submission = useFormSubmit(form, async (body) => {
-    const { token, user } = await callApi(authRoutes.signIn, { body });
+    const { token, user } = await callApi(authRoutes.signIn, { body }).catch((error: unknown) => {
+      // A full input ignores further digits, including an autofilled code.
+      if (hasErrorCode(error, 'code_invalid')) form.setValue('code', '');
+      throw error;
+    });
     await startSession(token, user);
   });
   const resend = useAction(async () => {

@@ -20,6 +20,7 @@ export function BodyField<Values extends FieldValues, Output>(
         label={t('body')}
         hint={t('bodyHint')}
         multiline
+        scrollEnabled
         style={{ height: height * WINDOW_HEIGHT_SHARE }}
       />
     </Card>

@@ -45,6 +45,18 @@ describe('a work record', () => {
   });
 });
 
+describe('the admin', () => {
+  it("is offered each member's last assignment", async () => {
+    const charter = await createAssignment(owner, client, { name: 'チャーター' });
+    await createWork(driver, assignment);
+    await createWork(owner, charter);
+    expect((await owner.call(routes.options)).lastAssignmentIds).toEqual({
+      [driver.user.id]: assignment.id,
+      [owner.user.id]: charter.id,
+    });
+  });
+});
+
 describe('a driver', () => {
   it("cannot create a record in another member's name", async () => {
     const body = { date: '2027-01-07', driverUserId: owner.user.id };
@@ -84,7 +96,12 @@ describe('a driver', () => {
     const charter = await createAssignment(owner, client, { name: 'チャーター' });
     await createWork(driver, assignment);
     await createWork(driver, charter);
-    expect((await driver.call(routes.options)).lastAssignmentId).toBe(charter.id);
+    expect((await driver.call(routes.options)).lastAssignmentIds).toEqual({ [driver.user.id]: charter.id });
+  });
+
+  it("does not receive another member's last assignment", async () => {
+    await createWork(owner, assignment);
+    expect((await driver.call(routes.options)).lastAssignmentIds).toEqual({});
   });
 
   it('still reads their records after removal', async () => {

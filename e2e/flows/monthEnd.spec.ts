@@ -1,5 +1,10 @@
 import { createClient } from '@hakobicho/backend/test/support/invoices';
-import { createCarrier, createWork, FULL_STATEMENT } from '@hakobicho/backend/test/support/monthEnd';
+import {
+  createAssignment,
+  createCarrier,
+  createWork,
+  FULL_STATEMENT,
+} from '@hakobicho/backend/test/support/monthEnd';
 import { extractPdfText } from '@hakobicho/backend/test/support/pdf';
 import { createOwner } from '@hakobicho/dev/actors';
 import { incomeRoutes } from '@hakobicho/domain/contract/incomes';
@@ -86,6 +91,19 @@ test('work entered offline is queued and then synced', async ({ app, context, se
   await expect
     .poll(async () => (await owner.call(workRecordRoutes.list)).items[0])
     .toMatchObject({ date: '2026-12-31', deliveries: 120, assignmentId: assignment.id });
+});
+
+test("the owner's entry for a driver takes that driver's last assignment", async ({ app, server }) => {
+  const { owner, driver, client, assignment } = await createCarrier(server);
+  await createWork(driver, assignment);
+  await createWork(owner, await createAssignment(owner, client, { name: 'チャーター' }));
+  await app.openAs(owner, '/work-records/edit');
+  await app.selectOption('ドライバー', '佐藤 健');
+  await app.getField('配達個数').fill('120');
+  await app.pressButton('保存');
+  await expect
+    .poll(async () => (await driver.call(workRecordRoutes.list)).items[0])
+    .toMatchObject({ deliveries: 120, assignmentId: assignment.id });
 });
 
 test("a free-plan operator's own work becomes an income record", async ({ app, server }) => {

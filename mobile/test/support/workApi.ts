@@ -9,7 +9,7 @@ export function handleWorkRoutes(api, account) {
   // Registered first, because `/work-records/:id` also matches this path.
   api.handleRoute(workRecordRoutes.options, () => ({
     assignments: [...assignments.values()],
-    lastAssignmentId: null,
+    lastAssignmentIds: {},
   }));
   const workRecords = api.handleRecords(workRecordRoutes, (body) => ({
     driverUserId: account.id,

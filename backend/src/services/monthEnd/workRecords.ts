@@ -1,4 +1,5 @@
 import type {
+  AssignmentOption,
   WorkOptions,
   WorkRecord,
   WorkRecordInput,
@@ -7,7 +8,11 @@ import { formatSlashedDay } from '@hakobicho/domain/dates';
 import type { BusinessContext } from '../../core/context';
 import { AppError } from '../../core/errors';
 import { listAllAssignments } from '../../repositories/assignments';
-import { listUsedAssignmentIds, workRecordRepository } from '../../repositories/workRecords';
+import {
+  getLastAssignmentIds,
+  listUsedAssignmentIds,
+  workRecordRepository,
+} from '../../repositories/workRecords';
 import { createRecordService, type RecordService } from '../records';
 import { assertOwnRecord, restrictToOwnRecords } from './driverAccess';
 
@@ -33,11 +38,17 @@ export const workRecordService: RecordService<WorkRecordInput, WorkRecord> = {
 };
 
 /** A removed driver gets only the assignments that their own records name. */
-export async function getWorkOptions(context: BusinessContext): Promise<WorkOptions> {
-  const usedIds = await listUsedAssignmentIds(context, context.user.id);
+async function listVisibleAssignments(context: BusinessContext): Promise<AssignmentOption[]> {
   const assignments = await listAllAssignments(context);
+  if (!context.removedAt) return assignments;
+  const usedIds = await listUsedAssignmentIds(context, context.user.id);
+  return assignments.filter(({ id }) => usedIds.includes(id));
+}
+
+export async function getWorkOptions(context: BusinessContext): Promise<WorkOptions> {
+  const { role, user } = context;
   return {
-    assignments: context.removedAt ? assignments.filter(({ id }) => usedIds.includes(id)) : assignments,
-    lastAssignmentId: usedIds[0] ?? null,
+    assignments: await listVisibleAssignments(context),
+    lastAssignmentIds: await getLastAssignmentIds(context, role === 'admin' ? undefined : user.id),
   };
 }

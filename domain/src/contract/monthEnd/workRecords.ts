@@ -45,8 +45,8 @@ export type AssignmentOption = z.output<typeof assignmentOption>;
 
 const workOptions = z.object({
   assignments: z.array(assignmentOption),
-  /** The assignment of the caller's latest record. */
-  lastAssignmentId: z.string().nullable(),
+  /** The assignment of each member's latest record, by user id. A driver receives only their own. */
+  lastAssignmentIds: z.record(z.string(), z.string()),
 });
 export type WorkOptions = z.output<typeof workOptions>;
 

@@ -15,7 +15,7 @@ import { useMembership } from '../../store/session';
 import { RejectionNotice } from '../queue/QueueStatus';
 import { useQueueEditor } from '../queue/useQueueEditor';
 import { useMemberOptions } from '../team/useMembers';
-import { useAssignmentLookup, useProposedAssignmentId, useWorkOptions } from './useWorkOptions';
+import { useAssignmentLookup, useAssignmentProposal, useWorkOptions } from './useWorkOptions';
 import { useWorkRecords } from './useWorkRecords';
 import { WorkQuantityFields } from './WorkQuantityFields';
 
@@ -67,6 +67,7 @@ export function WorkRecordForm({ recordId, initialValues }: Props): ReactNode {
   const isAdmin = useMembership()?.role === 'admin';
   const driverOptions = useMemberOptions(initialValues.driverUserId);
   const findAssignment = useAssignmentLookup();
+  const proposeAssignmentId = useAssignmentProposal();
 
   function requirePricedQuantity(input: WorkRecordInput, context: z.RefinementCtx): void {
     const unit = findAssignment(input.assignmentId)?.unit;
@@ -75,19 +76,31 @@ export function WorkRecordForm({ recordId, initialValues }: Props): ReactNode {
   }
 
   const form = useSchemaForm(workRecordInput.superRefine(requirePricedQuantity), {
-    assignmentId: useProposedAssignmentId(),
+    assignmentId: proposeAssignmentId(initialValues.driverUserId),
     runs: 1,
     ...initialValues,
   });
   const { control } = form;
   const { saveRecord, deletion, reasonField } = useQueueEditor('work_record', recordId);
   const assignment = findAssignment(useWatch({ control, name: 'assignmentId' }));
+
+  function updateProposedAssignment(driverUserId: string): void {
+    if (recordId || form.getFieldState('assignmentId').isDirty) return;
+    form.setValue('assignmentId', proposeAssignmentId(driverUserId));
+  }
+
   return (
     <FormScreen title={t(recordId ? 'edit' : 'add')} form={form} onSubmit={saveRecord} deletion={deletion}>
       <RejectionNotice recordId={recordId} />
       <Card>
         {isAdmin && driverOptions.length > 1 && (
-          <SelectField control={control} name="driverUserId" label={t('driver')} options={driverOptions} />
+          <SelectField
+            control={control}
+            name="driverUserId"
+            label={t('driver')}
+            options={driverOptions}
+            onSelect={updateProposedAssignment}
+          />
         )}
         <DateField control={control} name="date" label={t('date')} isRequired />
         <AssignmentField control={control} />

@@ -36,13 +36,16 @@ export function useAssignmentLookup(): (assignmentId: unknown) => AssignmentOpti
   return (assignmentId) => assignments.find(({ id }) => id === assignmentId);
 }
 
-/** The assignment that the user entered last, queued records included, or else the only one. */
-export function useProposedAssignmentId(): string | null {
+/** Returns a lookup of a driver's last assignment, queued records included, or else of the only one. */
+export function useAssignmentProposal(): (driverUserId?: string) => string | null {
   const options = useWorkOptions().data;
-  const queuedIds = useQueuedRecords('work_record').flatMap(
-    ({ isNew, input }) => (isNew && input.assignmentId) || [],
+  const queuedRecords = useQueuedRecords('work_record').filter(
+    ({ isNew, input }) => isNew && input.assignmentId,
   );
-  const lastId = queuedIds.at(-1) ?? options?.lastAssignmentId;
   const activeIds = (options?.assignments ?? []).filter(({ archivedAt }) => !archivedAt).map(({ id }) => id);
-  return activeIds.find((id) => id === lastId || activeIds.length === 1) ?? null;
+  return (driverUserId = '') => {
+    const lastQueued = queuedRecords.filter(({ input }) => input.driverUserId === driverUserId).at(-1);
+    const lastId = lastQueued?.input.assignmentId ?? options?.lastAssignmentIds[driverUserId];
+    return activeIds.find((id) => id === lastId || activeIds.length === 1) ?? null;
+  };
 }

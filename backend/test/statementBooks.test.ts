@@ -127,6 +127,14 @@ describe('booking a statement', () => {
     ]);
   });
 
+  it("replaces the income of a void statement whose work joined a later month's statement", async () => {
+    await confirmAndBook(statement);
+    await owner.call(routes.void, selectById(statement));
+    const january = { periodStart: '2027-01-01', periodEnd: '2027-01-31', lines: statement.lines };
+    await confirmAndBook(await createSentStatement(owner, driver, january));
+    expect((await getDashboard(driverAsOwner)).sales).toBe(464_640);
+  });
+
   it('warns of income that the driver already entered for that operator and period', async () => {
     const body = { payer: 'やまだ軽運送', gross: 464_640, workDate: '2026-12-31' };
     const { id } = await driverAsOwner.call(incomeRoutes.create, { body });

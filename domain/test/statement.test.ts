@@ -50,6 +50,20 @@ describe('the transfer', () => {
 });
 
 describe('a deduction', () => {
+  it("is booked in December as far as it exceeds the driver's January pay", () => {
+    const { lines, deductions } = buildStatement(
+      [
+        { description: '配送', qty: 1, unitPrice: 200_000, workTo: '2026-12-31' },
+        { description: '配送', qty: 1, unitPrice: 10_000, workTo: '2027-01-05' },
+      ],
+      [{ kind: 'lease', amount: 35_000 }],
+    );
+    expect(splitIntoIncomes(lines, deductions)).toMatchObject([
+      { gross: 220_000, deductions: [{ category: 'lease', amount: 27_500 }] },
+      { gross: 11_000, deductions: [{ category: 'lease', amount: 11_000 }] },
+    ]);
+  });
+
   it('takes its share of the pay only, rounded down', () => {
     const lines = [
       { description: '配送', qty: 1, unitPrice: 1999 },

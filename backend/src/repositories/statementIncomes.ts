@@ -1,3 +1,4 @@
+import { getFirstWorkDay } from '@hakobicho/domain/monthEnd/statement';
 import { and, eq, gte, inArray, isNotNull, isNull, lte, or } from 'drizzle-orm';
 import type { Db } from '../database/connection';
 import { incomes } from '../models/incomes';
@@ -11,7 +12,7 @@ interface StatementIncome {
 
 /**
  * Income records in `businessIds` that were booked from `statement`, or from a void statement of the
- * same operator whose period intersects it.
+ * same operator whose period intersects its days of work.
  */
 export function listStatementIncomes(
   db: Db,
@@ -21,7 +22,7 @@ export function listStatementIncomes(
   const isSuperseded = and(
     isNotNull(statements.voidedAt),
     lte(statements.periodStart, statement.periodEnd),
-    gte(statements.periodEnd, statement.periodStart),
+    gte(statements.periodEnd, getFirstWorkDay(statement)),
   );
   return db
     .select({ id: incomes.id, businessId: incomes.businessId, statementId: statements.id })

@@ -1,4 +1,4 @@
-import type { IncomeInput } from '../contract/incomes';
+import { calculateNetIncome, type IncomeInput } from '../contract/incomes';
 import type { InvoiceLine } from '../contract/invoices';
 import type { Deduction } from '../contract/monthEnd/deductions';
 import { getYear } from '../dates';
@@ -11,9 +11,24 @@ import { getWorkPeriod } from './workLines';
 
 type IncomePart = Pick<IncomeInput, 'gross' | 'taxRate' | 'tolls' | 'deductions' | 'workFrom' | 'workDate'>;
 
+/** Adds each deduction to the latest of `parts`. An income cannot be negative, so any excess goes to earlier ones. */
+function allocateDeductions(parts: IncomePart[], deductions: readonly Deduction[]): void {
+  const latestFirst = [...parts].reverse();
+  const deductionLines = addGrossAmounts({ lines: deductions.map(toDeductionLine), taxIncluded: false });
+  for (const { kind, gross } of deductionLines) {
+    let remaining = gross;
+    for (const part of latestFirst) {
+      const amount = part === parts[0] ? remaining : Math.min(remaining, calculateNetIncome(part));
+      if (amount <= 0) continue;
+      part.deductions.push({ category: DEDUCTION_RULES[kind].driverCategory, amount });
+      remaining -= amount;
+    }
+  }
+}
+
 /**
  * An income record has one date and one tax rate, so `lines` become one record per year and rate.
- * The latest one carries the tolls and the deductions. Empty when `lines` hold no taxed amount.
+ * The latest one carries the tolls. Empty when `lines` hold no taxed amount.
  */
 export function splitIntoIncomes(
   lines: readonly InvoiceLine[],
@@ -30,16 +45,9 @@ export function splitIntoIncomes(
     .filter(({ gross }) => gross !== 0)
     .sort((first, second) => (first.workDate < second.workDate ? -1 : 1));
 
-  const latestPart = parts.pop();
+  const latestPart = parts.at(-1);
   if (!latestPart) return [];
-  return [
-    ...parts,
-    {
-      ...latestPart,
-      tolls: sumBy(grossLines, ({ taxRate, gross }) => (taxRate === UNTAXED ? gross : 0)),
-      deductions: addGrossAmounts({ lines: deductions.map(toDeductionLine), taxIncluded: false })
-        .filter(({ gross }) => gross > 0)
-        .map(({ kind, gross }) => ({ category: DEDUCTION_RULES[kind].driverCategory, amount: gross })),
-    },
-  ];
+  latestPart.tolls = sumBy(grossLines, ({ taxRate, gross }) => (taxRate === UNTAXED ? gross : 0));
+  allocateDeductions(parts, deductions);
+  return parts;
 }

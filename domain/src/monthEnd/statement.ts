@@ -74,15 +74,22 @@ export function completeStatement(input: StatementInput, terms: Terms, today: Da
   };
 }
 
-/** フリーランス法 allows 60 days from the first day of work, which practice reads as two months. */
-export function getLatestDueDate(statement: {
+interface DatedLines {
   periodStart: Day;
   lines: readonly { workFrom?: Day | null }[];
-}): Day {
-  const firstDay = statement.lines.reduce(
+}
+
+/** The start of the period, or the first day of work that joined from an earlier period. */
+export function getFirstWorkDay({ periodStart, lines }: DatedLines): Day {
+  return lines.reduce(
     (earliest, { workFrom }) => (workFrom && workFrom < earliest ? workFrom : earliest),
-    statement.periodStart,
+    periodStart,
   );
+}
+
+/** フリーランス法 allows 60 days from the first day of work, which practice reads as two months. */
+export function getLatestDueDate(statement: DatedLines): Day {
+  const firstDay = getFirstWorkDay(statement);
   const dayNumber = getDayNumber(firstDay);
   if (dayNumber === 1) return getDayInMonth(addMonths(getMonth(firstDay), 1), MONTH_END);
   return getDayInMonth(addMonths(getMonth(firstDay), 2), dayNumber - 1);

@@ -70,6 +70,17 @@ export function excludeDeductions<Item extends DeductionIdentity>(
   );
 }
 
+/** The `previous` deductions that `current` has under another note. */
+export function findRenamedDeductions<Item extends DeductionIdentity>(
+  previous: readonly Item[],
+  current: readonly DeductionInput[],
+): Item[] {
+  const added = excludeDeductions(current, previous).filter(({ isRecurring }) => isRecurring);
+  return excludeDeductions(previous, current).filter(({ kind }) =>
+    added.some((other) => other.kind === kind),
+  );
+}
+
 export function formatDeduction(
   { kind, percent, note }: Deduction,
   label = DEDUCTION_RULES[kind].label,

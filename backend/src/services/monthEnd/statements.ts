@@ -4,7 +4,7 @@ import type { StatementFilter, StatementInput } from '@hakobicho/domain/contract
 import type { FileReply } from '@hakobicho/domain/contract/route';
 import { getJstDay } from '@hakobicho/domain/dates';
 import { formatYen } from '@hakobicho/domain/money';
-import { excludeDeductions } from '@hakobicho/domain/monthEnd/deductions';
+import { excludeDeductions, findRenamedDeductions } from '@hakobicho/domain/monthEnd/deductions';
 import { completeStatement } from '@hakobicho/domain/monthEnd/statement';
 import { buildStatementDocument } from '@hakobicho/domain/monthEnd/statementDocument';
 import { toPdfFile } from '../../adapters/pdf';
@@ -31,14 +31,17 @@ async function saveRecurringDeductions(
   context: BusinessContext,
   payee: Payee,
   deductions: DeductionInput[],
-  previousDeductions: DeductionInput[] = [],
+  previousDeductions: DeductionInput[] | undefined,
 ): Promise<void> {
   const changed = deductions.filter(
     (deduction) =>
-      deduction.isRecurring && !previousDeductions.some((previous) => isDeepStrictEqual(previous, deduction)),
+      deduction.isRecurring &&
+      !previousDeductions?.some((previous) => isDeepStrictEqual(previous, deduction)),
   );
   if (changed.length === 0) return;
-  const recurring = [...excludeDeductions(payee.deductions, changed), ...changed];
+  // A new statement starts from the driver's terms.
+  const renamed = findRenamedDeductions(previousDeductions ?? payee.deductions, deductions);
+  const recurring = [...excludeDeductions(payee.deductions, [...changed, ...renamed]), ...changed];
   if (recurring.length > MAX_DEDUCTIONS) throw createFieldError('deductions', `too_many:${MAX_DEDUCTIONS}`);
   await savePayee(context, payee.userId, { deductions: recurring });
 }

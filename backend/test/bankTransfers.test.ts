@@ -118,6 +118,11 @@ describe('the 全銀 file', () => {
     expect(details).toEqual([{ field: 'date', problem: 'bank_closed' }]);
   });
 
+  it('stores its transfer date on each statement', async () => {
+    await owner.call(routes.file, buildTransferRequest([statement], '2027-01-25'));
+    expect((await owner.call(routes.pending)).statements).toMatchObject([{ transferDate: '2027-01-25' }]);
+  });
+
   it('is proposed for the last banking day before the due date', async () => {
     expect((await owner.call(routes.pending)).proposedDate).toBe('2027-01-29');
   });

@@ -15,6 +15,8 @@ import {
 import { extractPdfText } from './support/pdf';
 import { startTestServer } from './support/server';
 
+const RECURRING_LEASE = { kind: 'lease', amount: 35_000, isRecurring: true };
+
 const server = await startTestServer();
 let owner, driver;
 beforeEach(async () => {
@@ -24,6 +26,9 @@ beforeEach(async () => {
 
 const readPdfText = async (statement) =>
   extractPdfText((await owner.call(routes.pdf, selectById(statement))).bytes);
+
+const getRecurringDeductions = async () =>
+  (await owner.call(payeeRoutes.terms, { params: { userId: driver.user.id } })).deductions;
 
 describe('a draft statement', () => {
   it('needs only a driver, a period and lines', async () => {
@@ -39,22 +44,40 @@ describe('a draft statement', () => {
   });
 
   it('remembers only its recurring deductions for the driver', async () => {
-    const deductions = [
-      { kind: 'lease', amount: 35_000, isRecurring: true },
-      { kind: 'advance', amount: 50_000 },
-    ];
+    const deductions = [RECURRING_LEASE, { kind: 'advance', amount: 50_000 }];
     await createDraftStatement(owner, driver, { deductions });
-    const terms = await owner.call(payeeRoutes.terms, { params: { userId: driver.user.id } });
-    expect(terms.deductions).toMatchObject([{ kind: 'lease', amount: 35_000 }]);
+    expect(await getRecurringDeductions()).toMatchObject([{ kind: 'lease', amount: 35_000 }]);
   });
 
   it("does not revert the driver's terms when it is saved again", async () => {
     const params = { userId: driver.user.id };
-    const lease = { kind: 'lease', amount: 35_000, isRecurring: true };
-    const draft = await createDraftStatement(owner, driver, { deductions: [lease] });
-    await owner.call(payeeRoutes.setTerms, { params, body: { deductions: [{ ...lease, amount: 38_000 }] } });
+    const draft = await createDraftStatement(owner, driver, { deductions: [RECURRING_LEASE] });
+    await owner.call(payeeRoutes.setTerms, {
+      params,
+      body: { deductions: [{ ...RECURRING_LEASE, amount: 38_000 }] },
+    });
     await owner.call(routes.update, { ...selectById(draft), body: draft });
-    expect((await owner.call(payeeRoutes.terms, { params })).deductions).toMatchObject([{ amount: 38_000 }]);
+    expect(await getRecurringDeductions()).toMatchObject([{ amount: 38_000 }]);
+  });
+
+  it('replaces a recurring deduction whose note was edited', async () => {
+    const draft = await createDraftStatement(owner, driver, { deductions: [RECURRING_LEASE] });
+    const body = { ...draft, deductions: [{ ...RECURRING_LEASE, note: '12月分' }] };
+    await owner.call(routes.update, { ...selectById(draft), body });
+    expect(await getRecurringDeductions()).toMatchObject([{ note: '12月分' }]);
+  });
+
+  it("replaces a deduction of the driver's terms that it repeats under another note", async () => {
+    await createDraftStatement(owner, driver, { deductions: [RECURRING_LEASE] });
+    await createDraftStatement(owner, driver, { deductions: [{ ...RECURRING_LEASE, note: '1月分' }] });
+    expect(await getRecurringDeductions()).toMatchObject([{ note: '1月分' }]);
+  });
+
+  it('remembers a second recurring deduction of the same kind', async () => {
+    const draft = await createDraftStatement(owner, driver, { deductions: [RECURRING_LEASE] });
+    const body = { ...draft, deductions: [RECURRING_LEASE, { ...RECURRING_LEASE, note: '2台目' }] };
+    await owner.call(routes.update, { ...selectById(draft), body });
+    expect(await getRecurringDeductions()).toMatchObject([{ note: '' }, { note: '2台目' }]);
   });
 
   it('cannot be sent while deductions exceed the pay', async () => {
@@ -98,15 +121,30 @@ describe('a sent statement', () => {
     const colleague = await createDriver(server, owner);
     expect((await colleague.callForError(routes[action], selectById(statement))).status).toBe(404);
   });
+});
 
-  it('stays readable for a removed driver', async () => {
-    const { id } = await createSentStatement(owner, driver);
+describe("a removed driver's last statement", () => {
+  let statement;
+  beforeEach(async () => {
     await markMemberRemoved(
       { db: server.services.db, businessId: owner.businessId },
       driver.user.id,
-      '2027-01-08T01:00:00Z',
+      '2026-12-31T01:00:00Z',
     );
-    expect((await driver.call(routes.list)).items).toMatchObject([{ id }]);
+    statement = await createSentStatement(owner, driver);
+  });
+
+  it('is in their list', async () => {
+    expect((await driver.call(routes.list)).items).toMatchObject([{ id: statement.id }]);
+  });
+
+  it('can be confirmed', async () => {
+    expect((await driver.call(routes.confirm, selectById(statement))).confirmedAt).not.toBeNull();
+  });
+
+  it('can be questioned', async () => {
+    await driver.call(routes.question, { ...selectById(statement), body: { message: '個数が違います' } });
+    expect((await owner.call(inquiryRoutes.list)).items).toHaveLength(1);
   });
 });
 

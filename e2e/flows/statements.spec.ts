@@ -1,8 +1,12 @@
 import { BANK_ACCOUNT, createCarrier, createSentStatement } from '@hakobicho/backend/test/support/monthEnd';
 import { extractPdfText } from '@hakobicho/backend/test/support/pdf';
+import { createDriver } from '@hakobicho/dev/actors';
 import { payeeRoutes } from '@hakobicho/domain/contract/monthEnd/payees';
+import { statementRoutes } from '@hakobicho/domain/contract/monthEnd/statements';
 import { transferRoutes } from '@hakobicho/domain/contract/monthEnd/transfers';
 import { expect, test } from '../support/fixtures';
+
+const REMITTER = { remitterCode: '0012345678', bankAccount: BANK_ACCOUNT };
 
 let owner, driver, params;
 test.beforeEach(async ({ server }) => {
@@ -69,9 +73,7 @@ test('a driver finds their bank by name and saves the account', async ({ app }) 
 
 test('sent statements go into a 全銀 file and are marked paid', async ({ app }) => {
   await driver.call(payeeRoutes.setProfile, { params, body: { bankAccount: BANK_ACCOUNT } });
-  await owner.call(transferRoutes.setRemitter, {
-    body: { remitterCode: '0012345678', bankAccount: BANK_ACCOUNT },
-  });
+  await owner.call(transferRoutes.setRemitter, { body: REMITTER });
   await createSentStatement(owner, driver);
   await app.openAs(owner, '/transfers');
   const { bytes } = await app.downloadFile(app.getButton('全銀ファイルを作成'));
@@ -80,4 +82,42 @@ test('sent statements go into a 全銀 file and are marked paid', async ({ app }
   await app.pressButton('支払済みにする');
   await app.confirmDialog('支払済みにする');
   await expect(app.getText('振込を待つ明細はありません')).toBeVisible();
+});
+
+test.describe('with one statement already in a 全銀 file', () => {
+  let exportedStatement;
+  test.beforeEach(async ({ server }) => {
+    server.setTime('2027-01-08T01:00:00Z');
+    const colleague = await createDriver(server, owner, { displayName: '鈴木 花子' });
+    for (const { user } of [driver, colleague])
+      await owner.call(payeeRoutes.setProfile, {
+        params: { userId: user.id },
+        body: { bankAccount: BANK_ACCOUNT },
+      });
+    await owner.call(transferRoutes.setRemitter, { body: REMITTER });
+    exportedStatement = await createSentStatement(owner, driver);
+    await owner.call(transferRoutes.file, {
+      body: { statementIds: [exportedStatement.id], date: '2027-01-25' },
+    });
+    await createSentStatement(owner, colleague, {
+      lines: [{ description: '配送', qty: 1, unitPrice: 100_000 }],
+    });
+  });
+  test.afterEach(({ server }) => server.setTime());
+
+  test('the next file contains only the other statement', async ({ app, page }) => {
+    await app.openAs(owner, '/transfers');
+    await page.getByRole('radio', { name: 'ファイル作成前（1）' }).click();
+    const { bytes } = await app.downloadFile(app.getButton('全銀ファイルを作成'));
+    expect(bytes.toString('latin1')).toContain('8000001000000110000');
+  });
+
+  test("only that statement is marked paid, on the file's transfer date", async ({ app }) => {
+    await app.openAs(owner, '/transfers');
+    await app.pressButton('支払済みにする');
+    await app.confirmDialog('支払済みにする');
+    await expect
+      .poll(async () => (await owner.call(statementRoutes.list, { query: { filter: 'paid' } })).items)
+      .toMatchObject([{ id: exportedStatement.id, paidDate: '2027-01-25' }]);
+  });
 });

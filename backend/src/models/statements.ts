@@ -28,7 +28,7 @@ export const statements = pgTable(
     confirmedAt: instant(),
     questionedAt: instant(),
     inquiryId: uuid(),
-    exportedAt: instant(),
+    transferDate: date(),
     paidDate: date(),
     voidedAt: instant(),
     replacedNumber: text(),

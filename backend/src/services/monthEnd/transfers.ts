@@ -20,7 +20,8 @@ export async function getPendingTransfers(context: BusinessContext): Promise<Pen
   const statements = await listUnpaidStatements(context);
   const payees = await getPayees(context);
   const today = getJstDay(context.now());
-  const lastTimelyDate = findBankingDay(statements[0]?.dueDate ?? today, -1);
+  const earliestDueDate = statements.find(({ transferDate }) => transferDate === null)?.dueDate;
+  const lastTimelyDate = findBankingDay(earliestDueDate ?? today, -1);
   return {
     remitter: (await findRemitter(context)) ?? null,
     proposedDate: lastTimelyDate >= today ? lastTimelyDate : findBankingDay(today, 1),
@@ -65,8 +66,7 @@ export function exportTransferFile(
     const remitterAccount = addInstitutionNames(remitter.bankAccount);
     const text = buildZenginText({ remitterCode: remitter.remitterCode, remitterAccount, date, transfers });
 
-    const exportedAt = context.now().toISOString();
-    for (const { id } of statements) await statementRepository.update(context, id, { exportedAt });
+    for (const { id } of statements) await statementRepository.update(context, id, { transferDate: date });
     return {
       name: `zengin_${date.replaceAll('-', '')}.txt`,
       contentType: 'text/plain; charset=shift_jis',

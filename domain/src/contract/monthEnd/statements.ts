@@ -65,8 +65,8 @@ export const statement = z.object({
   confirmedAt: z.string().nullable(),
   questionedAt: z.string().nullable(),
   inquiryId: z.string().nullable(),
-  /** When a bank transfer file last contained it. */
-  exportedAt: z.string().nullable(),
+  /** The transfer date of the last 全銀 file that contained it. */
+  transferDate: z.string().nullable(),
   paidDate: z.string().nullable(),
   voidedAt: z.string().nullable(),
   /** The number of the void statement that this one corrects. */
@@ -94,7 +94,8 @@ const routes = defineRecordRoutes({
 
 const itemPath = routes.get.path;
 const adminAction = { method: 'POST', access: 'admin', reply: statement } as const;
-const driverAction = { method: 'POST', access: 'member', reply: statement } as const;
+// A driver's last statement usually arrives after their removal, and silence would count as confirmation.
+const driverAction = { method: 'POST', access: 'member', formerMembers: true, reply: statement } as const;
 const bookingRoute = {
   path: `${itemPath}/booking`,
   access: 'member',

@@ -18,7 +18,7 @@ export type TransferInput = z.output<typeof transferInput>;
 
 const pendingTransfers = z.object({
   remitter: remitter.nullable(),
-  /** The last banking day up to the earliest due date, or the next banking day when that has passed. */
+  /** For a new file: the last banking day up to the earliest due date, or else the next banking day. */
   proposedDate: z.string(),
   /** Sent and not yet paid, earliest due date first. */
   statements: z.array(statement.extend({ hasBankAccount: z.boolean() })),

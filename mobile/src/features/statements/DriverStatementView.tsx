@@ -20,7 +20,6 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n/messages/statements';
-import { useIsFormerMember } from '../../store/session';
 import { showToast } from '../../store/toast';
 import { describeOverlap } from '../incomes/OverlapWarnings';
 import { StatementContent } from './StatementContent';
@@ -91,8 +90,7 @@ function ReplyButtons({ statement }: Props): ReactNode {
 }
 
 export function DriverStatementView({ statement }: Props): ReactNode {
-  const isActive = !useIsFormerMember();
-  const canReply = isActive && statement.voidedAt === null && statement.confirmedAt === null;
+  const canReply = statement.voidedAt === null && statement.confirmedAt === null;
   return (
     <Screen title={t('statement')} isRefreshable footer={canReply && <ReplyButtons statement={statement} />}>
       {getStatementStage(statement, getToday()) === 'awaiting' && (

@@ -31,7 +31,7 @@ export function SentStatementView({ statement }: { statement: Statement }): Reac
   const navigation = useNavigation();
   const params = { id: statement.id };
   const isUnpaid = statement.voidedAt === null && statement.paidDate === null;
-  const exportWarning = statement.exportedAt ? `\n${t('exportedWarning')}` : '';
+  const exportWarning = statement.transferDate ? `\n${t('exportedWarning')}` : '';
 
   async function reissueStatement(reason: string): Promise<void> {
     const { id } = await mutateApi(statementRoutes.reissue, { params, query: { reason } });

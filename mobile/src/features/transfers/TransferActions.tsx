@@ -17,9 +17,11 @@ import { showToast } from '../../store/toast';
 interface Props {
   form: UseFormReturn<{ date: Day }>;
   selectedStatements: PendingTransfers['statements'];
+  /** Whether a file already contains the statements. */
+  isExported: boolean;
 }
 
-export function TransferActions({ form, selectedStatements }: Props): ReactNode {
+export function TransferActions({ form, selectedStatements, isExported }: Props): ReactNode {
   const total = formatYen(sumBy(selectedStatements, (statement) => statement.total));
   const transfers = selectedStatements.filter((statement) => statement.total > 0);
   const isExportable = transfers.length > 0 && transfers.every(({ hasBankAccount }) => hasBankAccount);
@@ -60,14 +62,15 @@ export function TransferActions({ form, selectedStatements }: Props): ReactNode 
         ]}
       />
       <Button
-        label={t('exportFile')}
+        label={t(isExported ? 'exportAgain' : 'exportFile')}
+        variant={isExported ? 'tinted' : 'primary'}
         disabled={!isExportable}
         isLoading={fileExport.isSubmitting}
         onPress={fileExport.submitForm}
       />
       <Button
         label={t('markPaid')}
-        variant="tinted"
+        variant={isExported ? 'primary' : 'tinted'}
         disabled={selectedStatements.length === 0}
         isLoading={payment.isPending}
         onPress={confirmPayment}

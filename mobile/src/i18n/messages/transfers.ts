@@ -19,7 +19,14 @@ export const t = defineMessages('transfers', {
     '振込先が未登録のため、ファイルに含められません',
     'No bank account, so the file cannot include it',
   ],
-  exportedAt: ['{{time}} にファイル出力済み', 'Already in a file from {{time}}'],
+  notExported: ['ファイル作成前（{{statementCount}}）', 'No file yet ({{statementCount}})'],
+  exported: ['作成済み（{{statementCount}}）', 'In a file ({{statementCount}})'],
+  exportedFor: ['振込日 {{day}}', 'Transfer on {{day}}'],
+  exportedNotice: [
+    'ファイルは作成済みです。振込が済んだら支払済みにしてください。作り直すときは、二重振込にならないよう先に銀行で前の振込を取り消してください。',
+    'These are in a file. Mark them paid once the bank has paid. Before you remake the file, cancel the earlier transfer at the bank, or it pays twice.',
+  ],
+  exportAgain: ['全銀ファイルを作り直す', 'Remake the Zengin file'],
   markPaid: ['支払済みにする', 'Mark as paid'],
   markPaidTitle: ['支払済みにしますか？', 'Mark these as paid?'],
   markPaidMessage: [

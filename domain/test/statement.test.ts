@@ -26,6 +26,14 @@ describe('the transfer', () => {
     );
   });
 
+  it('cannot be reduced by a line for the bank fee', () => {
+    const lines = [
+      { description: '配送', qty: 1, unitPrice: 300_000 },
+      { description: '振込手数料', qty: 1, unitPrice: -400 },
+    ];
+    expect(() => buildStatement(lines, [])).toThrow('deduction_is_bank_fee');
+  });
+
   it("equals the net of the driver's income records", () => {
     const line = fc.record({
       description: fc.constant('配送'),

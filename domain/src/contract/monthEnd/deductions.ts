@@ -5,7 +5,7 @@ import { allowBlank, decimal, optionalText, reportOnField, wholeNumber } from '.
 export const MAX_DEDUCTIONS = 20;
 
 // フリーランス法 bars deducting the transfer fee, even by agreement.
-const BANK_FEE = /(振り?込み?|送金)\s*(手数料|料)|(bank|transfer)\s*(fee|charge)/i;
+export const BANK_FEE_PATTERN = /(振り?込み?|送金)\s*(手数料|料)|(bank|transfer)\s*(fee|charge)/i;
 
 export const deductionInput = z
   .object({
@@ -24,7 +24,7 @@ export const deductionInput = z
     for (const field of ['amount', 'percent'])
       context.addIssue({ code: 'custom', path: [field], message: 'required' });
   })
-  .refine(({ note }) => !BANK_FEE.test(note), reportOnField('note', 'deduction_is_bank_fee'));
+  .refine(({ note }) => !BANK_FEE_PATTERN.test(note), reportOnField('note', 'deduction_is_bank_fee'));
 export type DeductionInput = z.output<typeof deductionInput>;
 
 export const deductionsInput = z

@@ -6,11 +6,16 @@ import { overlap } from '../incomes';
 import { invoiceLine, lineInput, MAX_INVOICE_LINES } from '../invoices';
 import { defineRecordRoutes, pageQuery, reasonQuery } from '../records';
 import { fileReply } from '../route';
-import { deduction, deductionsInput } from './deductions';
+import { BANK_FEE_PATTERN, deduction, deductionsInput } from './deductions';
 
 export const STATEMENT_STATUSES = ['draft', 'sent'] as const;
 export const STATEMENT_FILTERS = ['draft', 'unpaid', 'paid', 'void'] as const;
 export type StatementFilter = (typeof STATEMENT_FILTERS)[number];
+
+const payLineInput = lineInput.refine(
+  ({ description, unitPrice }) => unitPrice >= 0 || !BANK_FEE_PATTERN.test(description),
+  reportOnField('description', 'deduction_is_bank_fee'),
+);
 
 export const statementInput = z
   .object({
@@ -22,7 +27,7 @@ export const statementInput = z
     /** Left out, it follows the driver's terms. */
     dueDate: allowBlank(day),
     /** Priced before tax. A line without days covers the period, and tax rate 0 marks tolls. */
-    lines: z.array(lineInput).min(1).max(MAX_INVOICE_LINES),
+    lines: z.array(payLineInput).min(1).max(MAX_INVOICE_LINES),
     deductions: deductionsInput.default([]),
     notes: optionalText(1000),
   })

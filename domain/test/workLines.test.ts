@@ -48,6 +48,19 @@ describe('work lines', () => {
     expect(buildLines([{ date: '2026-11-20' }, { date: '2026-11-21' }], { closingDay: 20 })).toHaveLength(2);
   });
 
+  it('of one assignment stay together across a rate change', () => {
+    const work = [
+      { date: '2026-12-01', description: '宅配', qty: 1, unitPrice: 190 },
+      { date: '2026-12-02', description: '企業配', qty: 1, unitPrice: 300 },
+      { date: '2026-12-16', description: '宅配', qty: 1, unitPrice: 200 },
+    ];
+    expect(buildWorkLines(work, 31).map(({ description }) => description)).toEqual([
+      '宅配',
+      '宅配',
+      '企業配',
+    ]);
+  });
+
   it('sum tolls on one untaxed line', () => {
     expect(buildLines([{ tolls: 1320 }, { tolls: 500 }])[1]).toMatchObject({
       qty: 1,

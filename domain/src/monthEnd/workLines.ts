@@ -101,7 +101,7 @@ function mergeLines(lines: [InvoiceLine, ...InvoiceLine[]]): InvoiceLine {
   return { ...line, qty: Number(sumBy(lines, ({ qty }) => qty).toFixed(3)) };
 }
 
-/** One line for each assignment, rate, billing period and year, then the tolls. */
+/** One line for each assignment, rate, billing period and year, grouped by assignment, then the tolls. */
 export function buildWorkLines(
   work: readonly PricedWork[],
   closingDay: number,
@@ -110,6 +110,7 @@ export function buildWorkLines(
   const groups = groupBy([...existingLines, ...work.flatMap(toDailyLines)], (line) =>
     getMergeKey(line, closingDay),
   );
-  const lines = [...groups.values()].map(mergeLines);
+  const mergedLines = [...groups.values()].map(mergeLines);
+  const lines = [...groupBy(mergedLines, ({ description }) => description).values()].flat();
   return [...lines.filter((line) => !isTollLine(line)), ...lines.filter(isTollLine)];
 }

@@ -95,6 +95,18 @@ describe('the overview', () => {
     expect((await owner.call(closingRoutes.overview)).month).toBe('2026-12');
   });
 
+  it('defaults to the previous month when its only work names no assignment', async () => {
+    await createWork(driver, { id: null });
+    expect((await owner.call(closingRoutes.overview)).month).toBe('2026-12');
+  });
+
+  it("prefers a closed period of the current month to the previous month's unassigned work", async () => {
+    await createWork(driver, { id: null });
+    const route = await createAssignment(owner, await createClient(owner, { closingDay: 5 }));
+    await createWork(owner, route, { date: '2027-01-04' });
+    expect((await owner.call(closingRoutes.overview)).month).toBe('2027-01');
+  });
+
   it('defaults to the current month once the previous one is closed', async () => {
     await createWork(driver, assignment);
     await closeMonth(owner);

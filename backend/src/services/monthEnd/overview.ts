@@ -115,12 +115,20 @@ export async function getMonthOverview(context: BusinessContext, month: Month): 
   };
 }
 
-/** The previous month while it has work or drafts left, and else the current month. */
+/**
+ * The previous month while it has work or drafts left, and else the current month. Work without an
+ * assignment may be deliberate, so it counts only until the current month has something to close.
+ */
 export async function getCurrentOverview(context: BusinessContext): Promise<ClosingOverview> {
   const currentMonth = getMonth(getJstDay(context.now()));
   const previous = await getMonthOverview(context, addMonths(currentMonth, -1));
   const isUnfinished =
     previous.clients.length + previous.drivers.length > 0 ||
     previous.drafts.some(({ period }) => getMonth(period.to) < currentMonth);
-  return isUnfinished ? previous : getMonthOverview(context, currentMonth);
+  if (isUnfinished) return previous;
+
+  const current = await getMonthOverview(context, currentMonth);
+  const isCurrentDue =
+    current.drafts.length > 0 || [...current.clients, ...current.drivers].some(({ isClosed }) => isClosed);
+  return previous.unassignedWork.length > 0 && !isCurrentDue ? previous : current;
 }

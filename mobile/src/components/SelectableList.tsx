@@ -38,7 +38,9 @@ function RowContent({ title, caption, value, warnings }: SelectableRow): ReactNo
         <Text variant="strong" className="shrink">
           {title}
         </Text>
-        <Text variant="strong">{value}</Text>
+        <Text variant="strong" className="grow text-right">
+          {value}
+        </Text>
       </Row>
       <Text variant="caption">{caption}</Text>
       {warnings.map((warning) => (

@@ -24,7 +24,7 @@ interface Props {
 export function TransferActions({ form, selectedStatements, isExported }: Props): ReactNode {
   const total = formatYen(sumBy(selectedStatements, (statement) => statement.total));
   const transfers = selectedStatements.filter((statement) => statement.total > 0);
-  const isExportable = transfers.length > 0 && transfers.every(({ hasBankAccount }) => hasBankAccount);
+  const transferWithoutAccount = transfers.find(({ hasBankAccount }) => !hasBankAccount);
 
   const fileExport = useFormSubmit(form, async ({ date }) => {
     const file = await mutateApi(transferRoutes.file, {
@@ -38,6 +38,12 @@ export function TransferActions({ form, selectedStatements, isExported }: Props)
     });
     showToast(t('markedPaid'));
   });
+
+  function exportFile(): void {
+    if (transferWithoutAccount)
+      showToast(t('missingAccountOf', { name: transferWithoutAccount.driverName }), 'danger');
+    else fileExport.submitForm();
+  }
 
   function confirmPayment(): void {
     const date = form.getValues('date');
@@ -64,9 +70,9 @@ export function TransferActions({ form, selectedStatements, isExported }: Props)
       <Button
         label={t(isExported ? 'exportAgain' : 'exportFile')}
         variant={isExported ? 'tinted' : 'primary'}
-        disabled={!isExportable}
+        disabled={transfers.length === 0}
         isLoading={fileExport.isSubmitting}
-        onPress={fileExport.submitForm}
+        onPress={exportFile}
       />
       <Button
         label={t('markPaid')}

@@ -19,6 +19,10 @@ export const t = defineMessages('transfers', {
     '振込先が未登録のため、ファイルに含められません',
     'No bank account, so the file cannot include it',
   ],
+  missingAccountOf: [
+    '{{name}}さんの振込先を登録するか、選択を外してください',
+    'Enter the bank account of {{name}}, or deselect them',
+  ],
   notExported: ['ファイル作成前（{{statementCount}}）', 'No file yet ({{statementCount}})'],
   exported: ['作成済み（{{statementCount}}）', 'In a file ({{statementCount}})'],
   exportedFor: ['振込日 {{day}}', 'Transfer on {{day}}'],

@@ -135,6 +135,25 @@ test("a free-plan operator's own work becomes an income record", async ({ app, s
     .toMatchObject([{ gross: 13_530, isDraft: false }]);
 });
 
+test('an assignment added from the work form is selected there', async ({ app, server }) => {
+  const owner = await createOwner(server);
+  await createClient(owner);
+  await app.openAs(owner, '/work-records/edit');
+  await app.pressButton('案件を追加');
+  await app.getField('案件名').fill('企業配');
+  await app.selectOption('取引先', '株式会社さくら物流');
+  await app.getField('請求単価').fill('190');
+  await app.pressButton('保存');
+  await expect(app.getText('企業配')).toBeVisible();
+});
+
+test('a driver whose pay rate is missing starts unselected', async ({ app, page, server }) => {
+  const { owner, driver, client } = await createCarrier(server);
+  await createWork(driver, await createAssignment(owner, client, { rates: [{ billRate: 190 }] }));
+  await app.openAs(owner, '/month-end');
+  await expect(page.getByRole('checkbox', { name: '佐藤 健' })).not.toBeChecked();
+});
+
 test('the income form warns of income already booked for the payer and period', async ({ app, server }) => {
   const owner = await createOwner(server);
   await owner.call(incomeRoutes.create, {

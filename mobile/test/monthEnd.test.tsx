@@ -30,6 +30,21 @@ it("requires the quantity that the assignment's unit prices", async () => {
   expect(await screen.findByText('入力してください')).toBeOnTheScreen();
 });
 
+it("requires a choice among several assignments on a driver's first entry", async () => {
+  const backend = createDriverApi();
+  const charter = { id: randomUUID(), name: 'チャーター', unit: 'day', archivedAt: null };
+  backend.assignments.set(charter.id, charter);
+  await renderApp('work-records/edit', backend);
+  await fillField('稼働時間', '8');
+  await pressButton('保存');
+  expect(await screen.findByText('入力してください')).toBeOnTheScreen();
+});
+
+it("lists the work of a statement's period across two months", async () => {
+  await renderApp('work-records?from=2026-11-21&to=2026-12-20', createDriverApi());
+  expect(await screen.findByText('12月10日（木）')).toBeOnTheScreen();
+});
+
 it('warns when the day already has a record for the assignment', async () => {
   await renderApp('work-records/edit?date=2026-12-10', createDriverApi());
   expect(await screen.findByText(/すでに入力されています/)).toBeOnTheScreen();

@@ -28,7 +28,7 @@ function toRow({ partyId, name, period, isClosed, recordCount, total, warnings }
     caption: details.filter(Boolean).join('・'),
     value: formatYen(total),
     warnings: warnings.map((warning) => t(`warning.${warning}`)),
-    isSelectedByDefault: isClosed && !warnings.includes('overlap'),
+    isSelectedByDefault: isClosed && !warnings.includes('overlap') && !warnings.includes('zero_rate'),
   };
 }
 

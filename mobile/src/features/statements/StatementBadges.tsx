@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Box } from '../../components/Box';
 import { t } from '../../i18n/messages/statements';
+import { useMembership } from '../../store/session';
 
 const STYLES: Record<StatementStage, Omit<BadgeProps, 'label'>> = {
   draft: { tone: 'muted', icon: 'create-outline' },
@@ -17,9 +18,14 @@ const STYLES: Record<StatementStage, Omit<BadgeProps, 'label'>> = {
 
 export function StatementBadges({ statement }: { statement: Statement }): ReactNode {
   const stage = getStatementStage(statement, getToday());
+  const needsReply = useMembership()?.role === 'driver' && stage === 'awaiting';
   return (
     <Box className="gap-1 self-start">
-      <Badge {...STYLES[stage]} label={t(`stage.${stage}`)} />
+      {needsReply ? (
+        <Badge tone="caution" icon="time-outline" label={t('needsReply')} />
+      ) : (
+        <Badge {...STYLES[stage]} label={t(`stage.${stage}`)} />
+      )}
       {statement.paidDate !== null && <Badge tone="success" icon="cash-outline" label={t('filter.paid')} />}
     </Box>
   );

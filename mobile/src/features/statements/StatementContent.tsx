@@ -1,5 +1,5 @@
 import { type Statement, statementRoutes } from '@hakobicho/domain/contract/monthEnd/statements';
-import { formatPeriod, getMonth, getToday } from '@hakobicho/domain/dates';
+import { formatPeriod, getToday } from '@hakobicho/domain/dates';
 import { formatYen, UNTAXED } from '@hakobicho/domain/money';
 import { DEDUCTION_RULES, formatDeduction } from '@hakobicho/domain/monthEnd/deductions';
 import {
@@ -88,7 +88,7 @@ function DeductionsSection({ statement }: Props): ReactNode {
 /** What both the operator and the driver see of a statement. */
 export function StatementContent({ statement }: Props): ReactNode {
   const navigation = useNavigation();
-  const { id, inquiryId, driverUserId, periodEnd } = statement;
+  const { id, inquiryId, driverUserId } = statement;
   return (
     <>
       {inquiryId !== null && getStatementStage(statement, getToday()) === 'questioned' && (
@@ -113,7 +113,7 @@ export function StatementContent({ statement }: Props): ReactNode {
         label={t('showWork')}
         icon="cube-outline"
         variant="secondary"
-        onPress={() => navigation.navigate('WorkRecords', { driverUserId, month: getMonth(periodEnd) })}
+        onPress={() => navigation.navigate('WorkRecords', { driverUserId, ...getStatementPeriod(statement) })}
       />
     </>
   );

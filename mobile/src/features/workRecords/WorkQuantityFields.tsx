@@ -1,4 +1,3 @@
-import type { workRecordInput } from '@hakobicho/domain/contract/monthEnd/workRecords';
 import { QUANTITY_FIELDS, type WorkUnit } from '@hakobicho/domain/monthEnd/rates';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
@@ -8,8 +7,9 @@ import type { SchemaForm } from '../../components/form/useSchemaForm';
 import { YenField } from '../../components/form/YenField';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/workRecords';
+import type { workFormInput } from './workFormInput';
 
-interface Props extends Pick<SchemaForm<typeof workRecordInput>, 'control'> {
+interface Props extends Pick<SchemaForm<typeof workFormInput>, 'control'> {
   unit: WorkUnit | undefined;
 }
 

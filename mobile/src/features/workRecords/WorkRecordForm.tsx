@@ -1,7 +1,7 @@
-import { type WorkRecordInput, workRecordInput } from '@hakobicho/domain/contract/monthEnd/workRecords';
+import type { WorkRecordInput, workRecordInput } from '@hakobicho/domain/contract/monthEnd/workRecords';
 import { QUANTITY_FIELDS } from '@hakobicho/domain/monthEnd/rates';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { Card } from '../../components/Card';
@@ -17,9 +17,10 @@ import { useQueueEditor } from '../queue/useQueueEditor';
 import { useMemberOptions } from '../team/useMembers';
 import { useAssignmentLookup, useAssignmentProposal, useWorkOptions } from './useWorkOptions';
 import { useWorkRecords } from './useWorkRecords';
+import { workFormInput } from './workFormInput';
 import { WorkQuantityFields } from './WorkQuantityFields';
 
-type ControlProps = Pick<SchemaForm<typeof workRecordInput>, 'control'>;
+type ControlProps = Pick<SchemaForm<typeof workFormInput>, 'control'>;
 
 function DuplicateWarning({ control, recordId }: ControlProps & { recordId?: string }): ReactNode {
   const [date, driverUserId, assignmentId] = useWatch({
@@ -75,32 +76,27 @@ export function WorkRecordForm({ recordId, initialValues }: Props): ReactNode {
     if (field && input[field] === 0) context.addIssue({ code: 'custom', path: [field], message: 'required' });
   }
 
-  const form = useSchemaForm(workRecordInput.superRefine(requirePricedQuantity), {
+  const form = useSchemaForm(workFormInput.superRefine(requirePricedQuantity), {
     assignmentId: proposeAssignmentId(initialValues.driverUserId),
     runs: 1,
     ...initialValues,
   });
-  const { control } = form;
+  const { control, getFieldState, setValue } = form;
   const { saveRecord, deletion, reasonField } = useQueueEditor('work_record', recordId);
   const assignment = findAssignment(useWatch({ control, name: 'assignmentId' }));
+  const proposedAssignmentId = proposeAssignmentId(useWatch({ control, name: 'driverUserId' }));
 
-  function updateProposedAssignment(driverUserId: string): void {
-    if (recordId || form.getFieldState('assignmentId').isDirty) return;
-    form.setValue('assignmentId', proposeAssignmentId(driverUserId));
-  }
+  // The proposal changes with the driver, and when the first assignment is added from this form.
+  useEffect(() => {
+    if (!recordId && !getFieldState('assignmentId').isDirty) setValue('assignmentId', proposedAssignmentId);
+  }, [getFieldState, proposedAssignmentId, recordId, setValue]);
 
   return (
     <FormScreen title={t(recordId ? 'edit' : 'add')} form={form} onSubmit={saveRecord} deletion={deletion}>
       <RejectionNotice recordId={recordId} />
       <Card>
         {isAdmin && driverOptions.length > 1 && (
-          <SelectField
-            control={control}
-            name="driverUserId"
-            label={t('driver')}
-            options={driverOptions}
-            onSelect={updateProposedAssignment}
-          />
+          <SelectField control={control} name="driverUserId" label={t('driver')} options={driverOptions} />
         )}
         <DateField control={control} name="date" label={t('date')} isRequired />
         <AssignmentField control={control} />

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useApiQuery } from '../../api/queries';
 import { useMembership } from '../../store/session';
 import { useQueuedRecords } from '../queue/useQueuedRecords';
+import { UNSELECTED_ASSIGNMENT } from './workFormInput';
 
 export function useWorkOptions(): UseQueryResult<WorkOptions> {
   return useApiQuery(
@@ -36,7 +37,7 @@ export function useAssignmentLookup(): (assignmentId: unknown) => AssignmentOpti
   return (assignmentId) => assignments.find(({ id }) => id === assignmentId);
 }
 
-/** Returns a lookup of a driver's last assignment, queued records included, or else of the only one. */
+/** Returns a lookup of the only assignment, or else of a driver's last one, queued records included. */
 export function useAssignmentProposal(): (driverUserId?: string) => string | null {
   const options = useWorkOptions().data;
   const queuedRecords = useQueuedRecords('work_record').filter(
@@ -44,8 +45,9 @@ export function useAssignmentProposal(): (driverUserId?: string) => string | nul
   );
   const activeIds = (options?.assignments ?? []).filter(({ archivedAt }) => !archivedAt).map(({ id }) => id);
   return (driverUserId = '') => {
+    if (activeIds.length <= 1) return activeIds[0] ?? null;
     const lastQueued = queuedRecords.filter(({ input }) => input.driverUserId === driverUserId).at(-1);
     const lastId = lastQueued?.input.assignmentId ?? options?.lastAssignmentIds[driverUserId];
-    return activeIds.find((id) => id === lastId || activeIds.length === 1) ?? null;
+    return activeIds.find((id) => id === lastId) ?? UNSELECTED_ASSIGNMENT;
   };
 }

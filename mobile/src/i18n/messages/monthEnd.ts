@@ -24,7 +24,10 @@ export const t = defineMessages('monthEnd', {
     '同じ期間の記録がほかにもあります。二重計上にご注意ください',
     'Another record covers this period. Check for double counting',
   ],
-  'warning.zero_rate': ['単価が0円の稼働があります', 'Some work has a rate of ¥0'],
+  'warning.zero_rate': [
+    '単価が0円の稼働があります。案件の単価をご確認ください',
+    'Some work has a rate of ¥0. Check its assignment',
+  ],
   'warning.due_date_late': ['支払期日が60日を超えています', 'The due date exceeds 60 days'],
   'warning.negative_transfer': [
     '控除が報酬を上回るため、送付できません',

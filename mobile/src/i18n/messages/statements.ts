@@ -24,6 +24,7 @@ export const t = defineMessages('statements', {
   'stage.confirmed': ['確認済み', 'Confirmed'],
   'stage.deemed': ['みなし確認', 'Deemed confirmed'],
   'stage.void': ['無効', 'Void'],
+  needsReply: ['未確認', 'To confirm'],
   driver: ['ドライバー', 'Driver'],
   noDrivers: [
     '支払明細を作るには、ドライバーを招待してください。',

@@ -23,7 +23,10 @@ import type { Area } from '../area';
 declare module '../../types/navigation' {
   interface ScreenParams {
     MonthEnd: { month?: string } | undefined;
-    WorkRecords: { driverUserId?: string; month?: string; filter?: 'unassigned' } | undefined;
+    /** `from` and `to` fix the period, instead of `month`. */
+    WorkRecords:
+      | { driverUserId?: string; month?: string; from?: string; to?: string; filter?: 'unassigned' }
+      | undefined;
     WorkRecordForm: { id?: string; date?: string; driverUserId?: string; hours?: string } | undefined;
     Assignments: undefined;
     AssignmentForm: { id?: string } | undefined;

@@ -1,9 +1,11 @@
-import { month as monthField } from '@hakobicho/domain/contract/fields';
-import { getMonth, getMonthPeriod, getToday } from '@hakobicho/domain/dates';
+import { day, month as monthField } from '@hakobicho/domain/contract/fields';
+import { formatPeriod, getMonth, getMonthPeriod, getToday } from '@hakobicho/domain/dates';
 import type { ReactNode } from 'react';
+import { z } from 'zod';
 import { Checkbox } from '../../components/Checkbox';
 import { Chips } from '../../components/Chips';
 import { MonthSwitcher } from '../../components/MonthSwitcher';
+import { Text } from '../../components/Text';
 import { useMemberOptions } from '../../features/team/useMembers';
 import { WorkRecordList } from '../../features/workRecords/WorkRecordList';
 import { tCommon } from '../../i18n/messages/common';
@@ -11,10 +13,14 @@ import { t } from '../../i18n/messages/workRecords';
 import { useMembership } from '../../store/session';
 import type { ScreenProps } from '../../types/navigation';
 
+const periodParams = z.object({ from: day, to: day });
+
 export function WorkRecordsScreen({ navigation, route }: ScreenProps<'WorkRecords'>): ReactNode {
   const membership = useMembership();
   const driverUserId = route.params?.driverUserId;
   const month = monthField.safeParse(route.params?.month).data ?? getMonth(getToday());
+  const fixedPeriod = periodParams.safeParse(route.params).data;
+  const period = fixedPeriod ?? getMonthPeriod(month);
   const isUnassignedOnly = route.params?.filter === 'unassigned';
   const driverOptions = useMemberOptions(driverUserId);
   const isAdmin = membership?.role === 'admin';
@@ -25,10 +31,16 @@ export function WorkRecordsScreen({ navigation, route }: ScreenProps<'WorkRecord
   return (
     <WorkRecordList
       title={t('title')}
-      filter={{ ...getMonthPeriod(month), driverUserId, hasAssignment: isUnassignedOnly ? false : undefined }}
+      filter={{ ...period, driverUserId, hasAssignment: isUnassignedOnly ? false : undefined }}
       add={membership?.status === 'active' ? addAction : undefined}
     >
-      <MonthSwitcher month={month} onChange={(selected) => navigation.setParams({ month: selected })} />
+      {fixedPeriod ? (
+        <Text variant="strong" className="text-center">
+          {formatPeriod(fixedPeriod)}
+        </Text>
+      ) : (
+        <MonthSwitcher month={month} onChange={(selected) => navigation.setParams({ month: selected })} />
+      )}
       {isAdmin && driverOptions.length > 1 && (
         <Chips
           options={[{ value: undefined, label: tCommon('all') }, ...driverOptions]}

@@ -77,7 +77,7 @@ export const t = defineMessages('monthEnd', {
 
   report: ['粗利レポート', 'Margin report'],
   reportSpan: ['集計期間', 'Span'],
-  singleMonth: ['この月', 'This month'],
+  singleMonth: ['この月', 'Single month'],
   yearToDate: ['年初からの累計', 'Year to date'],
   byClient: ['取引先別', 'By client'],
   byDriver: ['ドライバー別', 'By driver'],

@@ -620,7 +620,7 @@ CREATE TABLE "payment_statements" (
 	"confirmed_at" timestamp with time zone,
 	"questioned_at" timestamp with time zone,
 	"inquiry_id" uuid,
-	"exported_at" timestamp with time zone,
+	"transfer_date" date,
 	"paid_date" date,
 	"voided_at" timestamp with time zone,
 	"replaced_number" text,

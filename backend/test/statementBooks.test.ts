@@ -95,6 +95,25 @@ describe("the driver's books", () => {
   });
 });
 
+describe('pay of 300,000 less a royalty of 30,000 and a lease of 25,000', () => {
+  beforeEach(async () => {
+    await owner.call(routes.void, selectById(statement));
+    const deductions = [
+      { kind: 'royalty', amount: 30_000 },
+      { kind: 'lease', amount: 25_000 },
+    ];
+    await confirmAndBook(await createSentStatement(owner, driver, { deductions }));
+  });
+
+  it("is a payable of 269,500 in the operator's books", async () => {
+    expect(await getDebitBalance(owner, 'payable')).toBe(-269_500);
+  });
+
+  it("is a receivable of 269,500 in the driver's books", async () => {
+    expect(await getDebitBalance(driverAsOwner, 'receivable')).toBe(269_500);
+  });
+});
+
 describe('booking a statement', () => {
   it('needs its confirmation', async () => {
     expect((await driver.callForError(routes.book, buildBookRequest(statement))).code).toBe(

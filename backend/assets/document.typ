@@ -17,7 +17,7 @@
 }
 
 #set document(title: doc.title)
-#set text(font: "Noto Sans JP", lang: "ja", size: 9.5pt, fill: rgb("#111827"))
+#set text(font: ("Noto Sans JP", "Noto Emoji"), lang: "ja", size: 9.5pt, fill: rgb("#111827"))
 #set par(leading: 0.75em, spacing: 1.1em)
 #set page(
   paper: "a4",

@@ -7,9 +7,11 @@ import { resolveBackendPath, resolvePackagePath } from '../core/paths';
 const LONG_DOCUMENT_LENGTH = 50_000;
 
 const template = readFileSync(resolveBackendPath('assets', 'document.typ'), 'utf8');
-const fontPaths = ['400Regular', '700Bold'].map((weight) =>
-  resolvePackagePath('@expo-google-fonts/noto-sans-jp', weight),
-);
+const fontPaths = [
+  resolvePackagePath('@expo-google-fonts/noto-sans-jp', '400Regular'),
+  resolvePackagePath('@expo-google-fonts/noto-sans-jp', '700Bold'),
+  resolvePackagePath('@expo-google-fonts/noto-emoji', '400Regular'),
+];
 const compiler = NodeCompiler.create({ workspace: resolveBackendPath('assets'), fontArgs: [{ fontPaths }] });
 
 function run(document: PrintedDocument): Uint8Array {

@@ -43,7 +43,7 @@ export function InspectionForm({
     },
   );
   const { control } = form;
-  const { saveRecord, reasonField } = useQueueEditor('inspection', inspection?.id);
+  const { saveRecord, reasonField } = useQueueEditor('inspection', inspection?.id, inspection);
   const [items, repairNote] = useWatch({ control, name: ['items', 'repairNote'] });
   const hasDefect = items.some(({ ok }) => ok === false);
   const completion = useStepCompletion('inspection', params, !hasDefect);

@@ -1,8 +1,10 @@
 import type { SyncItem, SyncType } from '@hakobicho/domain/contract/safety/sync';
+import { hashKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import type { Deletion } from '../../components/form/DeleteButton';
 import { EditReasonField } from '../../components/form/EditReasonField';
+import type { QueueItem } from '../../services/offlineQueue/storage';
 import { selectMembership, useSession } from '../../store/session';
 import { offlineQueue } from './queue';
 import type { QueueInputs } from './useQueuedRecords';
@@ -15,7 +17,7 @@ interface QueueEditor<Type extends SyncType> {
   reasonField: ReactNode;
 }
 
-function enqueueItem(item: SyncItem): Promise<void> {
+function enqueueItem(item: SyncItem & Pick<QueueItem, 'changedFields'>): Promise<void> {
   const session = useSession.getState();
   const businessId = selectMembership(session)?.businessId;
   if (!session.account || !businessId) throw new Error('enqueueItem requires a signed-in member');
@@ -30,19 +32,28 @@ function enqueueItem(item: SyncItem): Promise<void> {
 const findRejectedItem = (recordId: string): SyncItem | undefined =>
   offlineQueue.listRecordItems(recordId).find((item) => item.error);
 
-/** `useRecordEditor` for a record type that is written through the offline queue. */
+function listChangedFields(before: SyncItem['record'], after: SyncItem['record']): string[] {
+  return Object.keys(after).filter((field) => hashKey([before[field]]) !== hashKey([after[field]]));
+}
+
+/**
+ * `useRecordEditor` for a record type that is written through the offline queue.
+ * An edit sends only what differs from `loadedValues`, so that it cannot undo another user's correction.
+ */
 export function useQueueEditor<Type extends SyncType>(
   type: Type,
   recordId: string | undefined,
+  loadedValues: SyncItem['record'] = {},
 ): QueueEditor<Type> {
   const [newRecordId] = useState(() => randomUUID());
   const [editReason, setEditReason] = useState('');
 
   async function saveRecord(record: QueueInputs[Type]): Promise<string> {
     const change = { record, reason: editReason };
+    const changedFields = listChangedFields(loadedValues, record);
     if (!recordId) await enqueueItem({ id: newRecordId, type, record });
     else if (findRejectedItem(recordId)) await offlineQueue.retryRecord(recordId, change);
-    else await enqueueItem({ ...change, id: randomUUID(), type, recordId });
+    else await enqueueItem({ ...change, id: randomUUID(), type, recordId, changedFields });
     return recordId ?? newRecordId;
   }
 

@@ -23,6 +23,7 @@ export interface QueuedRecord<Type extends SyncType = SyncType> {
   type: Type;
   /** The values of the latest save. */
   input: QueueInputs[Type];
+  /** The time of the create, if it is queued, and otherwise of the latest save. */
   enteredAt: Instant;
   isNew: boolean;
   isDeleted: boolean;
@@ -38,7 +39,7 @@ function combineItems(items: QueueItem[]): QueuedRecord[] {
       id,
       type: item.type,
       input: { ...previous?.input, ...item.record } as QueuedRecord['input'],
-      enteredAt: item.enteredAt,
+      enteredAt: previous?.isNew ? previous.enteredAt : item.enteredAt,
       isNew: previous?.isNew ?? item.recordId === undefined,
       isDeleted: item.isDeletion === true,
       error: previous?.error ?? item.error,

@@ -57,7 +57,7 @@ export function RollCallForm({ rollCall, params }: Props): ReactNode {
   );
   const { control } = form;
   const { errors } = useFormState({ control });
-  const { saveRecord, reasonField } = useQueueEditor('roll_call', rollCall?.id);
+  const { saveRecord, reasonField } = useQueueEditor('roll_call', rollCall?.id, rollCall);
   const knownInspectionStatus = useKnownInspectionStatus(control);
   const [kind, reading, alcoholSigns, illness, fatigue, sleepShortage] = useWatch({
     control,

@@ -36,7 +36,7 @@ export function TripForm({ trip, params }: { trip: Trip | undefined; params: Par
   const { defaultValues, lastStops, getOdometerKm } = useTripDefaults(trip, params, isEnding);
   const form = useSchemaForm(tripInput, defaultValues);
   const { control } = form;
-  const { saveRecord, reasonField } = useQueueEditor('trip', trip?.id);
+  const { saveRecord, reasonField } = useQueueEditor('trip', trip?.id, trip);
   const step = isEnding ? 'tripEnd' : 'tripStart';
   const completion = useStepCompletion(step, params);
 

@@ -9,6 +9,8 @@ const queueItem = syncItem.extend({
   /** Orders the items. The clock cannot, because it may jump. */
   sequence: z.number(),
   enteredAt: z.string(),
+  /** The fields of `record` to send. The others are for display, and may be older than the server's. */
+  changedFields: z.array(z.string()).optional(),
   /** Set once the server has rejected the item. */
   error: syncError.optional(),
 });

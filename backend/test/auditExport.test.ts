@@ -95,6 +95,12 @@ describe.each(['csv', 'pdf'])('an export as %s', (format) => {
     expect(await downloadText({ format })).toContain('事後入力');
   });
 
+  it.each(['roll_call', 'inspection', 'trip'])('marks a %s that was entered the day before', async (type) => {
+    server.setTime(toInstant('2026-12-09', '12:00'));
+    await CREATE_BY_TYPE[type]();
+    expect(await downloadText({ type, format })).toContain('事前入力');
+  });
+
   it('holds each record of a long export exactly once', async () => {
     await createManyRollCalls(2002);
     const markers = (await downloadText({ format })).match(/\[\d+\]/g);
@@ -122,6 +128,15 @@ it('bounds the period by days in Japan', async () => {
 
 it('says so in the PDF when the period has no records', async () => {
   expect(await downloadText({ format: 'pdf' })).toContain('記録はありません');
+});
+
+it.each([
+  { officeNames: ['品川営業所'], expected: ['営業所:品川営業所'] },
+  { officeNames: ['品川営業所', '足立営業所'], expected: null },
+])('heads a form with $expected when the managers serve $officeNames', async ({ officeNames, expected }) => {
+  for (const officeName of officeNames)
+    await owner.call(safetyManagerRoutes.create, { body: { name: '山田', officeName, appointedOn: DAY } });
+  expect((await downloadText({ format: 'pdf' })).match(/営業所:..営業所/g)).toEqual(expected);
 });
 
 describe('a driver', () => {

@@ -3,7 +3,7 @@ import { and, between, eq, gte, isNull, lte, max, or, type SQL } from 'drizzle-o
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Scope } from '../database/scope';
 import { accidents, driverRegisters, safetyManagers } from '../models/safetyCompliance';
-import { createRecordRepository } from './records';
+import { createRecordRepository, filterByTenant } from './records';
 
 export const safetyManagerRepository = createRecordRepository(safetyManagers, {
   orderBy: [safetyManagers.appointedOn],
@@ -27,6 +27,15 @@ export async function getNextRegisterNumber({ db, businessId }: Scope): Promise<
     .from(driverRegisters)
     .where(eq(driverRegisters.businessId, businessId));
   return (row?.number ?? 0) + 1;
+}
+
+/** The offices of the serving managers. */
+export async function listOfficeNames(scope: Scope): Promise<string[]> {
+  const rows = await scope.db
+    .selectDistinct({ officeName: safetyManagers.officeName })
+    .from(safetyManagers)
+    .where(and(filterByTenant(scope, safetyManagers), isNull(safetyManagers.dismissedOn)));
+  return rows.map(({ officeName }) => officeName);
 }
 
 /** A null `start` or `end` is unbounded. */

@@ -5,7 +5,8 @@ import type { Trip, TripInput } from '../contract/safety/trips';
 import { getJstDay, type Instant, MINUTE_MS, toInstant } from '../dates';
 import { assessRollCall } from './rollCall';
 
-const LATE_ENTRY_MS = 30 * MINUTE_MS;
+/** A record saved further than this from its event is marked on the audit forms. */
+export const ENTRY_TOLERANCE_MS = 30 * MINUTE_MS;
 
 /** Who saves a record and when. The API and the offline app derive the same values from it. */
 export interface Entry {
@@ -21,7 +22,7 @@ export type RecordValues<Item> = Omit<Item, 'id' | 'businessId' | 'correctedAt' 
 type CommonValues = Omit<RecordValues<DutyRecord>, 'date' | 'isLateEntry'>;
 
 function isLate(eventTime: Instant, { enteredAt, isEntryTimeUnknown }: Entry): boolean {
-  return !isEntryTimeUnknown && Date.parse(enteredAt) - Date.parse(eventTime) > LATE_ENTRY_MS;
+  return !isEntryTimeUnknown && Date.parse(enteredAt) - Date.parse(eventTime) > ENTRY_TOLERANCE_MS;
 }
 
 function getMemberName({ members }: Entry, userId: string): string {

@@ -9,7 +9,7 @@ import { AppError, requireFound } from '../../core/errors';
 import { inspections, rollCalls, trips } from '../../models/dutyRecords';
 import { countByDay, type DutyFilter, type DutyTable } from '../../repositories/dutyRecords';
 import { listMembers } from '../../repositories/memberships';
-import { safetyManagerRepository } from '../../repositories/safetyCompliance';
+import { listOfficeNames } from '../../repositories/safetyCompliance';
 import { readBusiness } from '../businesses';
 import { AUDIT_SOURCES } from './auditSources';
 import { restrictToCaller } from './duties';
@@ -76,6 +76,12 @@ function mapParts<Result>(
   return pMap(parts, processPart, { concurrency: REPORT_WORKER_COUNT });
 }
 
+/** Empty for a business with several offices, because a record does not name its own. */
+async function getOfficeName(context: BusinessContext): Promise<string> {
+  const [officeName = '', ...otherNames] = await listOfficeNames(context);
+  return otherNames.length === 0 ? officeName : '';
+}
+
 export async function buildExportFile(
   context: BusinessContext,
   plan: ExportPlan,
@@ -89,10 +95,9 @@ export async function buildExportFile(
     return toCsvFile(name, [source.csvHeader, ...rowsByPart.flat()]);
   }
 
-  const { items: managers } = await safetyManagerRepository.list(context, { limit: 1 });
   const operator = {
     businessName: (await readBusiness(context)).name,
-    officeName: managers[0]?.officeName ?? '',
+    officeName: await getOfficeName(context),
   };
   const renderPart = async (period: DutyFilter): Promise<Uint8Array> =>
     context.pdf.renderReport(await source.loadDocument(context, period, { ...operator, period }));

@@ -1,7 +1,14 @@
-import { type Audited, type AuditField, type AuditForm, describeChange, formatTimestamp } from './form';
+import {
+  type Audited,
+  type AuditField,
+  type AuditForm,
+  describeChange,
+  formatEntryTiming,
+  formatTimestamp,
+} from './form';
 
 /** The form's own fields, followed by the audit trail. */
-export function listCsvFields<Item>({ fields }: AuditForm<Item>): AuditField<Audited<Item>>[] {
+export function listCsvFields<Item>({ fields, getEventTime }: AuditForm<Item>): AuditField<Audited<Item>>[] {
   const formatChanges = ({ changes }: Audited<Item>): string =>
     changes
       .map((change) => {
@@ -16,7 +23,7 @@ export function listCsvFields<Item>({ fields }: AuditForm<Item>): AuditField<Aud
   return [
     ...fields,
     ['状態', formatStatus],
-    ['入力区分', ({ isLateEntry }) => (isLateEntry ? '事後入力' : '')],
+    ['入力区分', (record) => formatEntryTiming(record, getEventTime?.(record))],
     ['入力日時', ({ enteredAt, createdAt }) => formatTimestamp(enteredAt ?? createdAt)],
     ['サーバー受信日時', ({ createdAt }) => formatTimestamp(createdAt)],
     ['変更履歴', formatChanges],

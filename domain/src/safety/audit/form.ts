@@ -1,6 +1,7 @@
 import type { HistoryEntry } from '../../contract/history';
 import { formatSlashedDay, getJstDay, getJstTime, type Day, type Instant, type Period } from '../../dates';
 import type { Block, Cell, PrintedDocument } from '../../documents/blocks';
+import { ENTRY_TOLERANCE_MS } from '../recordValues';
 
 export type Change = Pick<HistoryEntry, 'label' | 'before' | 'after' | 'reason' | 'userName' | 'createdAt'>;
 
@@ -21,7 +22,7 @@ export type AuditField<Item> = [label: string, getValue: (record: Item) => strin
 
 export interface AuditHeader {
   businessName: string;
-  /** Empty when no safety manager names an office. */
+  /** Empty when the office is unknown. */
   officeName: string;
   period: Period;
   /** Printed offline from the records that a phone holds. */
@@ -33,6 +34,8 @@ export interface AuditForm<Item> {
   landscape: boolean;
   /** The CSV columns, which also name what a correction changed. */
   fields: AuditField<Item>[];
+  /** Absent for records that have no single time, such as a register. */
+  getEventTime?: (record: Item) => Instant;
   buildBlocks(records: Audited<Item>[], header: AuditHeader): Block[];
 }
 
@@ -61,12 +64,23 @@ export function describeChange<Item>(fields: AuditField<Item>[], { before, after
   return `訂正 ${differences.join('、')}`;
 }
 
-/** The remarks that mark a record as deleted, corrected, entered late or unsent. */
-export function formatTrailMarks(trail: AuditTrail): string {
+/** Empty for a record that was saved at about `eventTime`. */
+export function formatEntryTiming(
+  { isLateEntry, enteredAt }: AuditTrail,
+  eventTime: Instant | undefined,
+): string {
+  if (isLateEntry) return '事後入力';
+  if (!eventTime || !enteredAt) return '';
+  return Date.parse(eventTime) - Date.parse(enteredAt) > ENTRY_TOLERANCE_MS ? '事前入力' : '';
+}
+
+/** The remarks that mark a record as deleted, corrected, entered late or early, or unsent. */
+export function formatTrailMarks(trail: AuditTrail, eventTime: Instant): string {
+  const entryTiming = formatEntryTiming(trail, eventTime);
   return joinLines(
     trail.deletedAt && '削除済み',
     trail.correctedAt && '訂正あり',
-    trail.isLateEntry && `事後入力 ${formatTimestamp(trail.enteredAt)}`,
+    entryTiming && `${entryTiming} ${formatTimestamp(trail.enteredAt)}`,
     trail.createdAt === null && '未送信',
   );
 }

@@ -1,6 +1,6 @@
 import { sortBy } from '../../collections';
 import { type Inspection, INSPECTION_KEYS } from '../../contract/safety/inspections';
-import { formatSlashedDay, getJstTime } from '../../dates';
+import { formatSlashedDay, getJstTime, type Instant, toInstant } from '../../dates';
 import type { Cell } from '../../documents/blocks';
 import { getInspectionTime } from '../duties';
 import { INSPECTION_ITEMS } from '../inspectionItems';
@@ -10,6 +10,7 @@ import { defineMonthlyForm, formatRowDay } from './monthlyForm';
 
 type Values = RecordValues<Inspection>;
 
+const getEventTime = ({ inspectedAt, date }: Values): Instant => inspectedAt ?? toInstant(date);
 const formatTime = ({ inspectedAt }: Values): string => (inspectedAt ? getJstTime(inspectedAt) : '');
 const formatVerdict = ({ passed }: Values): string => (passed ? '合格' : '不合格');
 
@@ -24,7 +25,11 @@ function buildRow(inspection: Audited<Values>): Cell[] {
     toCell(inspection, driverName),
     ...items.map(({ ok }) => toCell(inspection, ok ? '○' : '×', !ok)),
     toCell(inspection, formatVerdict(inspection), !passed),
-    joinLines(formatNotes(inspection), repairNote && `処置: ${repairNote}`, formatTrailMarks(inspection)),
+    joinLines(
+      formatNotes(inspection),
+      repairNote && `処置: ${repairNote}`,
+      formatTrailMarks(inspection, getEventTime(inspection)),
+    ),
   ];
 }
 
@@ -47,6 +52,7 @@ export const inspectionForm = defineMonthlyForm<Values>({
     { label: '判定', width: 3, align: 'center' },
     { label: '異状の内容・処置・備考', width: 15 },
   ],
+  getEventTime,
   buildRows: (inspections) =>
     sortBy(inspections, (inspection) => inspection.date + getInspectionTime(inspection)).map(buildRow),
   legend: ITEMS.map(({ label, criteria }) => `${label}: ${criteria}`).join(' ／ '),

@@ -1,6 +1,14 @@
 import { groupBy, sortBy } from '../../collections';
 import type { DutyRecord } from '../../contract/safety/common';
-import { type Day, getDayNumber, getMonth, getMonthNumber, getWeekday, getYear } from '../../dates';
+import {
+  type Day,
+  getDayNumber,
+  getMonth,
+  getMonthNumber,
+  getWeekday,
+  getYear,
+  type Instant,
+} from '../../dates';
 import type { Block, Cell, Column } from '../../documents/blocks';
 import type { RecordValues } from '../recordValues';
 import { type Audited, type AuditField, type AuditForm, buildChangeBlocks, formatOperator } from './form';
@@ -15,6 +23,7 @@ interface MonthlyLayout<Item> {
   fields: AuditField<Item>[];
   subject: keyof typeof SUBJECTS;
   columns: Column[];
+  getEventTime: (record: Item) => Instant;
   buildRows(records: Audited<Item>[]): Cell[][];
   legend?: string;
 }
@@ -26,13 +35,14 @@ export const formatRowDay = (day: Day): string =>
 export function defineMonthlyForm<Item extends RecordValues<DutyRecord>>(
   layout: MonthlyLayout<Item>,
 ): AuditForm<Item> {
-  const { title, fields, columns, legend } = layout;
+  const { title, fields, columns, legend, getEventTime } = layout;
   const { idField, nameField, label } = SUBJECTS[layout.subject];
   const getSheetKey = (record: Item): string =>
     `${getMonth(record.date)} ${record[nameField]} ${record[idField]}`;
   return {
     title,
     fields,
+    getEventTime,
     landscape: true,
     buildBlocks: (records, header) =>
       [...groupBy(sortBy(records, getSheetKey), getSheetKey).values()].flatMap((sheetRecords): Block[] => {

@@ -74,7 +74,7 @@ function formatRemarks(call: Call): string {
     call.kind === 'pre'
       ? [call.vehicleRoadStatus, call.handoverNotice]
       : [!call.passed && formatVerdict(call), formatHealth(call), call.instructions];
-  const remarks = joinLines(...extras, call.otherNotes, formatTrailMarks(call));
+  const remarks = joinLines(...extras, call.otherNotes, formatTrailMarks(call, call.at));
   return remarks && `${ROLL_CALL_KIND_LABELS[call.kind]}: ${remarks}`;
 }
 
@@ -133,6 +133,7 @@ export const rollCallForm = defineMonthlyForm<Values>({
     ...POST_COLUMNS.map((column) => ({ ...column, group: '業務後点呼' })),
     { label: 'その他必要な事項', width: 70 },
   ],
+  getEventTime: ({ at }) => at,
   buildRows: (calls) => pairCalls(calls).map(buildRow),
   fields: [
     ['点呼日時', ({ at }) => formatTimestamp(at)],

@@ -56,7 +56,10 @@ function buildRow(trip: Audited<Values>): Cell[] {
     formatSiteWork(trip),
     joinLines(trip.incidentSummary, trip.incidentCause && `原因: ${trip.incidentCause}`),
   ];
-  return [...texts.map((text) => toCell(trip, text)), joinLines(trip.notes, formatTrailMarks(trip))];
+  return [
+    ...texts.map((text) => toCell(trip, text)),
+    joinLines(trip.notes, formatTrailMarks(trip, trip.startAt)),
+  ];
 }
 
 export const tripForm = defineMonthlyForm<Values>({
@@ -75,6 +78,7 @@ export const tripForm = defineMonthlyForm<Values>({
     { label: '事故・著しい遅延等\nの概要及び原因', width: 7.6 },
     { label: '積荷・備考', width: 7 },
   ],
+  getEventTime: ({ startAt }) => startAt,
   buildRows: (trips) => sortBy(trips, ({ startAt }) => startAt).map(buildRow),
   fields: [
     ['運転者名', ({ driverName }) => driverName],

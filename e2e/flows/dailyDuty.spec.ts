@@ -1,6 +1,7 @@
 import { createVanDriver, createVanOwner, listItems } from '@hakobicho/backend/test/support/safety';
 import { buildDutyItems } from '@hakobicho/dev/sample/dutyItems';
 import { inspectionRoutes } from '@hakobicho/domain/contract/safety/inspections';
+import { rollCallRoutes } from '@hakobicho/domain/contract/safety/rollCalls';
 import { syncRoutes } from '@hakobicho/domain/contract/safety/sync';
 import { tripRoutes } from '@hakobicho/domain/contract/safety/trips';
 import { vehicleRoutes } from '@hakobicho/domain/contract/vehicles';
@@ -68,6 +69,19 @@ test("a driver's finished duty offers the work entry", async ({ app, server }) =
   await startDuty(app);
   await endDuty(app, '48290');
   await expect(app.getButton('稼働を入力する')).toBeVisible();
+});
+
+test('only the post-duty roll-call reports on the vehicle and the road', async ({ app, server }) => {
+  const owner = await createVanOwner(server);
+  await app.openAs(owner);
+  await startDuty(app);
+  await endDuty(app, '48290');
+  await expect
+    .poll(() => listItems(owner, rollCallRoutes))
+    .toMatchObject([
+      { kind: 'post', vehicleRoadStatus: '異常なし' },
+      { kind: 'pre', vehicleRoadStatus: '' },
+    ]);
 });
 
 test('a failed roll-call stops the guided flow', async ({ app, server }) => {

@@ -12,6 +12,8 @@ import { Input, type InputProps } from '../../components/Input';
 import { t } from '../../i18n/messages/rollCalls';
 import { playSelectionHaptic } from '../../services/haptics';
 
+export const NOTHING_TO_REPORT = '異常なし';
+
 interface Props {
   form: SchemaForm<typeof rollCallInput>;
 }
@@ -88,7 +90,8 @@ export function HealthFields({ form, kind }: Props & Pick<RollCall, 'kind'>): Re
           form={form}
           name="vehicleRoadStatus"
           label={t('vehicleRoadStatus')}
-          shortcut={{ label: t('nothingUnusual'), value: '異常なし' }}
+          selectTextOnFocus
+          shortcut={{ label: t('nothingUnusual'), value: NOTHING_TO_REPORT }}
         />
       )}
       <ShortcutField

@@ -24,7 +24,7 @@ import { useQueueEditor } from '../queue/useQueueEditor';
 import { FlowProgress } from '../safety/FlowProgress';
 import { type SavedStep, useStepCompletion } from '../safety/stepNavigation';
 import { SubjectFields, useDefaultSubject } from '../safety/SubjectFields';
-import { AlcoholFields, HealthFields } from './CheckFields';
+import { AlcoholFields, HealthFields, NOTHING_TO_REPORT } from './CheckFields';
 import { ConductFields, useDefaultConduct } from './ConductFields';
 import { InspectionStatusField, useKnownInspectionStatus } from './InspectionStatusField';
 import { VerdictNotice } from './VerdictNotice';
@@ -53,6 +53,7 @@ export function RollCallForm({ rollCall, params }: Props): ReactNode {
       at: params.date ?? null,
       alcoholMgL: '',
       detectorUsed: false,
+      vehicleRoadStatus: NOTHING_TO_REPORT,
     },
   );
   const { control } = form;
@@ -78,6 +79,8 @@ export function RollCallForm({ rollCall, params }: Props): ReactNode {
   async function saveRollCall(input: RollCallInput): Promise<SavedStep> {
     const id = await saveRecord({
       ...input,
+      // The form hides these fields for a pre-duty roll-call.
+      ...(input.kind === 'pre' && { vehicleRoadStatus: '', handoverNotice: '' }),
       at: input.at ?? new Date().toISOString(),
       inspectionStatus: input.inspectionStatus ?? knownInspectionStatus,
     });

@@ -227,6 +227,16 @@ describe('the duty list', () => {
     expect(await listDuties(driver)).toMatchObject([{ missingSteps: ['preRollCall', 'postRollCall'] }]);
   });
 
+  it('reports an ended trip that has no start or end place', async () => {
+    const { id } = await createTrip(driver);
+    expect(await listDuties(owner)).toMatchObject([{ incompleteTripId: id }]);
+  });
+
+  it('does not report a trip that has its places and stops', async () => {
+    await createTrip(driver, { startPlace: '東品川車庫', endPlace: '東品川車庫' });
+    expect(await listDuties(owner)).toMatchObject([{ incompleteTripId: null }]);
+  });
+
   it("hides other drivers' duties from a driver", async () => {
     await createTrip(owner);
     expect(await listDuties(driver)).toEqual([]);

@@ -4,10 +4,12 @@ import {
   createRollCall,
   createTrip,
   createVanOwner,
+  DAY,
   listItems,
   PLATE,
 } from '@hakobicho/backend/test/support/safety';
 import { rollCallRoutes } from '@hakobicho/domain/contract/safety/rollCalls';
+import { toInstant } from '@hakobicho/domain/dates';
 import { expect, test } from '../support/fixtures';
 import { enterAlcoholCheck } from '../support/safetySteps';
 
@@ -28,7 +30,8 @@ test('the history filters to failed roll-calls', async ({ app, page, server }) =
 
 test('the calendar marks a day until its missing roll-call is entered', async ({ app, page, server }) => {
   const owner = await createVanOwner(server);
-  await Promise.all([createInspection(owner), createRollCall(owner), createTrip(owner)]);
+  const places = { startPlace: '東品川車庫', endPlace: '東品川車庫' };
+  await Promise.all([createInspection(owner), createRollCall(owner), createTrip(owner, places)]);
   await page.clock.setSystemTime('2026-12-20T12:00:00+09:00');
   await app.openAs(owner, '/safety/calendar');
 
@@ -36,6 +39,22 @@ test('the calendar marks a day until its missing roll-call is entered', async ({
   await app.pressButton('業務後点呼を入力');
   await app.getField('点呼時刻').fill('1810');
   await enterAlcoholCheck(app, '0');
+  await app.pressButton('保存');
+
+  await expect(app.getButton('2026年12月10日 抜けなし')).toBeVisible();
+});
+
+test("the calendar marks a day until its trip's places are entered", async ({ app, page, server }) => {
+  const owner = await createVanOwner(server);
+  await Promise.all([createInspection(owner), createRollCall(owner), createTrip(owner)]);
+  await createRollCall(owner, { kind: 'post', at: toInstant(DAY, '18:10') });
+  await page.clock.setSystemTime('2026-12-20T12:00:00+09:00');
+  await app.openAs(owner, '/safety/calendar');
+
+  await app.pressButton('2026年12月10日 抜けあり');
+  await app.pressButton('地点・行き先を入力');
+  await app.getField('出発地点').fill('東品川車庫');
+  await app.getField('帰着地点').fill('東品川車庫');
   await app.pressButton('保存');
 
   await expect(app.getButton('2026年12月10日 抜けなし')).toBeVisible();

@@ -76,11 +76,14 @@ function selectSubjectColumns<Table extends DutyTable>(
   return { id, driverUserId, driverName, vehicleId, date };
 }
 
+interface DutyEvents {
+  rollCalls: DutyRollCall[];
+  trips: (DutyTrip & Pick<TripRow, 'startPlace' | 'endPlace' | 'stops'>)[];
+  inspections: DutyInspection[];
+}
+
 /** Reads only the columns that define duties. `filter.driverUserId` does not apply to inspections, which are per vehicle. */
-export async function listDutyEvents(
-  scope: Scope,
-  filter: DutyFilter,
-): Promise<{ rollCalls: DutyRollCall[]; trips: DutyTrip[]; inspections: DutyInspection[] }> {
+export async function listDutyEvents(scope: Scope, filter: DutyFilter): Promise<DutyEvents> {
   const buildCondition = (table: DutyTable, driverUserId = filter.driverUserId): SQL | undefined =>
     and(filterByPeriod(scope, table, { ...filter, driverUserId }), isNull(table.deletedAt));
   return {
@@ -94,7 +97,14 @@ export async function listDutyEvents(
       .from(rollCalls)
       .where(buildCondition(rollCalls)),
     trips: await scope.db
-      .select({ ...selectSubjectColumns(trips), startAt: trips.startAt, endAt: trips.endAt })
+      .select({
+        ...selectSubjectColumns(trips),
+        startAt: trips.startAt,
+        endAt: trips.endAt,
+        startPlace: trips.startPlace,
+        endPlace: trips.endPlace,
+        stops: trips.stops,
+      })
       .from(trips)
       .where(buildCondition(trips)),
     inspections: await scope.db

@@ -26,6 +26,11 @@ export function calculateDistanceKm({ startKm, endKm }: Pick<Trip, 'startKm' | '
   return endKm === null ? null : endKm - startKm;
 }
 
+/** True for an ended trip that lacks a place which the 業務記録 requires. */
+export function isRouteIncomplete(trip: Pick<Trip, 'endAt' | 'startPlace' | 'endPlace' | 'stops'>): boolean {
+  return trip.endAt !== null && (!trip.startPlace || !trip.endPlace || trip.stops.length === 0);
+}
+
 export function formatTimeRange(startTime: string | null, endTime: string | null): string {
   return startTime || endTime ? `${startTime ?? ''}〜${endTime ?? ''}` : '';
 }

@@ -8,6 +8,7 @@ import {
   listInspectionDays,
 } from '@hakobicho/domain/safety/duties';
 import { listMissingSteps } from '@hakobicho/domain/safety/dutySteps';
+import { isRouteIncomplete } from '@hakobicho/domain/safety/tripEvents';
 import type { BusinessContext } from '../../core/context';
 import type { Scope } from '../../database/scope';
 import { type DutyFilter, listDutyEvents } from '../../repositories/dutyRecords';
@@ -36,6 +37,7 @@ export async function listDuties(scope: Scope, filter: DutyFilter, now: Date): P
   const inspectionsByVehicleDay = groupBy(inspections, ({ vehicleId, date }) => vehicleId + date);
   const listInspections = (duty: Duty): DutyInspection[] =>
     listInspectionDays(duty).flatMap((day) => inspectionsByVehicleDay.get(duty.vehicleId + day) ?? []);
+  const incompleteTripIds = new Set(trips.filter(isRouteIncomplete).map(({ id }) => id));
   const currentTime = now.toISOString();
 
   const recordedDuties = duties
@@ -47,6 +49,7 @@ export async function listDuties(scope: Scope, filter: DutyFilter, now: Date): P
       vehicleId: duty.vehicleId,
       missingSteps: listMissingSteps(duty, listInspections(duty), currentTime),
       openTripId: duty.trips.find(({ endAt }) => endAt === null)?.id ?? null,
+      incompleteTripId: duty.trips.find(({ id }) => incompleteTripIds.has(id))?.id ?? null,
     }));
   const dutyDays = new Set(
     duties.flatMap(({ driverUserId, date, lastActivityAt }) => [
@@ -61,6 +64,7 @@ export async function listDuties(scope: Scope, filter: DutyFilter, now: Date): P
       vehicleId: null,
       missingSteps: ['inspection', 'preRollCall', 'tripStart', 'postRollCall'],
       openTripId: null,
+      incompleteTripId: null,
     }));
   return sortBy([...recordedDuties, ...unrecordedDuties], ({ date }) => date);
 }

@@ -16,6 +16,8 @@ const dutySummary = z.object({
   vehicleId: z.string().nullable(),
   missingSteps: z.array(z.enum(DUTY_STEPS)),
   openTripId: z.string().nullable(),
+  /** An ended trip that lacks its start place, end place or stops. */
+  incompleteTripId: z.string().nullable(),
 });
 export type DutySummary = z.output<typeof dutySummary>;
 

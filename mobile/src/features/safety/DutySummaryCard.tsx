@@ -12,13 +12,16 @@ import { t } from '../../i18n/messages/safety';
 import { useIsFormerMember } from '../../store/session';
 import { useOpenStepForm } from './stepNavigation';
 
+export const isIncomplete = ({ missingSteps, incompleteTripId }: DutySummary): boolean =>
+  missingSteps.length > 0 || incompleteTripId !== null;
+
 /** One duty, with a button for each record that it lacks. */
 export function DutySummaryCard({ duty }: { duty: DutySummary }): ReactNode {
   const navigation = useNavigation();
   const openStepForm = useOpenStepForm();
   const isEditable = !useIsFormerMember();
-  const { date, driverUserId, driverName, missingSteps } = duty;
-  const isComplete = missingSteps.length === 0;
+  const { date, driverUserId, driverName, missingSteps, incompleteTripId } = duty;
+  const isComplete = !isIncomplete(duty);
 
   function enterStep(step: DutyStep): void {
     const id = step === 'tripEnd' ? (duty.openTripId ?? undefined) : undefined;
@@ -49,6 +52,15 @@ export function DutySummaryCard({ duty }: { duty: DutySummary }): ReactNode {
           onPress={() => enterStep(step)}
         />
       ))}
+      {incompleteTripId !== null && (
+        <Button
+          label={t('enterRoute')}
+          icon="add"
+          variant="tinted"
+          disabled={!isEditable}
+          onPress={() => navigation.navigate('TripForm', { id: incompleteTripId })}
+        />
+      )}
     </Card>
   );
 }

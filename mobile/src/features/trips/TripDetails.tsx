@@ -1,7 +1,11 @@
 import type { Trip } from '@hakobicho/domain/contract/safety/trips';
 import { formatNumber } from '@hakobicho/domain/money';
 import { isRollCallMissing } from '@hakobicho/domain/safety/duties';
-import { calculateWaitMinutes, formatTimeRange } from '@hakobicho/domain/safety/tripEvents';
+import {
+  calculateWaitMinutes,
+  formatTimeRange,
+  isRouteIncomplete,
+} from '@hakobicho/domain/safety/tripEvents';
 import { listWorkingTimeWarnings } from '@hakobicho/domain/safety/workingTime';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
@@ -41,12 +45,11 @@ export function TripDetails({ trip }: { trip: Trip }): ReactNode {
   const { startAt, endAt, startKm, endKm } = trip;
   const rollCalls = useLocalRecords('roll_call');
   const isQueued = useQueuedRecords('trip').some(({ id, isNew }) => id === trip.id && isNew);
-  const isRouteIncomplete = endAt !== null && (!trip.startPlace || !trip.endPlace || trip.stops.length === 0);
   const hasRollCallWarning = isQueued ? isRollCallMissing(trip, rollCalls) : trip.isRollCallMissing;
   return (
     <>
       {hasRollCallWarning && <Notice tone="caution" message={t('rollCallMissing')} />}
-      {isRouteIncomplete && <Notice tone="caution" message={t('routeIncomplete')} />}
+      {isRouteIncomplete(trip) && <Notice tone="caution" message={t('routeIncomplete')} />}
       {listWorkingTimeWarnings({ start: startAt, end: endAt ?? startAt }, undefined).map((warning) => (
         <Notice key={warning} tone="caution" message={tSafety(`warning.${warning}`)} />
       ))}

@@ -119,6 +119,7 @@ export const t = defineMessages('safety', {
   noDutiesOnDay: ['この日の運行はありません。', 'There was no duty on this day.'],
   wholeMonth: ['月の一覧へ', 'Whole month'],
   enterMissing: ['{{step}}を入力', 'Add: {{step}}'],
+  enterRoute: ['地点・行き先を入力', 'Add: Places and stops'],
   lateEntryHint: [
     '実際に行ったことだけを入力してください。後から入力した記録は、帳票に「事後入力」と表示されます。',
     'Enter only what really took place. The audit forms mark these records as entered late.',

@@ -14,13 +14,11 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { QueueBanner } from '../../features/queue/QueueStatus';
-import { DutySummaryCard } from '../../features/safety/DutySummaryCard';
+import { DutySummaryCard, isIncomplete } from '../../features/safety/DutySummaryCard';
 import { useDriverFilterOptions } from '../../features/safety/useDriverFilterOptions';
 import { formatShortDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/safety';
 import type { Tone } from '../../theme/colors';
-
-const isIncomplete = (duty: DutySummary): boolean => duty.missingSteps.length > 0;
 
 function getMark(hasGap: boolean): { tone: Tone; label: string } {
   return hasGap ? { tone: 'danger', label: t('incomplete') } : { tone: 'success', label: t('complete') };

@@ -35,6 +35,15 @@ test('an unread field is marked until it is filled', async ({ app }) => {
   await expect(app.getText('読み取れません')).toBeHidden();
 });
 
+test('correcting the amount recalculates the tax', async ({ app }) => {
+  await scanReceipt(app, SAMPLE_RECEIPTS.petrol);
+  await expect(app.getField('うち消費税')).toHaveValue('395');
+  await app.getField('金額（税込）').fill('5500');
+  await app.pressButton('保存');
+  await app.getText(/保存しました/).waitFor();
+  expect((await owner.call(expenseRoutes.list)).items).toMatchObject([{ amount: 5500, tax: 500 }]);
+});
+
 test('an unreadable photo opens an empty form', async ({ app }) => {
   await scanReceipt(app, [[' ']]);
   await expect(app.getText(/読み取れませんでした/)).toBeVisible();

@@ -2,7 +2,8 @@ import { REDUCED_RATE, STANDARD_RATE } from '../money';
 
 /** The first pattern that matches a label decides its role. */
 const ROLE_PATTERNS = [
-  ['untaxed', /(?<![発石])油.{0,3}税|引取税|非課税|不課税|対象外/],
+  ['untaxed', /(?<![発石])油.{0,3}税|引取税|湯税|宿泊税|非課税|不課税|対象外/],
+  ['discount', /[割値值]引(?![前後后])/],
   [
     'ignored',
     /ガソリン税|揮発油|石油.{0,2}税|残|割引(?!後)|値|还元|還元|単価|数量|点数|番号|ポイント|No\W*$|[#@]$|TEL/i,
@@ -35,7 +36,7 @@ export interface AmountLine {
 
 // ¥ and 円 come with the characters that the model mistakes them for. A comma may come back as `.` or `:`.
 const AMOUNT =
-  /(?<minus>[-▲△] ?)?(?<yenSign>[¥\\羊半]\s?|(?<![A-Z])Y)?(?<![\d.,:/%])(?<digits>\d{1,3}(?: ?[,.:]\s?\d{3})+|\d+)(?<yenSuffix>\s?(?:F9|[円月門巴内丹凹PFH](?![\dA-Za-z消税])|(?<=[,.]\d{3})9))?(?![\d%]|[.:/-]\s?\d)/g;
+  /(?<minus>[-▲△] ?)?(?<yenSign>[¥\\羊半]\s?|(?<![A-Z])Y)?(?<![\d.,:/%])(?<digits>\d{1,3}(?: ?[,.:]\s?\d{3})+|\d+)(?<yenSuffix>\s?(?:F9|[円月門巴内丹凹用开PFH](?![\dA-Za-z消税])|(?<=[,.]\d{3})9))?(?![\d%]|[.:/-]\s?\d)/g;
 /** As in `¥7.4`. It is removed only from a tax, which is checked against the total. */
 const SPECK_IN_TAX = /(?<=消費税.*¥\d{1,2})\.(?=\d{1,2}(?!\d))/;
 const MAX_DIGIT_COUNT = 7;
@@ -67,7 +68,7 @@ function parseRow(row: string, fallbackLabel: string): AmountLine[] {
     // Registers group thousands, so a bare `2209` is `220円`.
     const endsInMisreadYen = !hasCurrency && /^\d{2,}09$/.test(digits);
     lines.push({
-      role: minus ? 'ignored' : getAmountRole(label),
+      role: minus ? 'discount' : getAmountRole(label),
       value: Number(endsInMisreadYen ? number.slice(0, -1) : number),
       rate: parseRate(label),
       isNet: /税[抜技]|外税|本体/.test(label),

@@ -1,7 +1,7 @@
 import type { ExpenseCategory } from '../expenses/categories';
 
-/** Wording that every receipt of a chain prints. It stands in for a logo that OCR often cannot read. */
-export const CHAIN_SIGNATURES = [{ name: 'セブン-イレブン', pattern: /事業者登録番号[^]*買上明細/ }];
+/** A layout that every receipt of a chain has. It stands in for a logo that OCR often cannot read. */
+export const CHAIN_SIGNATURES = [{ name: 'セブン-イレブン', pattern: /#\d\n事業者登録番号/ }];
 
 /** Each entry is a chain's name as its receipts print it, then its other spellings, separated by `|`. */
 export const CHAINS_BY_CATEGORY: Partial<Record<ExpenseCategory, string>> = {

@@ -7,10 +7,10 @@ import { extractDate } from './date';
 import type { Extracted } from './extracted';
 import { extractPhoneNumber, extractRegistrationNumber } from './identifiers';
 import { getRowText } from './ocrText';
-import type { TextRow } from './rows';
+import { groupIntoRows, type TextRow } from './rows';
 import { extractTax, type PrintedTax } from './tax';
 import { extractTotal } from './total';
-import { extractChain, extractVendorName } from './vendor';
+import { extractChain, extractVendorName, getJapaneseText } from './vendor';
 
 export interface ReceiptFields {
   date?: Extracted<Day>;
@@ -22,38 +22,60 @@ export interface ReceiptFields {
   phoneNumber?: string;
 }
 
+type Amounts = Pick<ReceiptFields, 'amount' | 'tax'>;
+
+const SLOPE_OFFSETS = [0.03, -0.03, 0.06, -0.06];
 /** A purchase at a shop or a restaurant may be private, which only the user knows. */
 const UNCERTAIN_CATEGORIES: ExpenseCategory[] = ['supplies', 'entertainment'];
 
 function extractIssuer(rows: TextRow[], text: string): Pick<ReceiptFields, 'vendor' | 'category'> {
   const chain = extractChain(rows) ?? findChainBySignature(text);
+  const category = inferCategory([text, ...rows.flat().map(getJapaneseText)].join('\n'));
   if (chain) {
     const { value, isDoubtful } = chain;
+    // Petrol stations also wash and service vehicles.
+    const mayBeRepair = value.category === 'fuel' && category === 'repair';
     return {
       vendor: { value: value.name, isDoubtful },
       category: {
         value: value.category,
-        isDoubtful: isDoubtful || UNCERTAIN_CATEGORIES.includes(value.category),
+        isDoubtful: isDoubtful || mayBeRepair || UNCERTAIN_CATEGORIES.includes(value.category),
       },
     };
   }
   const name = extractVendorName(rows);
-  const category = inferCategory(`${name ?? ''}\n${text}`);
   return {
     vendor: name ? { value: name, isDoubtful: true } : undefined,
     category: category && { value: category, isDoubtful: true },
   };
 }
 
+function extractAmounts(rows: TextRow[]): Amounts {
+  const lines = parseAmountLines(rows.map(getRowText));
+  const amount = extractTotal(lines);
+  return { amount, tax: amount && extractTax(lines, amount.value) };
+}
+
+const isConfirmed = ({ amount, tax }: Amounts): boolean =>
+  amount?.isDoubtful === false && tax?.isDoubtful === false;
+
+/**
+ * A crease between the labels and the amounts shifts one column against the other. Rows grouped along
+ * another slope are used only when their total and tax confirm each other.
+ */
+function extractAlignedAmounts(rows: TextRow[]): Amounts {
+  const amounts = extractAmounts(rows);
+  if (isConfirmed(amounts)) return amounts;
+  const alternatives = SLOPE_OFFSETS.map((offset) => extractAmounts(groupIntoRows(rows.flat(), offset)));
+  return alternatives.find(isConfirmed) ?? amounts;
+}
+
 export function extractFields(rows: TextRow[], today: Day): ReceiptFields {
   const texts = rows.map(getRowText);
-  const amountLines = parseAmountLines(texts);
-  const amount = extractTotal(amountLines);
   return {
     ...extractIssuer(rows, texts.join('\n')),
     date: extractDate(texts, today),
-    amount,
-    tax: amount && extractTax(amountLines, amount.value),
+    ...extractAlignedAmounts(rows),
     registrationNumber: extractRegistrationNumber(texts),
     phoneNumber: extractPhoneNumber(texts),
   };

@@ -41,14 +41,17 @@ function estimateSlope(wideBoxes: TextBox[], y: number): number {
   return slopes[Math.floor(slopes.length / 2)] ?? 0;
 }
 
-/** Groups boxes into printed lines, from top to bottom, so that a label and its amount share a row. */
-export function groupIntoRows<Box extends TextBox>(boxes: Box[]): TextRow<Box>[] {
+/**
+ * Groups boxes into printed lines, from top to bottom, so that a label and its amount share a row.
+ * `slopeOffset` is added to the estimated slope of the lines.
+ */
+export function groupIntoRows<Box extends TextBox>(boxes: Box[], slopeOffset = 0): TextRow<Box>[] {
   const wideBoxes = boxes.filter((box) => getBoxWidth(box) > 3 * getBoxHeight(box));
   const middleX = boxes.reduce((total, box) => total + getCenter(box).x, 0) / boxes.length;
   const items = boxes
     .map((box) => {
       const { x, y } = getCenter(box);
-      return { box, x, y: y - estimateSlope(wideBoxes, y) * (x - middleX) };
+      return { box, x, y: y - (estimateSlope(wideBoxes, y) + slopeOffset) * (x - middleX) };
     })
     .sort((first, second) => first.y - second.y);
 

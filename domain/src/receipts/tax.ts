@@ -29,9 +29,12 @@ function findSingleRateTax(lines: AmountLine[], gross: number): TaxedPart | unde
 /** Finds a printed base that splits `gross` so that both parts match a printed tax. */
 function findMixedRateTax(lines: AmountLine[], gross: number): TaxedPart | undefined {
   // The tax on a part of a few yen, such as a carrier bag, is zero and often not printed.
-  const taxes = [...getValues(lines, 'tax'), 0];
+  const labelledTaxes = [...getValues(lines, 'tax'), 0];
+  // Some registers label a tax with its rate alone, as in `外8% ¥71`.
+  const ratedLines = lines.filter(({ rate }) => rate !== undefined);
+  const taxes = [...labelledTaxes, ...getValues(ratedLines, 'unlabelled')];
   for (const { role, value, rate, isNet } of lines) {
-    const isOnlyBase = taxes.includes(gross - value);
+    const isOnlyBase = labelledTaxes.includes(gross - value);
     if (rate === undefined || role === 'tax' || isOnlyBase) continue;
     // A base is printed with or without its tax.
     for (const part of [value, ...taxes.map((tax) => value + tax)]) {
@@ -68,7 +71,8 @@ function findPlausibleTax(lines: AmountLine[], gross: number): TaxedPart | undef
 
 /** On a curled receipt an amount can land beside the wrong label, so any amount that fits exactly will do. */
 function findMislabelledTax(lines: AmountLine[], gross: number): TaxedPart | undefined {
-  if (!lines.some(({ role }) => role === 'tax' || role === 'taxBase')) return undefined;
+  if (!lines.some(({ role, rate }) => role === 'tax' || role === 'taxBase' || rate !== undefined))
+    return undefined;
   const relabelled = lines
     .filter(({ role, hasCurrency }) => hasCurrency && (role === 'unlabelled' || role === 'taxBase'))
     .map((line): AmountLine => ({ ...line, role: 'tax' }));

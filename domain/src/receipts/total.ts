@@ -31,11 +31,13 @@ function countMatchingSums(lines: AmountLine[], total: number): number {
   const tax = extractTax(lines, total);
   const bases = getValues(lines, 'taxBase').filter((value) => value > 0);
   const changes = getValues(lines, 'change').filter((value) => value > 0);
+  const discounts = getValues(lines, 'discount').filter((value) => value > 0);
   return [
     tax?.isDoubtful === false,
     bases.length > 1 && sumBy(bases, (value) => value) === total,
     tax && getValues(lines, 'subtotal').includes(total - tax.value.tax),
     changes.some((change) => lines.some(({ value }) => value - change === total)),
+    discounts.some((discount) => getValues(lines, 'charge').includes(total + discount)),
   ].filter(Boolean).length;
 }
 

@@ -13,15 +13,18 @@ const COMPANY = /株式|有限会社|合同会社|\([株有]\)|公社/;
 const TRADE =
   /タクシー|交通|鉄道|地下鉄|駐車場|パーキング|ショップ|ストア|商店|書店|石油|ホテル|食堂|薬局|自動車/;
 const BOILERPLATE =
-  /[領收収][収书書証]|納品|明細|明書|レシート|売上|客様|加盟店|番号|電話|TEL|FAX|No\W|利用|来店|毎度|買上|担当|税|[合小]計|点数|支払|期限|注意|ありがと|ます|ました|さい|カード|取引|内容|購入|年月日|Receip|CARD|^様$|[。、¥]/i;
+  /[領收収][収书書証]|納品|明細|明書|レシート|売上|客様|加盟店|レギュラー|ハイオク|番号|電話|TEL|FAX|No\W|利用|来店|毎度|買上|担当|税|[合小]計|点数|支払|期限|注意|ありがと|ます|ました|さい|カード|取引|内容|購入|年月日|Receip|CARD|^但|様$|[。、¥]/i;
 const ADDRESS = /([都道府県市区郡].*(区|丁目|番地|\d)|\d[F階])(?!.*(店|駐車場)$)/;
 /** A line that names a chain without being its receipt: a card, a point scheme or an advertisement. */
 const PROMOTION = /カード|ポイント|マネー|アプリ|クーポン|CARD|PAY/i;
 
 const LONG_NUMBER = /(\d\D*){5}/;
 
+/** A card slip prints this before the issuer's name. */
+const NAME_LABEL = /^加盟店名[\s:]*(?=\p{L})/u;
+
 const mayBeName = (text: string): boolean =>
-  ![BOILERPLATE, ADDRESS, LONG_NUMBER].some((pattern) => pattern.test(text));
+  ![BOILERPLATE, ADDRESS, LONG_NUMBER].some((pattern) => pattern.test(text.replace(NAME_LABEL, '')));
 
 /** The boxes where a receipt names its issuer, most likely first. */
 export function selectNameBoxes<Box extends TextBox>(rows: TextRow<Box>[]): Box[] {
@@ -39,8 +42,11 @@ export function selectNameBoxes<Box extends TextBox>(rows: TextRow<Box>[]): Box[
 }
 
 /** Tesseract puts a space between Japanese words. */
-function getJapaneseText({ japanese }: TextBox): string {
-  return (japanese?.text ?? '').normalize('NFKC').replace(/(?<![A-Za-z]) | (?![A-Za-z])/g, '');
+export function getJapaneseText({ japanese }: TextBox): string {
+  return (japanese?.text ?? '')
+    .normalize('NFKC')
+    .replace(/(?<![A-Za-z]) | (?![A-Za-z])/g, '')
+    .replace(NAME_LABEL, '');
 }
 
 /** Restores the voicing marks and small kana of common words, which OCR often drops. */
@@ -55,7 +61,7 @@ function correctCommonWords(name: string): string {
 
 /** Prefers the first engine for Latin letters and the second for Japanese. */
 function getNameText(box: TextBox): string {
-  const text = normalizeOcrText(box.text);
+  const text = normalizeOcrText(box.text).replace(NAME_LABEL, '');
   const isLatin = /^[ -~]{4,}$/.test(text) && box.confidence > 0.85;
   if (!isLatin && (box.japanese?.confidence ?? 0) >= MIN_NAME_CONFIDENCE)
     return correctCommonWords(getJapaneseText(box));

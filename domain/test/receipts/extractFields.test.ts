@@ -31,6 +31,7 @@ describe('the amount', () => {
     ['a total that ends in 9', ['合計 ¥1,209'], 1209],
     ['a label above its amount', ['通行料金', '¥1,070-'], 1070],
     ['a toll discount', ['割引前料金 ¥1,500', 'ETC割引 ¥450', '通行料金 ¥1,050'], 1050],
+    ['a discount below the fee', ['駐車料金 1,000円', '割引 -600円', 'お支払 400円'], 400],
     ['a card balance', ['合計 ¥926', '残高 ¥3,210'], 926],
     ['tax added to a subtotal', ['小計 ¥1,000', '外税 10% ¥100', '¥1,100'], 1100],
     [
@@ -83,6 +84,16 @@ describe('the tax', () => {
       '合計 ¥2,740',
     );
     expect(tax.value).toMatchObject({ tax: 240, reducedAmount: 540 });
+  });
+
+  it('treats 入湯税 as untaxed', () => {
+    const { tax } = extractFromLines('入湯税 ¥150', '請求金額 ¥8,850', '消費税 ¥790');
+    expect(tax.value).toMatchObject({ tax: 790, untaxedAmount: 150 });
+  });
+
+  it('adds taxes that are labelled with their rate alone', () => {
+    const { tax } = extractFromLines('8%対象 ¥896', '外8% ¥71', '10%対象 ¥498', '外10% ¥49', '合計 ¥1,514');
+    expect(tax.value).toMatchObject({ tax: 120, reducedAmount: 967 });
   });
 
   it('recognizes a receipt that is wholly at 8%', () => {
@@ -151,6 +162,7 @@ describe('the vendor', () => {
     ['セフンーイルブン', 'セブン-イレブン'],
     ['西日本旅客鉄道株式会社', '西日本旅客鉄道'],
     ['ローソン品川店', 'LAWSON'],
+    ['加盟店名 みなと商店', 'みなと商店'],
     ['ライオン商店', 'ライオン商店'],
   ])('%s is %s', (line, expected) => {
     expect(extractFromLines(line).vendor.value).toBe(expected);
@@ -160,9 +172,39 @@ describe('the vendor', () => {
     expect(extractFromLines('みなと食堂', 'ENEOSカード').vendor.value).toBe('みなと食堂');
   });
 
+  it.each(['さとう運送 様', '但 タイヤ交換代として'])('is not the line %s', (line) => {
+    expect(extractFromLines(line, '¥48,400', '山下工業').vendor.value).toBe('山下工業');
+  });
+
+  it('is not a chain that merely shares its wording', () => {
+    const { vendor } = extractFromLines(
+      'みなと商店',
+      '事業者登録番号T7123456789012',
+      'お買上明細は上記のとおりです',
+    );
+    expect(vendor.value).toBe('みなと商店');
+  });
+
+  it('has a doubtful category when a petrol station charges for a wash', () => {
+    expect(extractFromLines('ENEOS', '洗車 ¥800').category.isDoubtful).toBe(true);
+  });
+
   it('gives its category to a chain', () => {
     expect(extractFromLines('三井のリパーク').category.value).toBe('parking');
   });
+});
+
+it('realigns amounts that a crease has shifted against their labels', () => {
+  const boxes = [
+    ['小計', '¥1,000'],
+    ['消費税', '¥100'],
+    ['合計', '¥1,100'],
+    ['お預り', '¥5,000'],
+  ].flatMap(([label, amount], index) => [
+    createBox(label, { y: index * 40 }),
+    createBox(amount, { x: 500, y: index * 40 - 28 }),
+  ]);
+  expect(extractFields(groupIntoRows(boxes), TODAY).amount).toEqual({ value: 1100, isDoubtful: false });
 });
 
 it('keeps a label and its amount in one row on a tilted photo', () => {

@@ -24,6 +24,7 @@ import { MarkedField } from '../receipts/MarkedField';
 import { ExpenseAmountFields } from './ExpenseAmountFields';
 import { ExpenseTaxFields } from './ExpenseTaxFields';
 import { getCategoryOptions } from './options';
+import { useStaleTaxReset } from './useStaleTaxReset';
 
 interface Props {
   form: SchemaForm<typeof expenseInput>;
@@ -33,6 +34,7 @@ interface Props {
 
 export function ExpenseFields({ form, receipt }: Props): ReactNode {
   const { control, getValues, setValue } = form;
+  useStaleTaxReset(form);
   const [category, amount, isAsset, receiptId] = useWatch({
     control,
     name: ['category', 'amount', 'isAsset', 'receiptId'],
@@ -46,7 +48,8 @@ export function ExpenseFields({ form, receipt }: Props): ReactNode {
   function updateTaxRate(selectedCategory: ExpenseCategory): void {
     const defaultRate = getDefaultTaxRate(selectedCategory);
     // The reduced rate comes from the goods, not from the category.
-    if (defaultRate === UNTAXED || getValues('taxRate') !== REDUCED_RATE) setValue('taxRate', defaultRate);
+    if (defaultRate === UNTAXED || getValues('taxRate') !== REDUCED_RATE)
+      setValue('taxRate', defaultRate, { shouldDirty: true });
   }
 
   return (

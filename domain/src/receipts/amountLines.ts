@@ -18,7 +18,7 @@ const ROLE_PATTERNS = [
   ],
   ['tax', /税(?!込)/],
   ['charge', /金額|料金|運賃|(?<!現)金$|領収|利用額|買上/],
-  ['payment', /支|現金|信計|クレ|カード|電子|交通系|pay|visa|jcb|master|etc|suica|edy|waon|nanaco/i],
+  ['payment', /支|現金|クレ|カード|電子|交通系|pay|visa|jcb|master|etc|suica|edy|waon|nanaco/i],
 ] as const;
 
 export type AmountRole = (typeof ROLE_PATTERNS)[number][0] | 'unlabelled';
@@ -36,9 +36,7 @@ export interface AmountLine {
 
 // ¥ and 円 come with the characters that the model mistakes them for. A comma may come back as `.` or `:`.
 const AMOUNT =
-  /(?<minus>[-▲△] ?)?(?<yenSign>[¥\\羊半]\s?|(?<![A-Z])Y)?(?<![\d.,:/%])(?<digits>\d{1,3}(?: ?[,.:]\s?\d{3})+|\d+)(?<yenSuffix>\s?(?:F9|[円月門巴内丹凹用开PFH](?![\dA-Za-z消税])|(?<=[,.]\d{3})9))?(?![\d%]|[.:/-]\s?\d)/g;
-/** As in `¥7.4`. It is removed only from a tax, which is checked against the total. */
-const SPECK_IN_TAX = /(?<=消費税.*¥\d{1,2})\.(?=\d{1,2}(?!\d))/;
+  /(?<minus>[-▲△] ?)?(?<yenSign>[¥\\羊半]\s?|(?<![A-Z])Y)?(?<![\d.,:/%])(?<digits>\d{1,3}(?: ?[,.:]\s?\d{3})+|\d+)(?<yenSuffix>\s?(?:[円月門巴内丹凹用开PFH](?![\dA-Za-z消税])|(?<=[,.]\d{3})9))?(?![\d%]|[.:/-]\s?\d)/g;
 const MAX_DIGIT_COUNT = 7;
 
 function parseRate(label: string): number | undefined {
@@ -84,7 +82,7 @@ export function parseAmountLines(rows: string[]): AmountLine[] {
   return rows.flatMap((row, index) => {
     // Toll and parking machines print the label one line above its amount.
     const previousRow = rows[index - 1] ?? '';
-    return parseRow(row.replace(SPECK_IN_TAX, ''), /\d/.test(previousRow) ? '' : previousRow);
+    return parseRow(row, /\d/.test(previousRow) ? '' : previousRow);
   });
 }
 

@@ -2,7 +2,7 @@ import type { TextBox, TextRow } from './rows';
 
 // The packaged model is Chinese. Each pair is what it emits, then the Japanese character that was printed.
 const CHARACTER_PAIRS = `费費 对対 额額 领領 镇領 达込 预預 驻駐 车車 计計 针計 钓釣 钱銭 证証 證証 錄録 绿録 书書 话話
-  电電 场場 拔抜 壳売 轻軽 鞋軽 减減 课課 铁鉄 跌鉄 东東 岛島 爱愛 职駅 员員 买買 请請 现現 单単 价価 时時 间間 库庫
+  电電 场場 拔抜 壳売 轻軽 鞋軽 减減 课課 铁鉄 东東 岛島 爱愛 职駅 员員 买買 请請 现現 单単 价価 时時 间間 库庫
   给給 运運 赁賃 乘乗 秉乗 发発 业業 营営 机機 关関 马馬 龙竜 长長 门門 丰豊 广広 冈岡 泽沢 滨浜 桥橋 馆館 药薬
   饮飲 鱼魚 鸟鳥 烧焼 乐楽 园園 银銀 邮郵 产産 纳納 樣様 釀醸 稅税 兑税 內内 扎払 愿願 汤湯 团団 叶葉 宫宮`;
 const JAPANESE_CHARACTERS = new Map(CHARACTER_PAIRS.split(/\s+/).map(([from, to]) => [from, to]));

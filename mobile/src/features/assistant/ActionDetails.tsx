@@ -12,6 +12,7 @@ import { LinesCard } from '../invoices/LinesCard';
 import { LetterText } from './blocks/LetterText';
 
 const formatAmount = (amount: number | null): string => (amount === null ? t('missing') : formatYen(amount));
+const formatDate = (date: string | null): string => (date === null ? t('missing') : formatDay(date));
 
 function listInvoiceRows(invoice: Payload<'draft_invoice'>): DetailRow[] {
   return [
@@ -32,7 +33,7 @@ function listInvoiceRows(invoice: Payload<'draft_invoice'>): DetailRow[] {
 
 function listExpenseRows(expense: Payload<'add_expense'>): DetailRow[] {
   return [
-    { label: t('date'), value: formatDay(expense.date) },
+    { label: t('date'), value: formatDate(expense.date) },
     {
       label: t('category'),
       value: expense.category ? tCategory(expense.category) : t('missing'),
@@ -51,7 +52,7 @@ function listPaymentRows({ clientName, invoice, date, amount, fee }: Payload<'re
   return [
     { label: t('client'), value: clientName ?? t('missing') },
     { label: tInvoices('number'), value: invoice?.number ?? t('missing') },
-    { label: t('paymentDate'), value: formatDay(date) },
+    { label: t('paymentDate'), value: formatDate(date) },
     { label: t('amountDue'), value: invoice && formatYen(invoice.amountDue) },
     { label: t('bankFee'), value: fee > 0 ? formatYen(fee) : null },
     ...(remaining === null

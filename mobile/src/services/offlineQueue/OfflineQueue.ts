@@ -20,8 +20,9 @@ interface Dependencies {
   onSaved?(items: QueueItem[]): void;
 }
 
-function toSyncItem({ userId, businessId, sequence, error, ...item }: QueueItem): SyncItem {
-  return item;
+function toSyncItem({ userId, businessId, sequence, error, changedFields, ...item }: QueueItem): SyncItem {
+  if (!changedFields) return item;
+  return { ...item, record: Object.fromEntries(changedFields.map((field) => [field, item.record[field]])) };
 }
 
 /** A durable, ordered queue of writes. `store` changes only after storage has. */
@@ -70,7 +71,7 @@ export class OfflineQueue {
 
   /** Makes a rejected record sendable again. `correction` replaces the values in each of its items. */
   async retryRecord(recordId: string, correction?: Pick<SyncItem, 'record' | 'reason'>): Promise<void> {
-    const changes = correction && { ...correction, isDeletion: false };
+    const changes = correction && { ...correction, isDeletion: false, changedFields: undefined };
     const items = this.listRecordItems(recordId).map(({ error, ...item }) => ({ ...item, ...changes }));
     // The rejected item is written last, so an interrupted write cannot release an uncorrected change.
     await this.saveItems(items.reverse());

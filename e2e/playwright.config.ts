@@ -1,12 +1,5 @@
+import { findChromium } from '@hakobicho/dev/webPreview';
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
-    .map((name) => which.sync(name, { nothrow: true }))
-    .find(Boolean);
-if (!executablePath) throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable');
 
 export default defineConfig({
   timeout: 120_000,
@@ -34,7 +27,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath,
+      executablePath: findChromium(),
       args: ['--use-fake-ui-for-media-stream', '--use-fake-device-for-media-stream'],
     },
   },

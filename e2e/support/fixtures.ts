@@ -1,20 +1,15 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { fileURLToPath } from 'node:url';
 import { createApiStandIns } from '@hakobicho/dev/apiStandIns';
 import {
   startTemporaryServer,
   type TemporaryServer,
   type TemporaryServerOptions,
 } from '@hakobicho/dev/temporaryServer';
+import { serveWebBuild } from '@hakobicho/dev/webPreview';
 import { test as base, expect } from '@playwright/test';
-import sirv from 'sirv';
 import { AppDriver } from './appDriver';
 
 // The API's forked workers inherit this and need it to load TypeScript.
 process.env.NODE_OPTIONS = process.env.TEST_WORKER_INDEX ? '--import tsx' : '';
-
-const WEB_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
 
 interface TestFixtures {
   app: AppDriver;
@@ -41,12 +36,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
   webUrl: [
     async ({}, provide) => {
-      const webServer = createServer(sirv(WEB_DIRECTORY, { single: true, ignores: false })).listen(
-        0,
-        '127.0.0.1',
-      );
-      await once(webServer, 'listening');
-      await provide(`http://127.0.0.1:${webServer.address().port}`);
+      const webServer = await serveWebBuild();
+      await provide(webServer.url);
       webServer.close();
     },
     { scope: 'worker' },

@@ -1,7 +1,16 @@
-import { createRollCall, createVanOwner, listItems, PLATE } from '@hakobicho/backend/test/support/safety';
+import {
+  createRollCall,
+  createTrip,
+  createVanDriver,
+  createVanOwner,
+  listItems,
+  PLATE,
+  UNDER_WAY,
+} from '@hakobicho/backend/test/support/safety';
 import { rollCallRoutes } from '@hakobicho/domain/contract/safety/rollCalls';
 import { tripRoutes } from '@hakobicho/domain/contract/safety/trips';
 import { vehicleRoutes } from '@hakobicho/domain/contract/vehicles';
+import { addMilliseconds, HOUR_MS } from '@hakobicho/domain/dates';
 import { expect, test } from '../support/fixtures';
 import {
   endDuty,
@@ -33,6 +42,32 @@ test('a trip started and ended offline, with a restart between, arrives whole', 
   await expect
     .poll(() => listItems(owner, tripRoutes))
     .toMatchObject([{ startKm: 48_200, endKm: 48_290, correctedAt: null }]);
+});
+
+test("ending a trip offline keeps the operator's correction of its start", async ({ app, server }) => {
+  const owner = await createVanOwner(server);
+  const driver = await createVanDriver(server, owner);
+  const trip = await createTrip(driver, { ...UNDER_WAY, startAt: addMilliseconds(new Date(), -HOUR_MS) });
+  await app.openAs(driver);
+  await goOffline(app);
+  await owner.call(tripRoutes.update, { params: { id: trip.id }, body: { ...trip, startKm: 48_210 } });
+  await endDuty(app, '48290');
+
+  await goOnline(app);
+
+  await expect.poll(() => listItems(owner, tripRoutes)).toMatchObject([{ startKm: 48_210, endKm: 48_290 }]);
+});
+
+test('a queued record that is edited hours later is not a late entry', async ({ app, page, server }) => {
+  await queueRollCall(app, await createVanOwner(server));
+  await page.clock.setSystemTime(Date.now() + 3 * HOUR_MS);
+
+  await app.pressButton('編集');
+  await app.getField('指示事項').fill('凍結に注意');
+  await app.pressButton('保存');
+
+  await expect(app.getText('凍結に注意')).toBeVisible();
+  await expect(app.getText('事後入力')).toBeHidden();
 });
 
 test('an offline start lists both the recent and the queued records', async ({ app, server }) => {

@@ -9,7 +9,7 @@ import { addDays, addMilliseconds, getToday, HOUR_MS } from '@hakobicho/domain/d
 import { describe, expect, it } from 'vitest';
 import { startTestServer } from '../support/server';
 import { buildDriverBodies, createDriverRecords, DRIVER_RECORD_ROUTES } from './privateRecords';
-import { buildShiftBody, createShift, createTeam } from './support';
+import { buildShiftBody, createShift, createTeam, listNotifications } from './support';
 
 const server = await startTestServer();
 const { owner, driver } = await createTeam(server);
@@ -43,6 +43,12 @@ describe('removing a driver', () => {
     server.setTime(addMilliseconds(removedAt, HOUR_MS));
     await owner.call(driverRoutes.remove, { params });
     expect(await owner.call(driverRoutes.get, { params })).toMatchObject({ removedAt });
+  });
+
+  it('notifies them once when repeated', async () => {
+    await owner.call(driverRoutes.remove, { params });
+    const notifications = await listNotifications(driver);
+    expect(notifications.filter(({ type }) => type === 'driver_removed')).toHaveLength(1);
   });
 
   it('prevents new shifts for them', async () => {

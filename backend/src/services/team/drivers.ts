@@ -2,8 +2,10 @@ import type { Driver, Seats } from '@hakobicho/domain/contract/team/drivers';
 import type { BusinessContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import { withBusinessLock } from '../../database/scope';
+import { getBusiness } from '../../repositories/businesses';
 import { listMembers, markMemberRemoved } from '../../repositories/memberships';
 import { softDeleteFutureShifts } from '../../repositories/shifts';
+import { notifyUsers } from '../notifications/notify';
 import { getRoster } from './seats';
 
 export async function listDrivers(context: BusinessContext): Promise<{ seats: Seats; drivers: Driver[] }> {
@@ -16,6 +18,20 @@ export async function getDriver(context: BusinessContext, id: string): Promise<D
   return requireFound(members.find(({ userId, role }) => userId === id && role === 'driver'));
 }
 
+/** The notification also makes a running app reload its membership and its reminders. */
+async function notifyDriverRemoved(context: BusinessContext, userId: string): Promise<void> {
+  const { name } = await getBusiness(context);
+  await notifyUsers(context, [userId], {
+    type: 'driver_removed',
+    title: { ja: `${name}のドライバー登録が解除されました`, en: `You no longer drive for ${name}` },
+    body: {
+      ja: 'これからのシフトは取り消されました。これまでの記録と支払明細は引き続き確認できます。',
+      en: 'Your upcoming shifts are cancelled. You can still read your records and statements.',
+    },
+    targetRoute: 'DriverHome',
+  });
+}
+
 /** Keeps the driver's records and cancels the shifts that have not started. */
 export function removeDriver(outerContext: BusinessContext, id: string): Promise<void> {
   return withBusinessLock(outerContext, async (context) => {
@@ -24,5 +40,6 @@ export function removeDriver(outerContext: BusinessContext, id: string): Promise
     const now = context.now().toISOString();
     await markMemberRemoved(context, id, now);
     await softDeleteFutureShifts(context, id, now);
+    await notifyDriverRemoved(context, id);
   });
 }

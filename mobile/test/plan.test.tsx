@@ -83,6 +83,16 @@ describe('a purchase', () => {
     expect(purchase.finishTransaction).not.toHaveBeenCalled();
   });
 
+  it('is finished when its subscription has already ended', async () => {
+    services.billing.onPurchase.mockImplementation((listener) => {
+      listener(purchase);
+      return jest.fn();
+    });
+    rejectRoute(billingRoutes.submitPurchase, 'purchase_inactive');
+    await renderApp('menu', backend, services);
+    await waitFor(() => expect(purchase.finishTransaction).toHaveBeenCalled());
+  });
+
   it('shows an error when the store refuses it', async () => {
     services.billing.startTrial.mockRejectedValue(new Error('Payment declined'));
     await renderApp('plan', backend, services);

@@ -16,15 +16,25 @@ async function callStore<Result>(request: (billing: BillingService) => Promise<R
   }
 }
 
-export async function submitPurchase(businessId: string, purchase: StorePurchase): Promise<PlanStatus> {
-  const status = await callApi(
-    billingRoutes.submitPurchase,
-    { body: purchase.proof },
-    { businessId, isBackground: true },
-  );
-  // The plan is already granted, and the store redelivers a transaction that failed to finish.
+/** Ignores a failure, because the store redelivers an unfinished transaction. */
+async function finishPurchase(purchase: StorePurchase): Promise<void> {
   await purchase.finishTransaction().catch(() => undefined);
-  return status;
+}
+
+export async function submitPurchase(businessId: string, purchase: StorePurchase): Promise<PlanStatus> {
+  try {
+    const status = await callApi(
+      billingRoutes.submitPurchase,
+      { body: purchase.proof },
+      { businessId, isBackground: true },
+    );
+    await finishPurchase(purchase);
+    return status;
+  } catch (error) {
+    // An ended subscription has nothing left to deliver, and iOS would redeliver it at every launch.
+    if (hasErrorCode(error, 'purchase_inactive')) await finishPurchase(purchase);
+    throw error;
+  }
 }
 
 /** Sends the store account's subscription, if it has one, to the API. */

@@ -1,8 +1,7 @@
 import type { NotificationTarget } from '@hakobicho/domain/contract/notifications/notifications';
 import { create } from 'zustand';
-import { tCommon } from '../../i18n/messages/common';
+import { confirmDiscard } from '../../components/form/confirmDiscard';
 import { t } from '../../i18n/messages/notifications';
-import { requestConfirmation } from '../../store/confirmation';
 import { selectMembership, useSession } from '../../store/session';
 import { showToast } from '../../store/toast';
 import { hasUnsavedForm } from '../../store/unsavedForms';
@@ -27,12 +26,6 @@ export function openTarget(target: NotificationTarget): void {
 
   // Switching business closes every screen without running the forms' own discard guards.
   const wouldDiscardForm = selectMembership(session)?.businessId !== target.businessId && hasUnsavedForm();
-  if (!wouldDiscardForm) return switchAndOpen();
-  requestConfirmation({
-    title: tCommon('discardTitle'),
-    message: tCommon('discardMessage'),
-    confirmLabel: tCommon('discard'),
-    isDestructive: true,
-    onConfirm: switchAndOpen,
-  });
+  if (wouldDiscardForm) confirmDiscard(switchAndOpen);
+  else switchAndOpen();
 }

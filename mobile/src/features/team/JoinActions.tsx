@@ -5,11 +5,13 @@ import { callApi } from '../../api/client';
 import { useAction } from '../../api/mutations';
 import { queryClient } from '../../api/queryClient';
 import { Button } from '../../components/Button';
+import { confirmDiscard } from '../../components/form/confirmDiscard';
 import { Text } from '../../components/Text';
 import { t as tAuth } from '../../i18n/messages/auth';
 import { t } from '../../i18n/messages/memberships';
 import { usePendingLink } from '../../store/pendingLink';
 import { showToast } from '../../store/toast';
+import { hasUnsavedForm } from '../../store/unsavedForms';
 import { refreshAccount } from '../auth/SessionMonitor';
 import { useOpenBusiness } from './useOpenBusiness';
 
@@ -27,9 +29,16 @@ export function AcceptActions({ token }: { token: string }): ReactNode {
       void queryClient.invalidateQueries();
     }
   });
+
+  // A link can open Join above a form, and joining closes every screen.
+  function acceptInvitation(): void {
+    if (hasUnsavedForm()) confirmDiscard(acceptance.mutate);
+    else acceptance.mutate();
+  }
+
   return (
     <>
-      <Button label={t('accept')} isLoading={acceptance.isPending} onPress={acceptance.mutate} />
+      <Button label={t('accept')} isLoading={acceptance.isPending} onPress={acceptInvitation} />
       <Button label={t('later')} variant="text" onPress={navigation.goBack} />
     </>
   );

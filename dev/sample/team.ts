@@ -38,7 +38,7 @@ async function seedShifts({ owner, drivers: [parcelDriver, routeDriver] }: Sampl
       driverUserId: parcelDriver.user.id,
       note: '宅配 平和島センター集合',
       repeatUntil,
-      repeatWeekdays: [1, 2, 3, 4, 5],
+      repeatWeekdays: [1, 2, 3, 4, 5, getWeekday(today)],
     },
   });
   await owner.call(shiftRoutes.create, {
@@ -47,7 +47,7 @@ async function seedShifts({ owner, drivers: [parcelDriver, routeDriver] }: Sampl
       driverUserId: routeDriver.user.id,
       note: 'ルート配送 豊洲',
       repeatUntil,
-      repeatWeekdays: [1, 2, 4, 5, 6],
+      repeatWeekdays: [1, 2, 4, 5, 6, getWeekday(today)],
     },
   });
   const { id } = await owner.call(shiftRoutes.create, {

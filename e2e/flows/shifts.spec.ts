@@ -41,6 +41,14 @@ test('a weekly repeat creates four weeks of the chosen weekdays', async ({ app, 
   expect(dayNumbers).toEqual(['01', '04', '08', '11', '15', '18', '22', '25']);
 });
 
+test('the weekday buttons are at least 44 points wide on a narrow phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openAs(owner, '/shift-editor');
+  await page.getByRole('checkbox', { name: '毎週繰り返す' }).click();
+  const { width } = await page.getByRole('checkbox', { name: '木' }).boundingBox();
+  expect(width).toBeGreaterThanOrEqual(44);
+});
+
 test('an overlap is warned of in the form and marked in the calendar', async ({ app }) => {
   await createShift(MONDAY);
   await app.openAs(owner, `/shifts?day=${MONDAY}&driverUserId=${driver.user.id}`);

@@ -33,6 +33,16 @@ describe('creating', () => {
     expect(await listMarchDays()).toEqual(['01', '03', '05', '08', '10']);
   });
 
+  it('skips the first day when its weekday is not chosen', async () => {
+    await createShift(owner, driver, MONDAY, { repeatUntil: '2027-03-10', repeatWeekdays: [3] });
+    expect(await listMarchDays()).toEqual(['03', '10']);
+  });
+
+  it('ignores the weekdays without a last day', async () => {
+    await createShift(owner, driver, MONDAY, { repeatWeekdays: [3] });
+    expect(await listMarchDays()).toEqual(['01']);
+  });
+
   it('creates a series once when the request is repeated with its id', async () => {
     const overrides = { id: randomUUID(), repeatUntil: '2027-03-08' };
     await createShift(owner, driver, MONDAY, overrides);
@@ -57,6 +67,7 @@ describe('creating', () => {
     [{ end: toInstant('2027-03-02', '08:01') }, 'shift_too_long'],
     [{ repeatUntil: '2027-02-28' }, 'shift_repeat_out_of_range'],
     [{ repeatUntil: '2028-03-02' }, 'shift_repeat_out_of_range'],
+    [{ repeatUntil: '2027-03-02', repeatWeekdays: [3] }, 'shift_repeat_empty'],
   ])('refuses %o with %s', async (overrides, problem) => {
     const body = { ...buildShiftBody(driver, MONDAY), ...overrides };
     expect((await owner.callForError(shiftRoutes.create, { body })).details).toMatchObject([{ problem }]);
@@ -223,6 +234,19 @@ describe('declining', () => {
     await declineShift((await listMarch())[1].id);
     await updateShift(id, buildShiftBody(driver, MONDAY, '09:00'), 'following');
     expect((await listMarch())[1].declinedAt).not.toBeNull();
+  });
+
+  it('is cleared by offering other times on the same day', async () => {
+    const { id } = await createShift(owner, driver, MONDAY);
+    await declineShift(id, '午後は別の仕事があります');
+    expect((await updateShift(id, buildShiftBody(driver, MONDAY, '08:00', '12:00'))).declinedAt).toBeNull();
+  });
+
+  it('stops notifications of changes to the note', async () => {
+    const { id } = await createShift(owner, driver, MONDAY);
+    await declineShift(id);
+    await updateShift(id, { ...buildShiftBody(driver, MONDAY), note: '代わりを探す' });
+    expect(await listNotifications(driver)).toMatchObject([{ type: 'shift_assigned' }]);
   });
 
   it('is refused once the shift has ended', async () => {

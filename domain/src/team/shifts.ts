@@ -1,4 +1,4 @@
-import type { NewShiftInput, Shift } from '../contract/team/shifts';
+import type { Shift } from '../contract/team/shifts';
 import {
   addDays,
   addMilliseconds,
@@ -35,16 +35,17 @@ export function offsetInterval({ start, end }: Interval, dayCount: number): Inte
   return { start: addMilliseconds(start, dayCount * DAY_MS), end: addMilliseconds(end, dayCount * DAY_MS) };
 }
 
-/** `first`, followed by its repeats on `repeatWeekdays` up to and including `repeatUntil`. */
+/** The times of `first` on each of `repeatWeekdays`, from its day up to and including `repeatUntil`. */
 export function expandWeekly(
   first: Interval,
-  { repeatUntil, repeatWeekdays }: Pick<NewShiftInput, 'repeatUntil' | 'repeatWeekdays'>,
+  { repeatUntil, repeatWeekdays }: { repeatUntil: Day | null; repeatWeekdays: number[] },
 ): Interval[] {
+  if (repeatUntil === null) return [first];
   const firstDay = getJstDay(first.start);
   const weekdays = repeatWeekdays.length > 0 ? repeatWeekdays : [getWeekday(firstDay)];
-  const dayCount = countDaysBetween(firstDay, repeatUntil ?? firstDay) + 1;
+  const dayCount = countDaysBetween(firstDay, repeatUntil) + 1;
   return Array.from({ length: dayCount }, (_, dayOffset) => dayOffset)
-    .filter((dayOffset) => dayOffset === 0 || weekdays.includes(getWeekday(addDays(firstDay, dayOffset))))
+    .filter((dayOffset) => weekdays.includes(getWeekday(addDays(firstDay, dayOffset))))
     .map((dayOffset) => offsetInterval(first, dayOffset));
 }
 

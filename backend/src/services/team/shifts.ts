@@ -37,12 +37,11 @@ export function createShift(
   });
 }
 
-/** Another driver or day is a new offer, so it clears an earlier decline. */
-function applyShiftInput(context: BusinessContext, before: Shift, input: ShiftInput): Promise<Shift> {
-  const isSameOffer =
-    before.driverUserId === input.driverUserId && getJstDay(before.start) === getJstDay(input.start);
-  const values = isSameOffer ? input : { ...input, declinedAt: null, declineReason: '' };
-  return shiftRepository.update(context, before.id, values);
+/** New times are a new offer only for the shift `editedId`, so that a series edit keeps the declined days. */
+function isNewOffer(before: Shift, input: ShiftInput, editedId: string): boolean {
+  if (before.driverUserId !== input.driverUserId) return true;
+  if (before.id === editedId) return before.start !== input.start || before.end !== input.end;
+  return getJstDay(before.start) !== getJstDay(input.start);
 }
 
 async function notifyShiftChanges(
@@ -53,6 +52,7 @@ async function notifyShiftChanges(
   const assigned: Shift[] = [];
   const changed: Shift[] = [];
   for (const { before, after } of changes) {
+    if (after.declinedAt) continue;
     if (before.driverUserId !== after.driverUserId) {
       cancelled.push(before);
       assigned.push(after);
@@ -75,8 +75,13 @@ export function updateShift(
     const moves = await planShiftMoves(context, id, input, scope);
     await assertActiveMember(context, input.driverUserId);
     const changes = [];
-    for (const { before, start, end } of moves)
-      changes.push({ before, after: await applyShiftInput(context, before, { ...input, start, end }) });
+    for (const { before, start, end } of moves) {
+      const moved = { ...input, start, end };
+      const values = isNewOffer(before, moved, id)
+        ? { ...moved, declinedAt: null, declineReason: '' }
+        : moved;
+      changes.push({ before, after: await shiftRepository.update(context, before.id, values) });
+    }
     await notifyShiftChanges(context, changes);
     return shiftRepository.get(context, id);
   });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countDaysBetween, DAY_MS, getJstDay } from '../../dates';
+import { expandWeekly } from '../../team/shifts';
 import { allowBlank, day, id, instant, month, optionalText, reportOnField } from '../fields';
 import { pageQuery, pageSchema, withOptionalId } from '../records';
 import { BUSINESS_PATH, noReply } from '../route';
@@ -19,7 +20,7 @@ export const newShiftInput = shiftInput
   .safeExtend({
     /** Repeats the shift weekly up to and including this day. */
     repeatUntil: allowBlank(day),
-    /** The weekdays of the repeats, with Sunday as 0. Defaults to the weekday of `start`. */
+    /** The weekdays that get a shift, with Sunday as 0. Defaults to the weekday of `start`. */
     repeatWeekdays: z.array(z.int().min(0).max(6)).max(7).default([]),
   })
   .refine(
@@ -28,6 +29,10 @@ export const newShiftInput = shiftInput
       return dayCount >= 0 && dayCount <= MAX_REPEAT_DAYS;
     },
     reportOnField('repeatUntil', 'shift_repeat_out_of_range'),
+  )
+  .refine(
+    (input) => expandWeekly(input, input).length > 0,
+    reportOnField('repeatUntil', 'shift_repeat_empty'),
   );
 export type NewShiftInput = z.output<typeof newShiftInput>;
 

@@ -1,7 +1,7 @@
 import { addDays, getWeekday } from '@hakobicho/domain/dates';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Row } from '../../components/Box';
+import { Box, Row } from '../../components/Box';
 import { Card } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
 import { DateField } from '../../components/form/DateField';
@@ -15,6 +15,8 @@ import type { shiftFormSchema } from './formValues';
 
 /** Four weeks, counting the first day. */
 const DEFAULT_REPEAT_DAYS = 27;
+/** Seven 44-point buttons do not fit a narrow phone, so the weekend takes a second row. */
+const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 function WeekdayPicker({
   weekdays,
@@ -24,26 +26,27 @@ function WeekdayPicker({
   onChange: (weekdays: number[]) => void;
 }): ReactNode {
   return (
-    <Row role="group" aria-label={t('repeatWeekdays')} className="gap-0.5">
-      {getWeekdayNames().map((name, weekday) => {
+    <Row role="group" aria-label={t('repeatWeekdays')} className="-m-0.5 flex-wrap gap-0">
+      {WEEKDAYS_FROM_MONDAY.map((weekday) => {
         const isChecked = weekdays.includes(weekday);
         return (
-          <Touchable
-            key={name}
-            role="checkbox"
-            aria-checked={isChecked}
-            onPress={() =>
-              onChange(isChecked ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday])
-            }
-            className={[
-              'min-w-0 flex-1 items-center rounded-xl border border-line-strong',
-              isChecked && 'border-accent-solid bg-accent-solid',
-            ]}
-          >
-            <Text variant="label" className={isChecked && 'text-white'}>
-              {name}
-            </Text>
-          </Touchable>
+          <Box key={weekday} className="w-1/5 p-0.5">
+            <Touchable
+              role="checkbox"
+              aria-checked={isChecked}
+              onPress={() =>
+                onChange(isChecked ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday])
+              }
+              className={[
+                'items-center rounded-xl border border-line-strong',
+                isChecked && 'border-accent-solid bg-accent-solid',
+              ]}
+            >
+              <Text variant="label" className={isChecked && 'text-white'}>
+                {getWeekdayNames()[weekday]}
+              </Text>
+            </Touchable>
+          </Box>
         );
       })}
     </Row>

@@ -27,5 +27,9 @@ export const teamErrorMessages = {
     'シフトの日から1年以内の日を選んでください',
     'Choose a day within a year after the shift',
   ],
+  shift_repeat_empty: [
+    'この日までに、選んだ曜日がありません',
+    'None of the chosen weekdays comes by this day',
+  ],
   shift_driver_inactive: ['参加中のメンバーを選んでください', 'Choose a current member'],
 } satisfies Messages;

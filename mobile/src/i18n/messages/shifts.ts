@@ -54,7 +54,7 @@ export const t = defineMessages('shifts', {
   declineDone: ['シフトを辞退しました', 'You declined the shift'],
   declinedAt: ['辞退した日時', 'Declined at'],
   declineReason: ['辞退の理由', 'Reason'],
-  reassign: ['別の人に割り当てる', 'Assign to someone else'],
+  reassign: ['担当や日時を変更する', 'Change the driver or time'],
 
   todayShift: ['今日のシフト', "Today's shift"],
   noneToday: ['今日のシフトはありません', 'No shift today'],

@@ -40,6 +40,18 @@ test('a postponed invitation stays available in the business switcher', async ({
   await expect(app.getButton('参加する')).toBeVisible();
 });
 
+test('joining asks before it discards an open form', async ({ app, page, server }) => {
+  const invitee = await createUser(server);
+  await sendInvitation(server, await createTeamOwner(server), invitee.user.email);
+  await app.openAs(invitee);
+  await app.pressButton('あとで');
+  await page.getByRole('textbox').first().fill('たなか便');
+  await app.pressButton(/^やまだ軽運送/);
+  await app.pressButton('参加する');
+  await app.confirmDialog('破棄する');
+  await expectDriverHome(app);
+});
+
 test('signing in with another address from the link explains the mismatch', async ({ app, server }) => {
   const { link } = await sendInvitation(server, await createTeamOwner(server));
   await app.open(link.pathname);

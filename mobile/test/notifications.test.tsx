@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { queryClient } from '../src/api/queryClient';
 import { endSession } from '../src/api/session';
+import { useToastStore } from '../src/store/toast';
 import { createBusinessApi } from './support/businessApi';
 import { createDeviceServices } from './support/deviceServices';
 import { fillField, pressButton, renderApp } from './support/renderApp';
@@ -80,7 +81,7 @@ describe('a tap that launches the app', () => {
   });
 });
 
-it('shows a banner for a new event, but not for an older one or a reminder', async () => {
+describe('a notification that arrives while the app runs', () => {
   const buildItem = (type, createdAt) => ({
     ...target,
     id: type,
@@ -90,18 +91,38 @@ it('shows a banner for a new event, but not for an older one or a reminder', asy
     readAt: null,
     createdAt,
   });
-  const items = [buildItem('inquiry_opened', '2027-01-08T00:00:00.000Z')];
-  backend.api.handleRoute(notificationRoutes.list, () => ({ items, nextCursor: null }));
-  backend.api.handleRoute(notificationRoutes.unreadCount, () => ({
-    count: items.length,
-    latestAt: items[0].createdAt,
-  }));
-  await renderApp('notifications', backend, services);
-  await screen.findByText('未読 1');
 
-  const event = buildItem('alcohol_detected', '2027-01-08T01:00:00.000Z');
-  items.unshift(buildItem('shift_reminder', '2027-01-08T02:00:00.000Z'), event);
-  await act(() => queryClient.invalidateQueries());
+  /** Starts the app with one older unread notification, then delivers `newItems`, newest first. */
+  async function deliverNotifications(newItems) {
+    const items = [buildItem('inquiry_opened', '2027-01-08T00:00:00.000Z')];
+    backend.api.handleRoute(notificationRoutes.list, () => ({ items, nextCursor: null }));
+    backend.api.handleRoute(notificationRoutes.unreadCount, () => ({
+      count: items.length,
+      latestAt: items[0].createdAt,
+    }));
+    await renderApp('notifications', backend, services);
+    await screen.findByText('未読 1');
+    items.unshift(...newItems);
+    await act(() => queryClient.invalidateQueries());
+  }
 
-  await waitFor(() => expect(services.push.showNow.mock.calls).toEqual([[event]]));
+  it('gets a banner, unlike an older one or a reminder', async () => {
+    const event = buildItem('alcohol_detected', '2027-01-08T01:00:00.000Z');
+    await deliverNotifications([buildItem('shift_reminder', '2027-01-08T02:00:00.000Z'), event]);
+    await waitFor(() => expect(services.push.showNow.mock.calls).toEqual([[event]]));
+  });
+
+  it('gets the first banner when it is urgent', async () => {
+    const event = buildItem('alcohol_detected', '2027-01-08T01:00:00.000Z');
+    await deliverNotifications([buildItem('driver_joined', '2027-01-08T02:00:00.000Z'), event]);
+    await waitFor(() => expect(services.push.showNow).toHaveBeenNthCalledWith(1, event));
+  });
+
+  it('gets a toast when the permission is denied', async () => {
+    services.push.getPermission.mockResolvedValue('denied');
+    await deliverNotifications([buildItem('alcohol_detected', '2027-01-08T01:00:00.000Z')]);
+    await waitFor(() =>
+      expect(useToastStore.getState().toast).toEqual({ message: 'alcohol_detected', tone: 'danger' }),
+    );
+  });
 });

@@ -9,7 +9,7 @@ import { useLanguage } from '../../i18n/defineMessages';
 import { t } from '../../i18n/messages/notifications';
 import { getDeviceServices } from '../../services/device';
 import { showToast } from '../../store/toast';
-import { requestPushPermission, usePushPermission } from './pushPermission';
+import { canShowNotifications, requestPushPermission, usePushPermission } from './pushPermission';
 
 const POLL_INTERVAL_MS = 5 * 60_000;
 
@@ -27,7 +27,7 @@ export function ReminderScheduler(): null {
     mutationFn: (schedule: ScheduledReminder[]) => getDeviceServices().push.scheduleLocal(schedule),
     onError: () => showToast(t('scheduleFailed'), 'danger'),
   });
-  const isAllowed = permission === 'granted' || permission === 'inexact';
+  const isAllowed = canShowNotifications(permission);
   // The system prompt waits until the user has something to be reminded of.
   const shouldRequestPermission = permission === 'undetermined' && Boolean(reminders?.length);
 

@@ -15,6 +15,10 @@ export function usePushPermission(): PushPermission | undefined {
   }).data;
 }
 
+export function canShowNotifications(permission: PushPermission | undefined): boolean {
+  return permission === 'granted' || permission === 'inexact';
+}
+
 export async function requestPushPermission(): Promise<void> {
   await getDeviceServices().push.register();
   await queryClient.invalidateQueries({ queryKey: QUERY_KEY });

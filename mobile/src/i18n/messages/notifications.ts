@@ -19,11 +19,11 @@ export const t = defineMessages('notifications', {
     'What this notification refers to is no longer available.',
   ],
   'permission.undetermined': [
-    '通知が許可されていません。許可すると、点呼の時間や請求書の期限をお知らせします。',
+    '通知が許可されていません。許可すると、点呼の時間や大切な期限をお知らせします。',
     'Notifications are not allowed. Allow them to be reminded of roll-calls and due dates.',
   ],
   'permission.denied': [
-    '通知がオフのため、点呼の時間や請求書の期限をお知らせできません。',
+    '通知がオフのため、点呼の時間や大切な期限をお知らせできません。',
     'Notifications are off, so you will not be reminded of roll-calls or due dates.',
   ],
   'permission.inexact': [

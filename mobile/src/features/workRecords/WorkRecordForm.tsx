@@ -82,7 +82,7 @@ export function WorkRecordForm({ recordId, initialValues }: Props): ReactNode {
     ...initialValues,
   });
   const { control, getFieldState, setValue } = form;
-  const { saveRecord, deletion, reasonField } = useQueueEditor('work_record', recordId);
+  const { saveRecord, deletion, reasonField } = useQueueEditor('work_record', recordId, initialValues);
   const assignment = findAssignment(useWatch({ control, name: 'assignmentId' }));
   const proposedAssignmentId = proposeAssignmentId(useWatch({ control, name: 'driverUserId' }));
 

@@ -36,6 +36,8 @@ test('a 401 leads to Welcome', async ({ app, server }) => {
   const owner = await createOwner(server);
   await app.openAs(owner, '/menu');
   await app.getButton('取引先').waitFor();
+  // Closes the app, so that none of its requests receives the 401 before the next start.
+  await app.page.goto(`${app.webUrl}/metadata.json`);
   await owner.call(authRoutes.signOut);
   await app.open('/clients');
   await expect(app.getText(/ログインの有効期限が切れました/)).toBeVisible();

@@ -5,7 +5,7 @@ import { Row } from './Box';
 import { Icon, type IconName } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
 
-export const INPUT_CLASSES = 'min-h-12 gap-2 rounded-xl border border-line-strong bg-card px-3';
+export const INPUT_CLASSES = 'min-h-[50px] gap-2 rounded-xl border border-line-strong bg-card px-3';
 
 export type InputProps = ComponentProps<typeof TextInput> & {
   icon?: IconName;

@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { tCommon } from '../../i18n/messages/common';
-import { requestConfirmation } from '../../store/confirmation';
 import { useUnsavedFormCount } from '../../store/unsavedForms';
+import { confirmDiscard } from './confirmDiscard';
 
 /** Asks before leaving the screen while `isDirty`. Returns a function that disables the guard. */
 export function useDiscardGuard(isDirty: boolean): () => void {
@@ -12,13 +11,7 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   usePreventRemove(isDirty, ({ data }) => {
     const leaveScreen = (): void => navigation.dispatch(data.action);
     if (isDisabled.current) return leaveScreen();
-    requestConfirmation({
-      title: tCommon('discardTitle'),
-      message: tCommon('discardMessage'),
-      confirmLabel: tCommon('discard'),
-      isDestructive: true,
-      onConfirm: leaveScreen,
-    });
+    confirmDiscard(leaveScreen);
   });
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import type { FileReply } from '@hakobicho/domain/contract/route';
 import type { AuditRequest, AuditType } from '@hakobicho/domain/contract/safety/auditExports';
 import type { Period } from '@hakobicho/domain/dates';
 import pMap from 'p-map';
-import { toCsvFile } from '../../adapters/csv';
+import { encodeCsvRows, joinCsvParts } from '../../adapters/csv';
 import { REPORT_WORKER_COUNT, toPdfFile } from '../../adapters/pdf';
 import type { BusinessContext } from '../../core/context';
 import { AppError, requireFound } from '../../core/errors';
@@ -91,8 +91,11 @@ export async function buildExportFile(
   const source = AUDIT_SOURCES[type];
   const name = `${source.title}_${from}_${to}`;
   if (format === 'csv') {
-    const rowsByPart = await mapParts(plan, (filter) => source.loadCsvRows(context, filter), reportProgress);
-    return toCsvFile(name, [source.csvHeader, ...rowsByPart.flat()]);
+    // Encoding all rows at once would block the event loop.
+    const encodePart = async (filter: DutyFilter): Promise<Uint8Array> =>
+      encodeCsvRows(await source.loadCsvRows(context, filter));
+    const encodedParts = await mapParts(plan, encodePart, reportProgress);
+    return joinCsvParts(name, [encodeCsvRows([source.csvHeader]), ...encodedParts]);
   }
 
   const operator = {

@@ -61,6 +61,7 @@ describe('a total', () => {
     ['先月のガソリン代', 5500],
     ['佐藤さんの先月の配達個数', 100],
     ['山田さんの先月の配達個数', 0],
+    ['私の先月の配達個数', 0],
     ['さくら物流の先月の稼働時間', 7.5],
     ['先月の走行距離', 120],
   ])('answers %s with %d', async (text, expected) => {
@@ -75,6 +76,16 @@ describe('a total', () => {
   it('says so when a filter cannot apply', async () => {
     const reply = await sendRequest(owner, '佐藤さんの先月の売上');
     expect(findBlock(reply, 'text').text).toContain('ドライバーで絞り込めない');
+  });
+
+  it("says that a driver's expenses are only the statements", async () => {
+    const reply = await sendRequest(owner, '佐藤さんの先月のガソリン代');
+    expect(findBlock(reply, 'text').text).toContain('支払明細の分だけ');
+  });
+
+  it('says so when it ignores a word that may be a filter', async () => {
+    const reply = await sendRequest(owner, '先月のコストコの経費');
+    expect(findBlock(reply, 'text').text).toContain('「コストコ」では絞り込めない');
   });
 
   it('is worded in the language of the app', async () => {
@@ -92,6 +103,32 @@ describe('a total', () => {
       await sendRequest(owner, '先月の売上');
       expect(findBlock(await sendRequest(owner, choice), 'table'), choice).toBeDefined();
     }
+  });
+});
+
+describe('a name or a condition that cannot be applied', () => {
+  it.each([
+    ['先月の佐川の売上', '佐川'],
+    ['先月の平日の売上', '平日'],
+  ])('makes %s a question about %s, with no figure', async (text, condition) => {
+    const { content } = await sendRequest(owner, text);
+    expect(content.filter(({ type }) => type !== 'choices')).toEqual([
+      { type: 'text', text: expect.stringContaining(`「${condition}」`) },
+    ]);
+  });
+
+  it.each([
+    ['先月の佐川の売上', 'ja'],
+    ['weekday sales last month', 'en'],
+  ])('can be withdrawn from %s with the last choice', async (text, language) => {
+    const choices = listChoices(await sendRequest(owner, text, { language }));
+    expect(await askForValue(choices.at(-1))).toBe(44_240);
+  });
+
+  it.each(['ja', 'en'])('offers a breakdown in %s that lists a payer who is no client', async (language) => {
+    const choices = listChoices(await sendRequest(owner, '先月のスポット便の売上', { language }));
+    const [firstRow] = listTableCells(await sendRequest(owner, choices.at(-2)));
+    expect(firstRow).toEqual(['スポット便', '¥30,000', '67.8%']);
   });
 });
 
@@ -123,6 +160,13 @@ describe('a breakdown', () => {
     expect(cells.map(([name]) => name)).toEqual(['燃料費', '高速代']);
   });
 
+  it('totals only the listed categories', async () => {
+    expect(findBlock(await sendRequest(owner, '去年のガソリン代と高速代の合計'), 'text')).toMatchObject({
+      text: expect.stringContaining('合計 ¥7,000'),
+      conditions: expect.stringContaining('科目: 燃料費、高速代'),
+    });
+  });
+
   it('names vehicles by their plates', async () => {
     expect(listTableCells(await sendRequest(owner, '先月の車両別の走行距離'))).toEqual([
       ['品川 480 り 12-34', '120 km', '100.0%'],
@@ -143,6 +187,22 @@ describe('unpaid invoices', () => {
   it("total the dashboard's receivables", async () => {
     const { figures } = findBlock(await sendRequest(owner, '未入金は？'), 'numbers');
     expect(figures[0].value).toBe((await owner.call(dashboardRoutes.receivables)).amount);
+  });
+
+  it.each(['12月に請求した分の未入金', '12月が期限の未入金'])(
+    'are narrowed to the period of %s',
+    async (text) => {
+      const { rows } = findBlock(await sendRequest(owner, text), 'table');
+      expect(rows.map(({ invoiceId }) => invoiceId)).toEqual([overdueInvoice.id]);
+    },
+  );
+
+  it('outside the stated period are still mentioned', async () => {
+    const { content } = await sendRequest(owner, '10月分の未入金');
+    expect(content).toContainEqual({
+      type: 'text',
+      text: 'この期間のほかに、未入金が2件（¥28,480）あります。',
+    });
   });
 
   it('can be narrowed to overdue ones', async () => {

@@ -13,7 +13,8 @@ export function sendRequest(owner, text, fields = {}) {
 
 export const findBlock = (reply, type) => reply.content.find((block) => block.type === type);
 
-export const listChoices = (reply) => findBlock(reply, 'choices').options.map(({ text }) => text);
+export const listChoices = (reply) =>
+  reply.content.flatMap(({ options = [] }) => options).map(({ text }) => text);
 
 export const listTableCells = (reply) => findBlock(reply, 'table').rows.map(({ cells }) => cells);
 

@@ -39,7 +39,18 @@ const period = { from: day, to: day };
 const filters = z.object({ client: name, driver: name, vehicle: name, category });
 export type Filters = z.output<typeof filters>;
 
-const figureQuery = filters.extend({ metric: z.enum(METRICS), ...period });
+const query = z.object({
+  unsupportedCondition: text(500)
+    .optional()
+    .describe('Words of the request that narrow or change the result but fit no other argument'),
+  ignoredWord: text(500)
+    .optional()
+    .describe('A word that may or may not be a condition. The answer says that it was not applied'),
+});
+const figureQuery = query.extend({ ...filters.shape, metric: z.enum(METRICS), ...period });
+const recordDate = day
+  .optional()
+  .describe('Today unless stated. Omit it when only a week or a month is stated');
 const draft = z.object({
   isRevision: z.boolean().optional().describe('True when this completes or corrects the previous draft'),
 });
@@ -58,23 +69,41 @@ export const TOOL_SCHEMAS = {
     .extend({ interval: z.enum(INTERVALS).optional() })
     .describe('A chart of a figure over time'),
   breakdown: figureQuery
-    .extend({ by: z.enum(DIMENSIONS) })
+    .extend({
+      by: z.enum(DIMENSIONS),
+      groups: z
+        .array(text(400))
+        .min(1)
+        .optional()
+        .describe('Only these names or categories, when the user lists several'),
+    })
     .describe('A figure split and ranked by a dimension'),
   compare: figureQuery
     .extend({ againstFrom: day, againstTo: day })
     .describe('A figure for a period against an earlier period'),
-  unpaid: z
-    .object({ client: name, isOverdueOnly: z.boolean().optional() })
+  unpaid: query
+    .extend({
+      client: name,
+      isOverdueOnly: z.boolean().optional(),
+      from: day.optional().describe('Only when the user states a period'),
+      to: day.optional(),
+      isByDueDate: z.boolean().optional().describe('The period is of the due date, not of the issue date'),
+    })
     .describe('Issued invoices that are not fully paid'),
-  missing_roll_calls: z.object({ ...period, driver: name }).describe('Roll-calls that were not recorded'),
-  export: filters
-    .extend({ records: z.enum(EXPORT_RECORDS).optional(), format: z.enum(['csv', 'pdf']), ...period })
+  missing_roll_calls: query.extend({ ...period, driver: name }).describe('Roll-calls that were not recorded'),
+  export: query
+    .extend({
+      ...filters.shape,
+      records: z.enum(EXPORT_RECORDS).optional(),
+      format: z.enum(['csv', 'pdf']),
+      ...period,
+    })
     .describe('A CSV or PDF file of records'),
   add_expense: draft
     .extend({
       amount,
       category,
-      date: day,
+      date: recordDate,
       vendor: text(100).optional(),
       note: text(100).optional(),
       vehicle: name,
@@ -100,7 +129,7 @@ export const TOOL_SCHEMAS = {
       amount,
       isFullAmount: z.boolean().optional(),
       fee: amount,
-      date: day,
+      date: recordDate,
     })
     .describe('Proposes recording money received from a client'),
   draft_notice: draft
@@ -123,10 +152,15 @@ export type ToolCall<Name extends Intent = Intent> = {
 }[Name];
 
 export type FigureCall = ToolCall<'total' | 'trend' | 'breakdown' | 'compare'>;
+export type QueryCall = FigureCall | ToolCall<'unpaid' | 'missing_roll_calls' | 'export'>;
 export type DraftCall = ToolCall<'add_expense' | 'draft_invoice' | 'record_payment' | 'draft_notice'>;
 
 export function isFigureCall(call: ToolCall | undefined): call is FigureCall {
   return call !== undefined && 'metric' in call;
+}
+
+export function isQueryCall(call: ToolCall | undefined): call is QueryCall {
+  return call !== undefined && 'unsupportedCondition' in TOOL_SCHEMAS[call.intent].shape;
 }
 
 export function isDraftCall(call: ToolCall | undefined): call is DraftCall {

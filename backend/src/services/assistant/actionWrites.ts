@@ -42,7 +42,7 @@ async function createPayment(context: BusinessContext, payload: Payload<'record_
   await recordPayment(context, id, {
     amount: requireFound(payload.amount),
     fee: payload.fee,
-    date: payload.date,
+    date: requireFound(payload.date),
   });
   return id;
 }

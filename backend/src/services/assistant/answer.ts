@@ -83,8 +83,12 @@ export function askForName({ directory, gap, localize }: ToolContext, field: Nam
   return [buildText(question), ...buildChoices(rankNames(typedName, names).map(({ name }) => name))];
 }
 
+export function askForDate({ localize }: ToolContext): ChatBlock[] {
+  return [buildText(localize('日付はいつですか？例：「12月25日」', 'On which day? For example “Dec 25”.'))];
+}
+
 /** Shows the card of `proposal`. It can be confirmed only when no `question` is open. */
-export function propose(
+export function proposeAction(
   { localize }: ToolContext,
   proposal: Proposal,
   question: ChatBlock[] | undefined,

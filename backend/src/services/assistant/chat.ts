@@ -66,7 +66,8 @@ export async function sendChatMessage(context: BusinessContext, request: ChatReq
   const today = getJstDay(context.now());
   const knownNames = getKnownNames(directory);
   const previous = target?.toolCall ?? undefined;
-  const call = await chooseToolCall(context, request.text, { today, knownNames, previous });
+  const userName = directory.driver.find(({ id }) => id === context.user.id)?.name;
+  const call = await chooseToolCall(context, request.text, { today, knownNames, userName, previous });
   const toolContext: ToolContext = {
     ...context,
     today,

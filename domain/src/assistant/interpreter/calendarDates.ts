@@ -78,11 +78,13 @@ export function listMonthCandidates([year, month = '', day]: (string | undefined
 export function normalizeNumericDates(text: string): string {
   return text
     .replace(/(?<!\d)(20\d\d|(?<=令和)\d{1,2})[-/.](\d{1,2})[-/.](\d{1,2})(?!\d)/g, '$1年$2月$3日')
-    .replace(/(?<!\d)(20\d\d)[-/](\d{1,2})(?!\d)月?/g, '$1年$2月')
+    .replace(/(?<!\d)(20\d\d)[-/.](\d{1,2})(?![\d円])月?/g, '$1年$2月')
+    .replace(/(?<!\d)(20\d\d)(0[1-9]|1[0-2])(?=分?の(?!請求))/g, '$1年$2月')
     .replace(/(?<![\d/])(\d{1,2})\/(\d{1,2})(?![\d/])日?/g, '$1月$2日')
     .replace(/(?<![\d■])(\d{1,2})(〜|-|から)(\d{1,2})([月日])/g, '$1$4$2$3$4')
     .replace(/(?<!\d)(20[1-3]\d)(?=の|と)/g, '$1年')
     .replace(/(?<![\d今先来前々])月(末|初め?)/g, (_, part: string) => (part === '末' ? '今月末' : '今月初め'))
+    .replace(/(?<=月)の?1ヶ月間?(?!前)/g, '')
     .replace(/(年初|年明け|年始)(から|来)/g, '今年1月1日から')
     .replace(/(?:その)?前の(月|年|週)/g, '前$1');
 }

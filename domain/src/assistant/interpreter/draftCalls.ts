@@ -1,6 +1,9 @@
+import type { Day } from '../../dates';
 import { formatNumber } from '../../money';
+import { isWholeMonths } from '../periods';
 import type { ToolCall } from '../tools';
 import { CATEGORY_WORDS } from './categories';
+import { CUES } from './cues';
 import type { ParsedRequest } from './request';
 import { hasPrice, parseSingleAmount } from './statedLines';
 import { findKey, NOTICE_WORDS } from './vocabulary';
@@ -29,19 +32,35 @@ function findVendor(original: string): string | undefined {
     );
 }
 
+/** The day of an expense or a payment. Undefined when the request gives only a past week or month, as in 先週払った. */
+function findRecordDate(
+  { text, periodMentions, periods, today }: ParsedRequest,
+  draft?: { date?: Day },
+): Day | undefined {
+  const statedDay = periods.find(({ from, to }) => from === to)?.to;
+  if (statedDay) return statedDay;
+  // 12月分 says what the money is for, not when it moved.
+  const isVague = periodMentions.some(
+    ({ past, end }) => past && past.to < today && !/^[分の]/.test(text.slice(end)),
+  );
+  if (isVague || CUES.vaguePeriod.test(text)) return undefined;
+  return draft ? draft.date : today;
+}
+
 /** In each builder, `draft` is the open draft that the request completes or corrects. */
 export function buildExpenseCall(request: ParsedRequest, draft?: ExpenseCall): ExpenseCall {
   const { original, words, category, names, periods, today } = request;
-  const [period] = periods;
-  // 12月分 is dated at the end of that month, and the current month today.
-  const date = period && (period.from <= today && today <= period.to ? today : period.to);
+  // The charge for a past month, such as 12月分のリース代, is dated at the end of that month.
+  const billedMonth = periods.find((period) => isWholeMonths(period) && period.to < today);
+  // An expense is recorded with its tax, so a price without tax leaves the amount open.
+  const statedAmount = CUES.taxExcluded.test(words) ? undefined : parseSingleAmount(words);
   const item = category && words.match(WORD)?.find((word) => CATEGORY_WORDS[category].test(word));
   return {
     intent: 'add_expense',
     isRevision: draft !== undefined,
-    amount: hasPrice(words) ? parseSingleAmount(words) : draft?.amount,
+    amount: hasPrice(words) ? statedAmount : draft?.amount,
     category: category ?? draft?.category,
-    date: date ?? draft?.date ?? today,
+    date: billedMonth?.to ?? findRecordDate(request, draft),
     vendor: findVendor(original) ?? draft?.vendor,
     note: item ?? draft?.note,
     vehicle: names.vehicle ?? draft?.vehicle,
@@ -50,7 +69,7 @@ export function buildExpenseCall(request: ParsedRequest, draft?: ExpenseCall): E
 }
 
 export function buildPaymentCall(request: ParsedRequest, draft?: PaymentCall): PaymentCall {
-  const { words, names, invoiceNumber, periods, today } = request;
+  const { words, names, invoiceNumber } = request;
   const feeMatch = PAYMENT_FEE.exec(words);
   const withoutFee = words.replace(PAYMENT_FEE, '');
   const isFullAmount = /全額|満額|残額|入金済み?に|\b(in full|full amount|as paid)\b/i.test(words);
@@ -63,7 +82,7 @@ export function buildPaymentCall(request: ParsedRequest, draft?: PaymentCall): P
     amount: hasPrice(withoutFee) ? parseSingleAmount(withoutFee) : earlierAmount,
     isFullAmount: isFullAmount || draft?.isFullAmount,
     fee: feeMatch ? Number(feeMatch[1] ?? feeMatch[2]) : draft?.fee,
-    date: periods.find(({ from, to }) => from === to)?.to ?? draft?.date ?? today,
+    date: findRecordDate(request, draft),
   };
 }
 

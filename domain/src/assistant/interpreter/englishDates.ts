@@ -55,7 +55,7 @@ const REWRITES: [RegExp, string][] = [
   [/(\d+月(?:\d+日)?|第\d四半期|[上下]半期) (?:of )?(今年|去年)/g, '$2$1'],
   [/\b(the )?end of (the )?month|\bmonth[ -]end\b/gi, '今月末'],
   [/\b(?:the )?end of (\S+月)/gi, '$1末'],
-  [/(?<=^|[a-z] )(20[0-3][1-9]|20[1-3]0)(?=$|[ ,.?'])/gi, '$1年'],
+  [/(?<=^|[a-z] )(20[0-3][1-9]|20[1-3]0)(?=$|[ ,?']|\.(?!\d))/gi, '$1年'],
 ];
 
 /** Rewrites English date expressions in Japanese, so that one grammar reads both languages. */

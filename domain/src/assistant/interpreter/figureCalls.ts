@@ -1,5 +1,5 @@
 import type { Metric } from '../../contract/assistant/blocks';
-import { getMonth, getMonthPeriod, getYear, type Period } from '../../dates';
+import { addMonths, getMonth, getMonthPeriod, getYear, type Period } from '../../dates';
 import { METRIC_DIMENSIONS } from '../metrics';
 import { getMonthsEndingAt, getPrecedingPeriod, shiftByMonths } from '../periods';
 import type { Dimension, FigureCall, Filters, Interval } from '../tools';
@@ -15,18 +15,22 @@ const DEFAULT_METRICS: Record<Dimension, Metric> = {
   vehicle: 'distance',
 };
 
-export function findMetric({ words, category }: ParsedRequest): Metric | undefined {
+export function findMetric({ words, category, names }: ParsedRequest): Metric | undefined {
+  // 報酬 is income, unless it is a driver's pay.
+  if (names.driver && !names.client && /報酬/.test(words)) return 'expenses';
   // The answer for profit shows sales and expenses too.
   if (METRIC_NOUNS.sales.test(words) && METRIC_NOUNS.expenses.test(words)) return 'profit';
+  // In 配達でいくら稼いだ, the deliveries are not what is counted.
+  if (/いくら(稼|売れ)/.test(words) && !METRIC_NOUNS.profit.test(words)) return 'sales';
   return findKey(METRIC_NOUNS, words) ?? (category ? 'expenses' : findKey(METRIC_VERBS, words));
 }
 
-const findDimension = ({ words, repeatedField }: ParsedRequest): Dimension | undefined =>
-  repeatedField ?? findKey(DIMENSION_NOUNS, words);
+const findDimension = ({ words, listed }: ParsedRequest): Dimension | undefined =>
+  listed?.dimension ?? findKey(DIMENSION_NOUNS, words);
 
 /** The kind of answer that the request asks for in so many words. */
 export function findPresentation(request: ParsedRequest): FigureCall['intent'] | undefined {
-  const { words, periods, repeatedField } = request;
+  const { words, periods, listed } = request;
   // 増減をグラフで asks for a chart over time.
   const isOverTime = CUES.chart.test(words) || /(直近|過去|ここ|この)\d+[ヶ年]|半年/.test(request.text);
   const isCompared = (isOverTime ? CUES.explicitCompare : CUES.compare).test(words);
@@ -36,7 +40,7 @@ export function findPresentation(request: ParsedRequest): FigureCall['intent'] |
     /どの(?!くらい|ぐらい|位)|で(まとめ|集計)|単位|[いた][\p{sc=Han}ァ-ー]+(は|って|を教えて)?\??$/u.test(
       words,
     );
-  if (repeatedField || (findDimension(request) && (isSplit || (isCompared && periods.length < 2))))
+  if (listed || (findDimension(request) && (isSplit || (isCompared && periods.length < 2))))
     return 'breakdown';
   if (isCompared && (periods.length === 2 || !CUES.trend.test(words)))
     return periods.length > 2 ? 'trend' : 'compare';
@@ -56,21 +60,14 @@ function inferMetric(request: ParsedRequest, context: FigureCall | undefined): M
   return CUES.overview.test(words) ? 'profit' : 'sales';
 }
 
-/** アマゾンの売上 must lead to a question, not to the sales of every client. */
-function findUnknownPayer(words: string): Filters {
-  const name = /^[ァ-ーA-Za-z]{3,}(?=の|から|への)/.exec(words)?.[0];
-  const isCommonWord = /トータル|グラフ|チャート|トップ|ベスト|ドライバー|スタッフ|チーム/.test(name ?? '');
-  return name && !isCommonWord ? { client: name } : {};
-}
-
 function findFilters(
-  { names, isNameShared, category, words }: ParsedRequest,
+  { names, isNameShared, category, listed, words }: ParsedRequest,
   metric: Metric,
   context: FigureCall | undefined,
 ): Filters {
   const dimensions = METRIC_DIMENSIONS[metric];
-  const stated: Filters = { ...names, ...(metric === 'expenses' && category && { category }) };
-  if (metric === 'sales' && !stated.client) Object.assign(stated, findUnknownPayer(words));
+  const hasOneCategory = metric === 'expenses' && category && listed?.dimension !== 'category';
+  const stated: Filters = { ...names, ...(hasOneCategory && { category }) };
   if (isNameShared) {
     if (dimensions.includes('driver')) delete stated.client;
     else delete stated.driver;
@@ -85,8 +82,10 @@ function getDefaultTrendPeriod({ today }: ParsedRequest, interval: Interval | un
   return getMonthsEndingAt(getMonth(today), interval === 'day' ? 1 : 6);
 }
 
-/** In a follow-up, 前の月 and 前の年 are relative to the previous answer. */
+/** In a follow-up, 前の月, 次の月 and 前の年 are relative to the previous answer. */
 function findStatedPeriod(request: ParsedRequest, previous: FigureCall | undefined): Period | undefined {
+  if (previous && CUES.nextMonth.test(request.words))
+    return getMonthPeriod(addMonths(getMonth(previous.to), 1));
   const isRelative = request.periods.length === 1 && !CUES.compare.test(request.words);
   const unit = isRelative ? /前([月年週])/.exec(request.text)?.[1] : undefined;
   if (!previous || !unit) return getOverallPeriod(request);
@@ -124,7 +123,17 @@ export function buildFigureCall(request: ParsedRequest, previous: FigureCall | u
       const asksWho = /誰|だれ|\bwho\b/i.test(words) && dimensions.includes('driver');
       const by = findDimension(request) ?? (asksWho ? 'driver' : (inherited ?? dimensions[0] ?? 'category'));
       if (!presentation && query[by]) return { intent: 'total', ...query, ...period };
-      return { intent: 'breakdown', ...query, ...period, by, ...(context?.[by] && { [by]: undefined }) };
+      const groups =
+        request.listed?.groups ??
+        (context?.intent === 'breakdown' && !presentation && context.by === by ? context.groups : undefined);
+      return {
+        intent: 'breakdown',
+        ...query,
+        ...period,
+        by,
+        groups,
+        ...(context?.[by] && { [by]: undefined }),
+      };
     }
     case 'compare':
       if (context?.intent === 'compare' && !presentation && !statedPeriod)

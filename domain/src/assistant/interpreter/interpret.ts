@@ -1,10 +1,11 @@
 import type { Day } from '../../dates';
 import { findGap, type KnownNames, NAME_FIELDS } from '../gaps';
-import { type DraftCall, isDraftCall, isFigureCall, type ToolCall } from '../tools';
+import { type DraftCall, isDraftCall, isFigureCall, isQueryCall, type ToolCall } from '../tools';
 import { CUES } from './cues';
 import { buildExpenseCall, buildNoticeCall, buildPaymentCall } from './draftCalls';
 import { buildFigureCall } from './figureCalls';
 import { buildInvoiceCall } from './invoiceCalls';
+import { addRemainingConditions } from './queryConditions';
 import { buildExportCall, buildMissingRollCallsCall, buildUnpaidCall } from './recordCalls';
 import { type ParsedRequest, parseRequest } from './request';
 import { hasPrice } from './statedLines';
@@ -14,6 +15,8 @@ import { findKey, METRIC_NOUNS, NOTICE_WORDS, RECORD_WORDS } from './vocabulary'
 export interface Conversation {
   today: Day;
   knownNames: KnownNames;
+  /** The user's own name in `knownNames.driver`. */
+  userName?: string;
   /** The call that the previous request led to, while a follow-up can still refer to it. */
   previous?: ToolCall;
 }
@@ -104,6 +107,16 @@ function completeQuery(request: ParsedRequest, { previous, knownNames }: Convers
   return field && request.names[field] ? { ...previous, [field]: request.names[field] } : undefined;
 }
 
+/** Repeats the previous query without the name or the condition that it asked about. */
+function withdrawCondition(
+  { words }: ParsedRequest,
+  { previous, knownNames }: Conversation,
+): ToolCall | undefined {
+  if (!isQueryCall(previous) || !CUES.withdrawal.test(words)) return undefined;
+  const gap = findGap(previous, knownNames);
+  return gap && { ...previous, [gap.field]: undefined };
+}
+
 function findFollowUpTopic(
   request: ParsedRequest,
   topic: Topic | undefined,
@@ -114,6 +127,7 @@ function findFollowUpTopic(
     const isOtherRequest = CUES.missing.test(words) || /作|いくら|教え|\bhow m/i.test(words);
     if (!isOtherRequest && (!previous.records || /も|\b(too|also|same)\b/i.test(words))) return 'export';
   }
+  if (!topic && isFigureCall(previous) && CUES.nextMonth.test(words)) return 'figures';
   if ((topic && !isFragment(request)) || !previous || previous.intent === 'help') return topic;
   if (isDraftCall(previous)) return topic ?? (request.names.client ? previous.intent : undefined);
   if (!isFragment(request)) return undefined;
@@ -129,7 +143,10 @@ function buildCall(request: ParsedRequest, topic: Topic | undefined, previous?: 
     case 'missing_roll_calls':
       return buildMissingRollCallsCall(request, previous);
     case 'unpaid':
-      return buildUnpaidCall(request);
+      return buildUnpaidCall(
+        request,
+        previous?.intent === 'unpaid' && isFragment(request) ? previous : undefined,
+      );
     case 'add_expense':
       return buildExpenseCall(request);
     case 'draft_invoice':
@@ -156,9 +173,13 @@ export function interpretRequest(input: string, conversation: Conversation): Too
     return { intent: 'help', reason: 'invalid_date' };
 
   const topic = findTopic(request);
-  const continuation = continueDraft(request, topic, conversation) ?? completeQuery(request, conversation);
+  const continuation =
+    continueDraft(request, topic, conversation) ??
+    completeQuery(request, conversation) ??
+    withdrawCondition(request, conversation);
   if (continuation) return continuation;
   // A change to a saved record must not become a second record.
   if (topic !== 'draft_notice' && CUES.edit.test(words)) return { intent: 'help', reason: 'unsupported' };
-  return buildCall(request, findFollowUpTopic(request, topic, previous), previous);
+  const call = buildCall(request, findFollowUpTopic(request, topic, previous), previous);
+  return isQueryCall(call) ? addRemainingConditions(request, call, conversation) : call;
 }

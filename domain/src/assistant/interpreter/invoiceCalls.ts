@@ -25,7 +25,7 @@ function getDateRole(text: string, { start, end, past, future }: PeriodMention):
 
 function findTaxIncluded(words: string): boolean | undefined {
   if (/税込|内税|込み?で|\b(incl\w*\.? (of )?tax|tax[ -]incl\w+|with tax)/i.test(words)) return true;
-  return /税抜|税別|外税|\b(plus|before|excl\w*\.?) tax/i.test(words) ? false : undefined;
+  return CUES.taxExcluded.test(words) ? false : undefined;
 }
 
 function mergeLines(words: string, stated: StatedLine[], earlier: StatedLine[]): StatedLine[] {

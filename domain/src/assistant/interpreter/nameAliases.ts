@@ -25,11 +25,12 @@ export const TRADE_SUFFIX =
   /軽?運送|運輸|物流|急便|通運|倉庫|商事|商会|商店|物産|食品|産業|工業|興業|建設|製作所|フーズ|ロジスティクス|エクスプレス|ホールディングス/;
 const NAME_ENDING = new RegExp(`(${TRADE_SUFFIX.source}|配送|デリバリー|サービス|ネット|スーパー| ).*$`);
 
-/** Removes differences of letter case, kana script and kanji variant. The length does not change. */
+/** Removes differences of letter case, kana script, vowel size and kanji variant. The length does not change. */
 export function foldCharacters(text: string): string {
   return text
     .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
     .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60))
+    .replace(/[ぁぃぅぇぉ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + 1))
     .replace(/\p{sc=Han}/gu, (kanji) => KANJI_VARIANTS[kanji] ?? kanji);
 }
 
@@ -55,14 +56,16 @@ function listShortForms(field: NameField, name: string): string[] {
   return [/\d+-\d+$/.exec(core)?.[0] ?? '', ...model.split(' ')];
 }
 
+export const toReading = (key: string): string =>
+  key.replace(READABLE_WORD, (word) => READINGS[word] ?? word);
+
 /** `key` as written, partly or wholly in kana, and in romaji. */
 function listSpellings(key: string): string[] {
-  const toReading = (word: string): string => READINGS[word] ?? word;
   const firstWordInKana = key.replace(READABLE_WORD, (word, index: number) =>
     index === 0 ? toReading(word) : word,
   );
-  const kana = key.replace(READABLE_WORD, toReading);
-  return [key, firstWordInKana, kana, toRomaji(kana), spellLetters(key), spellLetters(kana)];
+  const kana = toReading(key);
+  return [key, firstWordInKana, kana, toRomaji(kana), ...[key, kana].map(spellLetters).map(foldCharacters)];
 }
 
 export interface Alias {

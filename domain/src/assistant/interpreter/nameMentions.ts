@@ -9,6 +9,7 @@ import {
   foldCharacters,
   getCoreKey,
   listAliases,
+  toReading,
   TRADE_SUFFIX,
 } from './nameAliases';
 import { type Span, toSpan } from './spans';
@@ -27,10 +28,15 @@ const COMPANY_NAME = new RegExp(
     `|^\\p{sc=Hiragana}{2,6}(?<!の)(?:${TRADE_SUFFIX.source})`,
   'u',
 );
-const HONORED_NAME = new RegExp(`${NAME_CHARACTER}{2,20}(?=さん|さま|様|くん|御中)`, 'u');
+const HONORED_NAME = new RegExp(
+  `${NAME_CHARACTER}{2,20}(?=さん|さま|様|くん|御中)|\\p{sc=Han}(?=さん|くん)`,
+  'u',
+);
 const NAME_ENDING =
   /^(?![様宛殿分今先去昨来未]|御中|一昨|令和|請求|入金|配送料|催促)(\p{sc=Han}{2}|[ァ-ー]+)/u;
 const ENGLISH_NAME = /(?<=\b(?:to|for|from|did) )[A-Z][a-z]{2,}(?: [A-Z][a-z]+)*/;
+const ENGLISH_TRADE_SUFFIX = /^ (foods?|transport|logistics|trading|express|shipping|corp|co|inc|ltd)\b/i;
+const VEHICLE_NAME = /\d+号車|N-?VAN|エブリ[イィー]|ハイゼット|アトレー|クリッパー|ミニキャブ|サンバー/i;
 const COMMON_NOUN =
   /客|皆|士$|経理|担当|疲|苦労|ドライバー|運転手|取引先|得意|荷主|元請|業者|会社$|屋$|スタッフ/;
 
@@ -47,8 +53,24 @@ function correctTypo(typedName: string, names: string[]): string | undefined {
   const [nearest, rival] = rankNames(typedName, names).filter(({ editDistance }) => editDistance <= 1);
   if (!nearest || rival) return undefined;
   const typedKey = getCoreKey(typedName);
-  const hasSameStart = getCoreKey(nearest.name).startsWith(typedKey.slice(0, 2));
+  const hasSameStart = typedKey.length > 1 && getCoreKey(nearest.name).startsWith(typedKey.slice(0, 2));
   return hasSameStart || /^\p{sc=Hiragana}{3}/u.test(typedKey) ? nearest.name : undefined;
+}
+
+/** The only name that `typedName` spells another way or abbreviates: 桜物流, アマゾン for アマゾンジャパン. */
+function completeName(typedName: string, field: NameField, names: string[]): string | undefined {
+  const typedKey = getCoreKey(typedName);
+  const matchesAlias = ({ key }: Alias): boolean =>
+    key === toReading(typedKey) || (typedKey.length > 1 && key.startsWith(typedKey));
+  const matches = names.filter(
+    (name) =>
+      name.split(/\s/).map(getCoreKey).includes(typedKey) || listAliases(field, name).some(matchesAlias),
+  );
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
+export function findSimilarName(typedName: string, field: NameField, names: string[]): string | undefined {
+  return completeName(typedName, field, names) ?? correctTypo(typedName, names);
 }
 
 /** The aliases that occur in `text`, longest first. Spaces inside a name are ignored. */
@@ -73,7 +95,10 @@ function isVocabulary(words: string): boolean {
 }
 
 function findNameLikeSpan(text: string, field: NameField): Span | undefined {
-  if (field === 'vehicle') return undefined;
+  if (field === 'vehicle') {
+    const vehicle = VEHICLE_NAME.exec(text);
+    return vehicle ? toSpan(vehicle) : undefined;
+  }
   const company = field === 'client' ? COMPANY_NAME.exec(text) : null;
   if (company) return toSpan(company);
   const honored = HONORED_NAME.exec(text);
@@ -88,7 +113,7 @@ export function findNameMention(text: string, field: NameField, names: string[])
     return { start, end, name: knownName ?? text.slice(start, end), isKnown: knownName !== undefined };
   }
   const resolveLoosely = (span: Span): NameMention =>
-    toMention(span, correctTypo(text.slice(span.start, span.end), names));
+    toMention(span, findSimilarName(text.slice(span.start, span.end), field, names));
 
   const matches = findAliases(
     text,
@@ -108,5 +133,6 @@ export function findNameMention(text: string, field: NameField, names: string[])
     if (ending && !isVocabulary(ending))
       return resolveLoosely({ start: best.start, end: best.end + ending.length });
   }
-  return toMention(best, rival ? undefined : best.name);
+  const suffixLength = ENGLISH_TRADE_SUFFIX.exec(text.slice(best.end))?.[0].length ?? 0;
+  return toMention({ start: best.start, end: best.end + suffixLength }, rival ? undefined : best.name);
 }

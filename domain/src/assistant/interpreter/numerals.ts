@@ -6,6 +6,10 @@ const JAPANESE_NUMERAL =
 const COUNTER =
   /^(円|えん|個|件|回|便|台|本|日(?!市)|月|がつ|年|週|時間|[ヶケかカヵ箇]月|四半期|キロ|リットル|割|%|パーセント)/;
 
+/** 3万5 is short for 3万5千. */
+const OMITTED_THOUSAND =
+  /(?<=[\d一二三四五六七八九十])万[1-9一二三四五六七八九](?=$|[\s、。\p{sc=Hiragana}])/gu;
+
 const NUMBER_WORD =
   '(?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|million)';
 const ENGLISH_NUMERAL = new RegExp(
@@ -52,6 +56,7 @@ export function normalizeNumerals(text: string): string {
     .replace(/(?<=\d) ?(まん|マン|万)/g, '万')
     .replace(/(?<=\d)せん/g, '千')
     .replace(/(?<=万) (?=\d千|\d{3,4}円)/g, '')
+    .replace(OMITTED_THOUSAND, '$&千')
     .replace(/第([一二三四])四半期/g, (_, digit: string) => `第${KANJI_DIGITS.indexOf(digit)}四半期`)
     .replace(JAPANESE_NUMERAL, convertJapaneseNumeral)
     .replace(ENGLISH_NUMERAL, (numeral) => parseNumeral(numeral.toLowerCase(), 'en-us'))

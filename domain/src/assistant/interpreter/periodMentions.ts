@@ -1,4 +1,5 @@
 import { type Day, getMonth, getMonthPeriod, getYear, type Period } from '../../dates';
+import { isWholeMonths } from '../periods';
 import { type DateExpression, findDateExpressions } from './dateExpressions';
 import type { Span } from './spans';
 
@@ -43,6 +44,12 @@ function isRange(text: string, first: Span, last: Span): boolean {
   );
 }
 
+/** 15日まで starts with its month, and 11月まで with its year. */
+function extendToStart(period: Period): Period {
+  const from = isWholeMonths(period) ? `${getYear(period.from)}-01-01` : `${getMonth(period.from)}-01`;
+  return { from, to: period.to };
+}
+
 function resolveSingle(
   text: string,
   expression: DateExpression,
@@ -57,12 +64,11 @@ function resolveSingle(
     sharesYear && previous.past ? `${getYear(previous.past.to)}-12-31` : today,
   );
   const isOpenEnded = /^(から|以降|以来)/.test(text.slice(end)) || /since $/i.test(text.slice(0, start));
-  return {
-    start,
-    end,
-    past: past && isOpenEnded && past.from <= today ? { from: past.from, to: today } : past,
-    future: findNext(expression, today),
-  };
+  const mention = { start, end, past, future: findNext(expression, today) };
+  if (past && text.startsWith('まで', end)) return { ...mention, past: extendToStart(past) };
+  return past && isOpenEnded && past.from <= today
+    ? { ...mention, past: { from: past.from, to: today } }
+    : mention;
 }
 
 /** The periods that `text` names, in reading order. `AからB` is one period. */

@@ -1,7 +1,7 @@
 import type { Metric } from '../../contract/assistant/blocks';
 import { getMonth, getMonthPeriod, type Period } from '../../dates';
 import { getDayPeriod } from '../periods';
-import { type ExportRecords, type Filters, isDraftCall, isFigureCall, type ToolCall } from '../tools';
+import { type ExportRecords, type Filters, isFigureCall, isQueryCall, type ToolCall } from '../tools';
 import { CUES } from './cues';
 import { getOverallPeriod, type ParsedRequest } from './request';
 import { findKey, RECORD_WORDS } from './vocabulary';
@@ -16,10 +16,10 @@ const METRIC_RECORDS: Record<Metric, ExportRecords> = {
 };
 
 function getCallPeriod(call: ToolCall | undefined): Period | undefined {
-  return call && !isDraftCall(call) && 'from' in call ? { from: call.from, to: call.to } : undefined;
+  return isQueryCall(call) && call.from && call.to ? { from: call.from, to: call.to } : undefined;
 }
 
-function getCallRecords(call: ToolCall | undefined): ExportRecords | undefined {
+export function getCallRecords(call: ToolCall | undefined): ExportRecords | undefined {
   if (isFigureCall(call)) return METRIC_RECORDS[call.metric];
   if (call?.intent === 'missing_roll_calls') return 'roll_calls';
   return call?.intent === 'export' ? call.records : undefined;
@@ -67,6 +67,24 @@ export function buildMissingRollCallsCall(
   };
 }
 
-export function buildUnpaidCall({ names, words }: ParsedRequest): ToolCall<'unpaid'> {
-  return { intent: 'unpaid', client: names.client, isOverdueOnly: CUES.overdue.test(words) };
+/** `context` is the previous call, when the request only changes its client or period. */
+export function buildUnpaidCall(request: ParsedRequest, context?: ToolCall<'unpaid'>): ToolCall<'unpaid'> {
+  const { names, words, text, today } = request;
+  const isByDueDate = /期限|期日|予定|入る|\bdue\b/i.test(words) || context?.isByDueDate;
+  const period = getOverallPeriod(request);
+  // 今日時点の未入金 and 今月までの未入金 ask for the whole balance.
+  const isWholeBalance =
+    period !== undefined &&
+    period.to >= today &&
+    !isByDueDate &&
+    (period.from === today || /まで|時点|現在/.test(text));
+  return {
+    intent: 'unpaid',
+    client: names.client ?? context?.client,
+    isOverdueOnly: CUES.overdue.test(words) || context?.isOverdueOnly,
+    from: context?.from,
+    to: context?.to,
+    ...(!isWholeBalance && period),
+    isByDueDate,
+  };
 }

@@ -1,6 +1,8 @@
 import type { Day, Period } from '../../dates';
 import type { ExpenseCategory } from '../../expenses/categories';
+import { CATEGORY_LABELS } from '../../expenses/categoryLabels';
 import { type KnownNames, NAME_FIELDS, type NameField } from '../gaps';
+import type { Dimension } from '../tools';
 import { normalizeNumericDates } from './calendarDates';
 import { findCategory } from './categories';
 import { CUES } from './cues';
@@ -10,6 +12,13 @@ import { normalizeNumerals } from './numerals';
 import { findPeriodMentions, type PeriodMention } from './periodMentions';
 import { maskSpans } from './spans';
 import { normalizeSpelling } from './spelling';
+
+interface ListedGroups {
+  dimension: Dimension;
+  /** Names, or expense categories. */
+  groups: string[];
+  labels: string[];
+}
 
 /** A request split into the parts that every intent is composed from. */
 export interface ParsedRequest {
@@ -21,8 +30,8 @@ export interface ParsedRequest {
   /** `text` with dates masked too. */
   words: string;
   names: Partial<Record<NameField, string>>;
-  /** Set when the request names several clients, drivers or vehicles. `names` then has none of them. */
-  repeatedField: NameField | undefined;
+  /** Set when the request lists several values of one dimension. `names` then has none of them. */
+  listed: ListedGroups | undefined;
   /** The same words, such as 山田さん, match both a client and a driver. */
   isNameShared: boolean;
   category: ExpenseCategory | undefined;
@@ -36,27 +45,49 @@ type FieldMention = NameMention & { field: NameField };
 
 const INVOICE_NUMBER = /(?<!\d)20\d\d-\d{4,6}(?![\d年])/;
 const LIST_ITEM = /■(さん|様)? ?(と|や|か(?!ら)|、|,|and|or|vs)|(と|や|か|、|,|\band|\bor|vs) ?■/;
+const LIST_SEPARATOR = /[とや、,・+]|\b(?:and|plus|vs)\b/i;
 const RETRACTED_VALUE = /[^\s、はをにの]+(じゃなくて?|ではなくて?)/g;
 
 /** A known name beats an unknown one, and 山田運送 beats the 山田 inside it. */
-function isOutranked(mention: NameMention, rival: NameMention): boolean {
+function isOutranked(mention: FieldMention, rival: FieldMention): boolean {
   const isInside = rival.start <= mention.start && mention.end <= rival.end;
   const isShorter = mention.end - mention.start < rival.end - rival.start;
+  // スズキ is the driver rather than the make of a van.
+  if (mention.field === 'vehicle' && rival.field === 'driver' && rival.isKnown && isInside) return true;
   if (mention.isKnown) return isInside && isShorter && (rival.isKnown || rival.end > mention.end);
   const overlaps = rival.start < mention.end && mention.start < rival.end;
   return (overlaps && rival.isKnown && rival.end >= mention.end) || (isInside && isShorter);
 }
 
+function findFieldMentions(text: string, field: NameField, names: string[]): FieldMention[] {
+  const mentions: FieldMention[] = [];
+  let mention = findNameMention(text, field, names);
+  while (mention) {
+    mentions.push({ ...mention, field });
+    const rest = maskSpans(text, mentions);
+    const next = LIST_ITEM.test(rest) ? findNameMention(rest, field, names) : undefined;
+    mention = next?.isKnown && mentions.every(({ name }) => name !== next.name) ? next : undefined;
+  }
+  return mentions;
+}
+
 function findNameMentions(text: string, knownNames: KnownNames): FieldMention[] {
-  const mentions = NAME_FIELDS.flatMap((field) => {
-    const first = findNameMention(text, field, knownNames[field]);
-    if (!first) return [];
-    const rest = maskSpans(text, [first]);
-    const second = LIST_ITEM.test(rest) ? findNameMention(rest, field, knownNames[field]) : undefined;
-    const isListed = second?.isKnown && second.name !== first.name;
-    return (isListed ? [first, second] : [first]).map((mention) => ({ ...mention, field }));
-  });
+  const mentions = NAME_FIELDS.flatMap((field) => findFieldMentions(text, field, knownNames[field]));
   return mentions.filter((mention) => !mentions.some((rival) => isOutranked(mention, rival)));
+}
+
+function findListedGroups(mentions: FieldMention[], words: string): ListedGroups | undefined {
+  for (const dimension of NAME_FIELDS) {
+    const names = mentions.filter(({ field }) => field === dimension).map(({ name }) => name);
+    if (names.length > 1) return { dimension, groups: names, labels: names };
+  }
+  const categories = [...new Set(words.split(LIST_SEPARATOR).flatMap((item) => findCategory(item) ?? []))];
+  if (categories.length < 2) return undefined;
+  return {
+    dimension: 'category',
+    groups: categories,
+    labels: categories.map((category) => CATEGORY_LABELS[category][0]),
+  };
 }
 
 export function parseRequest(input: string, today: Day, knownNames: KnownNames): ParsedRequest {
@@ -74,18 +105,16 @@ export function parseRequest(input: string, today: Day, knownNames: KnownNames):
   ).replace(CUES.yearOnYear, '昨対');
   const periodMentions = findPeriodMentions(text, today);
   const words = maskSpans(text, periodMentions);
-  const repeatedField = NAME_FIELDS.find(
-    (field) => mentions.filter((mention) => mention.field === field).length > 1,
-  );
+  const listed = findListedGroups(mentions, words);
   return {
     today,
     original,
     text,
     words,
     names: Object.fromEntries(
-      mentions.filter(({ field }) => field !== repeatedField).map(({ field, name }) => [field, name]),
+      mentions.filter(({ field }) => field !== listed?.dimension).map(({ field, name }) => [field, name]),
     ),
-    repeatedField,
+    listed,
     isNameShared: new Set(mentions.map(({ start }) => start)).size < mentions.length,
     category: findCategory(words),
     invoiceNumber: INVOICE_NUMBER.exec(original)?.[0],

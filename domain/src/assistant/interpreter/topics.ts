@@ -45,7 +45,7 @@ function isPayment(request: ParsedRequest): boolean {
   if (category && !names.client && !/入金/.test(words)) return false;
   // 山田運送に振り込んだ is money going out, and 振込期限 belongs to an invoice.
   if (
-    /^(?!.*(から|くれ|もら)).*に.*振り込[んみ]|(入金|振込)(期限|期日)|までに?(入金|振込)|\bpayment due\b/i.test(
+    /^(?!.*(から|くれ|もら)).*に.*振り込[んみ]|(入金|振込)(期限|期日|は■+まで)|までに?(入金|振込)|\bpayment due\b/i.test(
       words,
     )
   )
@@ -105,7 +105,7 @@ function isUnpaid({ words }: ParsedRequest): boolean {
 /** A question about payments or invoices that names no figure, such as 山田運送から入金あった？ */
 function isPaymentStatus({ words }: ParsedRequest): boolean {
   const isAboutPayment =
-    /入金|振り?込(?!手数料)|払ってくれ|支払い?[はが]?(済|終わ|完了)|請求書|■ (paid|pay)|\b(invoices|payments?)\b/i.test(
+    /入金|振り?込(?!手数料)|払ってくれ|ちゃんと払って|支払い?[はが]?(済|終わ|完了)|請求書|■ (paid|pay)|\b(invoices|payments?)\b/i.test(
       words,
     );
   return isAboutPayment && !findKey(METRIC_NOUNS, words) && !/請求書.*(合計|総額|いくら)/.test(words);
@@ -115,9 +115,11 @@ function isFigures(request: ParsedRequest): boolean {
   const { words } = request;
   if (CUES.plan.test(words)) return false;
   if (findMetric(request) || CUES.overview.test(words)) return true;
+  // 青色申告と白色申告の違い compares no periods or names.
+  if (/違[いう]|どっち|どちら|difference/i.test(words) && !words.includes('■')) return false;
   // Question words alone, as in あなたは誰, ask for no figure.
   const withoutQuestionWords = words.replace(
-    /どこ|誰|だれ|\b(who|where|which|by|best)\b(?! (client|customer|categ|driver|vehicle|month|day|year))/gi,
+    /どこ|どんな|誰|だれ|\b(who|where|which|by|best)\b(?! (client|customer|categ|driver|vehicle|month|day|year))/gi,
     '',
   );
   return findPresentation({ ...request, words: withoutQuestionWords }) !== undefined;

@@ -11,10 +11,11 @@ export function findKey<Key extends string>(
 
 export const METRIC_NOUNS: Record<Metric, RegExp> = {
   profit:
-    /利益|儲|粗利|純益|損益|収支|黒字|赤字|手取り|手残り|所得(?!税)|\b(profit\w*|net income|bottom line|margin|loss|p&l|take[ -]home)\b/i,
+    /利益|儲|粗利|純益|損益|収支|黒字|赤字|[赤黒](?=だ|か|\?)|手取り|手残り|所得(?!税)|\b(profit\w*|net income|bottom line|margin|loss|p&l|take[ -]home)\b/i,
   sales:
     /売上|収入|収益|[月年日][商収]|水揚げ|の上がり|取引[額高]|報酬|請求(総?額|金額)|\b(sales|revenues?|turnover|income|earnings|takings)\b/i,
-  expenses: /経費|出てい?った|支出|出費|費用|コスト|\b(expenses?|costs?|spending|expenditures?|outgoings)\b/i,
+  expenses:
+    /経費|出てい?った|支出|出費|費用|コスト(?!コ)|\b(expenses?|costs?|spending|expenditures?|outgoings)\b/i,
   distance: /距離|走行|何キロ|なんキロ|キロ数|何km|\b(distance|mileage|kilomet\w+|kms?|miles)\b/i,
   hours: /時間|\bhours?\b/i,
   deliveries: /個数|件数|何個|何件|なんこ|配達|配送数|配完|\b(deliveries|parcels|packages)\b/i,
@@ -63,7 +64,7 @@ export const NOTICE_WORDS: Record<NoticeKind, RegExp> = {
   bank_change: /振込先|口座|\bbank (account|details)\b/i,
   address_change: /移転|住所|引っ?越|\b(address|moving|moved|relocat\w+)\b/i,
   price_change:
-    /値上|値下|改定|サーチャージ|(料金|運賃|[配運]送料|単価|価格|値段).{0,8}(変更|変わ|見直|上げ|上が|アップ)|\b(prices?|pricing|rates?|fares?)\b/i,
+    /値上|値下|改定|サーチャージ|(料金|運賃|[配運]送料|単価|価格|値段).{0,8}(変更|変わ|交渉|見直|上げ|上が|アップ)|\b(prices?|pricing|rates?|fares?)\b/i,
   closure:
     /休業|休み|休む|休暇|休止|連休|年末年始|お盆|ゴールデンウィーク|運休|\b(clos(ure|ed|ing)|holidays?|vacation|(days?|time) off)\b/i,
   thanks: /お礼|御礼|礼状|感謝|\bthank/i,

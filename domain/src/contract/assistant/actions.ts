@@ -22,7 +22,7 @@ const invoicePayload = invoiceRoutes.get.reply
   });
 
 const expensePayload = z.object({
-  date: z.string(),
+  date: z.string().nullable(),
   vendor: z.string(),
   amount: z.number().nullable(),
   tax: z.number().nullable(),
@@ -38,7 +38,7 @@ const paymentPayload = z.object({
   invoice: z.object({ id: z.string(), number: z.string(), amountDue: z.number() }).nullable(),
   amount: z.number().nullable(),
   fee: z.number(),
-  date: z.string(),
+  date: z.string().nullable(),
 });
 
 const noticePayload = z.object({

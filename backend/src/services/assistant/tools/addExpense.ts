@@ -4,7 +4,15 @@ import { positiveYen } from '@hakobicho/domain/contract/fields';
 import { type ExpenseCategory, mayBeAsset } from '@hakobicho/domain/expenses/categories';
 import { CATEGORY_LABELS } from '@hakobicho/domain/expenses/categoryLabels';
 import { resolveExpenseTax } from '@hakobicho/domain/expenses/tax';
-import { type Answer, askForName, buildChoices, buildText, propose, type ToolContext } from '../answer';
+import {
+  type Answer,
+  askForDate,
+  askForName,
+  buildChoices,
+  buildText,
+  proposeAction,
+  type ToolContext,
+} from '../answer';
 import { findIdByName } from '../directory';
 
 const COMMON_CATEGORIES: ExpenseCategory[] = [
@@ -33,6 +41,7 @@ function askForGap(context: ToolContext, amount: number | null): ChatBlock[] | u
     ];
   }
   if (!gap) return undefined;
+  if (gap.field === 'date') return askForDate(context);
   const choices = buildChoices(COMMON_CATEGORIES.map((category) => localize(...CATEGORY_LABELS[category])));
   return [buildText(localize('何の経費ですか？', 'What was it for?')), ...choices];
 }
@@ -46,7 +55,7 @@ function askAboutAsset({ localize }: ToolContext): ChatBlock[] {
 }
 
 export function answerAddExpense(context: ToolContext, call: ToolCall<'add_expense'>): Answer {
-  const { category = null, date } = call;
+  const { category = null, date = null } = call;
   const amount = positiveYen.safeParse(call.amount).data ?? null;
   const purchase = amount !== null && category !== null ? { amount, category } : undefined;
   const isAssetCandidate = purchase !== undefined && mayBeAsset(purchase.category, purchase.amount);
@@ -63,7 +72,7 @@ export function answerAddExpense(context: ToolContext, call: ToolCall<'add_expen
     isAsset: isAssetCandidate && call.isAsset === true,
     note: call.note ?? '',
   };
-  const answer = propose(context, { kind: 'add_expense', payload }, askForGap(context, amount));
+  const answer = proposeAction(context, { kind: 'add_expense', payload }, askForGap(context, amount));
   return isAssetCandidate && !payload.isAsset
     ? { ...answer, blocks: [...answer.blocks, ...askAboutAsset(context)] }
     : answer;

@@ -27,13 +27,16 @@ export async function answerBreakdown(context: ToolContext, call: ToolCall<'brea
       `${label}は${dimension}別に分けられないため、合計をお答えします。`,
       `${label} cannot be split by ${dimension.toLowerCase()}, so here is the total.`,
     );
-    return { blocks: [buildText(warning), ...(await answerTotal(context, call)).blocks] };
+    return {
+      blocks: [buildText(warning), ...(await answerTotal(context, { ...call, groups: undefined })).blocks],
+    };
   }
 
   const { query, description, warnings } = resolveFigureConditions(context, call);
   const groups = [...(await sumMetricByGroup(context, metric, query, by))]
-    .map(([key, value]) => ({ name: getGroupName(context, by, key), value }))
+    .map(([key, value]) => ({ key, name: getGroupName(context, by, key), value }))
     .filter(({ value }) => value !== 0)
+    .filter(({ key, name }) => !call.groups || call.groups.includes(by === 'category' ? key : name))
     .sort((first, second) => second.value - first.value);
   const [largest] = groups;
   if (!largest) {

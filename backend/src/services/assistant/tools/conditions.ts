@@ -2,10 +2,9 @@ import type { RecordQuery } from '@hakobicho/domain/assistant/queries';
 import { type Dimension, DIMENSIONS, type Filters } from '@hakobicho/domain/assistant/tools';
 import type { ChatBlock } from '@hakobicho/domain/contract/assistant/blocks';
 import { formatPeriod, type Period } from '@hakobicho/domain/dates';
-import { CATEGORY_LABELS } from '@hakobicho/domain/expenses/categoryLabels';
 import { buildText, type ToolContext } from '../answer';
 import { findIdByName } from '../directory';
-import { DIMENSION_LABELS } from '../labels';
+import { DIMENSION_LABELS, EXPENSE_ACCOUNT_LABELS } from '../labels';
 
 export interface Conditions {
   query: RecordQuery;
@@ -15,18 +14,28 @@ export interface Conditions {
   warnings: ChatBlock[];
 }
 
-export function describeFilters({ localize }: ToolContext, filters: Filters): string {
-  const values = { ...filters, category: filters.category && localize(...CATEGORY_LABELS[filters.category]) };
-  const parts = DIMENSIONS.filter((field) => values[field]).map(
-    (field) => `${localize(...DIMENSION_LABELS[field])}: ${values[field]}`,
-  );
+/** A breakdown can be limited to some `groups` of the dimension `by`. */
+type GroupFilters = Filters & { by?: Dimension; groups?: string[] };
+
+export function describeFilters({ localize }: ToolContext, filters: GroupFilters): string {
+  const parts = DIMENSIONS.flatMap((field) => {
+    const value = filters[field];
+    const values = (field === filters.by && filters.groups) || (value ? [value] : []);
+    const labels =
+      field === 'category'
+        ? values.map((key) => localize(...(EXPENSE_ACCOUNT_LABELS[key] ?? [key, key])))
+        : values;
+    return labels.length > 0
+      ? `${localize(...DIMENSION_LABELS[field])}: ${labels.join(localize('、', ', '))}`
+      : [];
+  });
   return parts.join('・') || localize('絞り込みなし', 'No filter');
 }
 
 /** Applies those filters of `call` that are in `supported`. */
 export function resolveConditions(
   context: ToolContext,
-  call: Filters & Period,
+  call: GroupFilters & Period,
   supported: readonly Dimension[],
 ): Conditions {
   const { directory, localize } = context;
@@ -49,7 +58,7 @@ export function resolveConditions(
       vehicleId: findIdByName(directory.vehicle, filters.vehicle),
       category: filters.category,
     },
-    description: `${formatPeriod(call)}・${describeFilters(context, filters)}`,
+    description: `${formatPeriod(call)}・${describeFilters(context, { ...filters, by: call.by, groups: call.groups })}`,
     warnings,
   };
 }

@@ -8,7 +8,7 @@ import { calculateDueDate, DEFAULT_TERMS, getLastClosedPeriod } from '@hakobicho
 import { STANDARD_RATE } from '@hakobicho/domain/money';
 import { clientRepository } from '../../../repositories/clients';
 import { previewClientInvoice } from '../../monthEnd/clientWork';
-import { type Answer, askForName, buildChoices, buildText, propose, type ToolContext } from '../answer';
+import { type Answer, askForName, buildChoices, buildText, proposeAction, type ToolContext } from '../answer';
 import { findIdByName } from '../directory';
 
 type InvoiceCall = ToolCall<'draft_invoice'>;
@@ -99,8 +99,8 @@ export async function answerDraftInvoice(context: ToolContext, call: InvoiceCall
     payload: { ...completeDraft(input, client), workThrough: billedWork?.through ?? null },
   } as const;
 
-  if (!client) return propose(context, proposal, askForName(context, 'client'));
+  if (!client) return proposeAction(context, proposal, askForName(context, 'client'));
   if (input.lines.length === 0)
-    return propose(context, proposal, askForLines(context, call, unbilledWork !== undefined));
-  return propose(context, proposal, askForCorrection(context, input));
+    return proposeAction(context, proposal, askForLines(context, call, unbilledWork !== undefined));
+  return proposeAction(context, proposal, askForCorrection(context, input));
 }

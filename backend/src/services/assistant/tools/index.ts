@@ -1,7 +1,6 @@
-import { NAME_FIELDS } from '@hakobicho/domain/assistant/gaps';
-import { isDraftCall, type ToolCall } from '@hakobicho/domain/assistant/tools';
+import { isDraftCall, isQueryCall, type QueryCall, type ToolCall } from '@hakobicho/domain/assistant/tools';
 import { isFeatureInPlan } from '@hakobicho/domain/plans';
-import { type Answer, askForName, buildText, type ToolContext } from '../answer';
+import { type Answer, buildText, type ToolContext } from '../answer';
 import { answerAddExpense } from './addExpense';
 import { answerBreakdown } from './breakdown';
 import { answerCompare } from './compare';
@@ -10,6 +9,7 @@ import { answerDraftNotice } from './draftNotice';
 import { answerExport } from './export';
 import { answerHelp } from './help';
 import { answerMissingRollCalls } from './missingRollCalls';
+import { askAboutQueryGap } from './queryGaps';
 import { answerRecordPayment } from './recordPayment';
 import { answerTotal } from './total';
 import { answerTrend } from './trend';
@@ -44,8 +44,20 @@ function dispatchCall(context: ToolContext, call: ToolCall): Answer | Promise<An
   }
 }
 
+async function runQuery(context: ToolContext, call: QueryCall): Promise<Answer> {
+  const question = askAboutQueryGap(context, call);
+  if (question) return { blocks: question };
+  const answer = await dispatchCall(context, call);
+  if (!call.ignoredWord) return answer;
+  const warning = context.localize(
+    `「${call.ignoredWord}」では絞り込めないため、条件に含めずにお答えします。`,
+    `I cannot filter by “${call.ignoredWord}”, so this answer is not limited to it.`,
+  );
+  return { ...answer, blocks: [buildText(warning), ...answer.blocks] };
+}
+
 export async function runTool(context: ToolContext, call: ToolCall): Promise<Answer> {
-  const { gap, localize, plan } = context;
+  const { localize, plan } = context;
   // Drafting a notice writes nothing, so only mailing it is gated.
   if (isDraftCall(call) && call.intent !== 'draft_notice' && !isFeatureInPlan(plan, 'assistant_writes')) {
     const text = localize(
@@ -54,7 +66,5 @@ export async function runTool(context: ToolContext, call: ToolCall): Promise<Ans
     );
     return { blocks: [buildText(text), { type: 'upgrade' }] };
   }
-  const unresolvedField = NAME_FIELDS.find((field) => field === gap?.field);
-  if (unresolvedField && !isDraftCall(call)) return { blocks: askForName(context, unresolvedField) };
-  return dispatchCall(context, call);
+  return isQueryCall(call) ? runQuery(context, call) : dispatchCall(context, call);
 }

@@ -5,7 +5,15 @@ import type { InvoiceSummary } from '@hakobicho/domain/contract/invoices';
 import { getAmountDue } from '@hakobicho/domain/invoicing/status';
 import { formatYen } from '@hakobicho/domain/money';
 import { listUnpaidInvoices } from '../../../repositories/assistantExports';
-import { type Answer, askForName, buildChoices, buildText, propose, type ToolContext } from '../answer';
+import {
+  type Answer,
+  askForDate,
+  askForName,
+  buildChoices,
+  buildText,
+  proposeAction,
+  type ToolContext,
+} from '../answer';
 import { findIdByName } from '../directory';
 
 type PaymentCall = ToolCall<'record_payment'>;
@@ -66,11 +74,12 @@ export async function answerRecordPayment(context: ToolContext, call: PaymentCal
       : null,
     amount: positiveYen.safeParse(call.amount ?? fullAmount).data ?? null,
     fee,
-    date: call.date,
+    date: call.date ?? null,
   };
   const proposal = { kind: 'record_payment', payload } as const;
 
-  if (isClientMissing) return propose(context, proposal, askForName(context, 'client'));
-  if (!invoice) return propose(context, proposal, askForInvoice(context, candidates));
-  return propose(context, proposal, payload.amount === null ? askForAmount(context) : undefined);
+  if (isClientMissing) return proposeAction(context, proposal, askForName(context, 'client'));
+  if (!invoice) return proposeAction(context, proposal, askForInvoice(context, candidates));
+  if (payload.amount === null) return proposeAction(context, proposal, askForAmount(context));
+  return proposeAction(context, proposal, payload.date === null ? askForDate(context) : undefined);
 }

@@ -1,34 +1,40 @@
 import { isMoneyMetric, METRIC_DIMENSIONS } from '@hakobicho/domain/assistant/metrics';
+import type { RecordQuery } from '@hakobicho/domain/assistant/queries';
 import type { FigureCall } from '@hakobicho/domain/assistant/tools';
 import type { ChatBlock, Metric } from '@hakobicho/domain/contract/assistant/blocks';
 import { CATEGORY_LABELS } from '@hakobicho/domain/expenses/categoryLabels';
 import { isBusinessExpense } from '@hakobicho/domain/expenses/categories';
 import { type Answer, buildChoices, buildText, type ToolContext } from '../answer';
 import { formatMetricValue, formatPeriodName } from '../format';
-import { METRIC_LABELS } from '../labels';
+import { type Label, METRIC_LABELS } from '../labels';
 import { type Conditions, resolveConditions } from './conditions';
 import { sumMetric } from './metricSums';
+
+/** Explains why the expenses of `query` can be less than the user expects. */
+function listExpenseWarnings({ category, driverUserId }: RecordQuery): Label[] {
+  const warnings: Label[] = [];
+  if (category && !isBusinessExpense(category))
+    warnings.push([
+      'この科目は事業の経費ではないため、経費には数えていません。',
+      'This category is no business expense, so it is not counted.',
+    ]);
+  if (driverUserId)
+    warnings.push([
+      'ドライバーごとに分かる経費は、支払明細の分だけです。ガソリン代などは車両でお尋ねください。',
+      'Only payment statements are recorded by driver. For fuel and the like, ask by vehicle.',
+    ]);
+  return warnings;
+}
 
 export function resolveFigureConditions(context: ToolContext, call: FigureCall): Conditions {
   const { localize } = context;
   const conditions = resolveConditions(context, call, METRIC_DIMENSIONS[call.metric]);
   const { query, description, warnings } = conditions;
   if (!isMoneyMetric(call.metric)) return conditions;
-  const categoryWarnings =
-    query.category && !isBusinessExpense(query.category)
-      ? [
-          buildText(
-            localize(
-              'この科目は事業の経費ではないため、経費には数えていません。',
-              'This category is no business expense, so it is not counted.',
-            ),
-          ),
-        ]
-      : [];
   return {
     query,
     description: `${description}・${localize('税込', 'Tax included')}`,
-    warnings: [...warnings, ...categoryWarnings],
+    warnings: [...warnings, ...listExpenseWarnings(query).map((warning) => buildText(localize(...warning)))],
   };
 }
 

@@ -34,6 +34,13 @@ test('a suggested request shows a chart', async ({ app, page }) => {
   await expect(page.getByRole('img', { name: /12月 売上 14,240/ })).toBeVisible();
 });
 
+test('an answer taller than the screen is shown from its start', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openAs(owner, '/assistant');
+  await sendChatRequest(app, '去年の売上をグラフで');
+  await expect(app.getText(/^2026年の売上の推移です/).first()).toBeInViewport({ ratio: 1 });
+});
+
 test('a table row opens its invoice', async ({ app }) => {
   await app.openAs(owner, '/assistant');
   await sendChatRequest(app, '未入金は？');

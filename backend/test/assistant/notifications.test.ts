@@ -72,7 +72,7 @@ it("reports yesterday's trip that has no post-duty roll-call", async () => {
   const owner = await createOwner(server);
   await createFinishedTrip(owner, '2027-01-06');
   expect(await listNotificationsAfter(notifyMissingPostRollCalls, owner)).toMatchObject([
-    { targetRoute: 'SafetyCalendar' },
+    { targetRoute: 'SafetyCalendar', targetId: '2027-01-06' },
   ]);
 });
 

@@ -46,6 +46,7 @@ export async function notifyMissingPostRollCalls({ db, now }: Services): Promise
           en: `${driverName} has no post-duty roll-call for ${formatSlashedDay(date)}.`,
         },
         targetRoute: 'SafetyCalendar',
+        targetId: date,
         deduplicationKey: `assistant_missing_roll_call:${driverUserId}:${date}`,
       }));
     await notifyInBulk(db, notifications);

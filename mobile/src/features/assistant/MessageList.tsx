@@ -14,6 +14,9 @@ import { REPLY_BUBBLE_CLASSES } from './blocks/BlockView';
 import { MessageView, RequestBubble } from './MessageView';
 import type { Chat } from './useChat';
 
+/** The space below the newest message, plus some above it. */
+const MESSAGE_MARGINS = 32;
+
 function RetryNotice({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   return (
     <Notice
@@ -48,10 +51,20 @@ export function MessageList({ chat }: { chat: Chat }): ReactNode {
   const { history, messages, unanswered, isSending, sendRequest } = chat;
   const { toStyle } = useTheme();
   const listRef = useRef<FlatList<ChatMessage>>(null);
+  const listHeightRef = useRef(0);
+  const scrolledMessageIdRef = useRef<string>(null);
 
   useEffect(() => {
     if (isSending) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [isSending]);
+
+  /** The list rests at its end, which would hide the figure and the period at the top of a tall answer. */
+  function scrollToStartOnce(messageId: string, messageHeight: number): void {
+    if (scrolledMessageIdRef.current === messageId || listHeightRef.current === 0) return;
+    scrolledMessageIdRef.current = messageId;
+    const offset = Math.max(0, messageHeight + MESSAGE_MARGINS - listHeightRef.current);
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }
 
   function loadOlderMessages(): void {
     if (history.hasNextPage && !history.isFetching && !history.isError) void history.fetchNextPage();
@@ -65,8 +78,13 @@ export function MessageList({ chat }: { chat: Chat }): ReactNode {
       data={messages}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <MessageView message={item} onChoose={index === 0 && !isSending ? sendRequest : undefined} />
+        <Box
+          onLayout={({ nativeEvent }) => index === 0 && scrollToStartOnce(item.id, nativeEvent.layout.height)}
+        >
+          <MessageView message={item} onChoose={index === 0 && !isSending ? sendRequest : undefined} />
+        </Box>
       )}
+      onLayout={({ nativeEvent }) => (listHeightRef.current = nativeEvent.layout.height)}
       onEndReached={loadOlderMessages}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

@@ -16,6 +16,8 @@ import { restrictToCaller } from './duties';
 import { splitPeriod, sumRecordCounts } from './exportParts';
 
 const MAX_EXPORT_RECORDS = 100_000;
+/** Small, because building a CSV part blocks the event loop. */
+const CSV_PART_SIZE = 300;
 
 /** `partSize` is a month of 30 drivers, and bounds the memory of one rendering. */
 const LARGE_TABLES: Partial<Record<AuditType, { table: DutyTable; partSize: number }>> = {
@@ -57,7 +59,8 @@ export async function planExport(
       'safety_export_too_large',
       `Export of ${recordCount} records exceeds the total or daily limit`,
     );
-  return { request, parts: splitPeriod(request, dayCounts, large.partSize), recordCount };
+  const partSize = request.format === 'csv' ? CSV_PART_SIZE : large.partSize;
+  return { request, parts: splitPeriod(request, dayCounts, partSize), recordCount };
 }
 
 function mapParts<Result>(
@@ -91,7 +94,6 @@ export async function buildExportFile(
   const source = AUDIT_SOURCES[type];
   const name = `${source.title}_${from}_${to}`;
   if (format === 'csv') {
-    // Encoding all rows at once would block the event loop.
     const encodePart = async (filter: DutyFilter): Promise<Uint8Array> =>
       encodeCsvRows(await source.loadCsvRows(context, filter));
     const encodedParts = await mapParts(plan, encodePart, reportProgress);

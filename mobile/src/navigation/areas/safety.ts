@@ -27,7 +27,8 @@ declare module '../../types/navigation' {
   interface ScreenParams {
     SafetyHome: undefined;
     SafetyRecords: { type?: DutyRecordType; driverUserId?: string; date?: string } | undefined;
-    SafetyCalendar: undefined;
+    /** `id` is the day to open. */
+    SafetyCalendar: { id?: string } | undefined;
     RollCall: { id: string };
     RollCallForm: (DutyFormParams & { kind?: 'pre' | 'post' }) | undefined;
     Inspection: { id: string };

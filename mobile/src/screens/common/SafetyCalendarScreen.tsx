@@ -1,4 +1,5 @@
 import { groupBy } from '@hakobicho/domain/collections';
+import { day as dayField } from '@hakobicho/domain/contract/fields';
 import { dutyRoutes, type DutySummary } from '@hakobicho/domain/contract/safety/duties';
 import { type Day, getMonth, getToday, type Month } from '@hakobicho/domain/dates';
 import { type ReactNode, useState } from 'react';
@@ -19,6 +20,7 @@ import { useDriverFilterOptions } from '../../features/safety/useDriverFilterOpt
 import { formatShortDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/safety';
 import type { Tone } from '../../theme/colors';
+import type { ScreenProps } from '../../types/navigation';
 
 function getMark(hasGap: boolean): { tone: Tone; label: string } {
   return hasGap ? { tone: 'danger', label: t('incomplete') } : { tone: 'success', label: t('complete') };
@@ -80,9 +82,9 @@ function DayDuties({
   );
 }
 
-export function SafetyCalendarScreen(): ReactNode {
-  const [month, setMonth] = useState(getMonth(getToday()));
-  const [selectedDay, setSelectedDay] = useState<Day>();
+function DutyCalendar({ initialDay }: { initialDay: Day | undefined }): ReactNode {
+  const [month, setMonth] = useState(getMonth(initialDay ?? getToday()));
+  const [selectedDay, setSelectedDay] = useState(initialDay);
   const [driverUserId, setDriverUserId] = useState<string | null>(null);
   const driverOptions = useDriverFilterOptions();
   const query = useApiQuery(dutyRoutes.list, { query: { month, driverUserId: driverUserId ?? undefined } });
@@ -127,4 +129,9 @@ export function SafetyCalendarScreen(): ReactNode {
       </QueryView>
     </Screen>
   );
+}
+
+export function SafetyCalendarScreen({ route }: ScreenProps<'SafetyCalendar'>): ReactNode {
+  const initialDay = dayField.safeParse(route.params?.id).data;
+  return <DutyCalendar key={initialDay} initialDay={initialDay} />;
 }

@@ -1,5 +1,11 @@
 import { notifyMonthlySummaries } from '@hakobicho/backend/services/assistant/moneyAlerts';
-import { ASSISTANT_NOW, createExpense, sendRequest } from '@hakobicho/backend/test/support/assistant';
+import { notifyMissingPostRollCalls } from '@hakobicho/backend/services/assistant/workAlerts';
+import {
+  ASSISTANT_NOW,
+  createExpense,
+  createFinishedTrip,
+  sendRequest,
+} from '@hakobicho/backend/test/support/assistant';
 import { createClient, createIssuedInvoice } from '@hakobicho/backend/test/support/invoices';
 import { createOwner } from '@hakobicho/dev/actors';
 import { chatRoutes } from '@hakobicho/domain/contract/assistant/chat';
@@ -146,4 +152,13 @@ test("the notification of last month's summary opens that month", async ({ app, 
   await app.openAs(owner, '/notifications');
   await app.pressButton(/詳細を見る/);
   await expect(page.getByRole('group', { name: '利益 ¥8,740' })).toBeVisible();
+});
+
+test('the notification of a missing roll-call opens its month', async ({ app, server }) => {
+  server.setTime('2027-01-02T01:00:00Z');
+  await createFinishedTrip(owner, '2026-12-31');
+  await notifyMissingPostRollCalls(server.services);
+  await app.openAs(owner, '/notifications');
+  await app.pressButton(/詳細を見る/);
+  await expect(app.getText('2026年12月')).toBeVisible();
 });

@@ -38,7 +38,7 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: toStyle('w-20 max-w-20 text-[10.5px] font-bold leading-4'),
+        tabBarLabelStyle: toStyle('w-16 max-w-16 text-[10.5px] font-bold leading-4'),
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

@@ -2,13 +2,14 @@ import type { FileReply } from '@hakobicho/domain/contract/route';
 import type { PrintedDocument } from '@hakobicho/domain/documents/blocks';
 import { createWorkerPool } from '../workers/pool';
 
-export const REPORT_WORKER_COUNT = 2;
+/** A second worker takes the API and its workers over 1 GB during a long export. */
+export const REPORT_WORKER_COUNT = 1;
 
 const POOL_LIMITS = { maxQueueSize: 200, timeoutMs: 60_000 };
 
 export interface PdfRenderer {
   render(document: PrintedDocument): Promise<Uint8Array>;
-  /** For long documents. It has its own workers, so that it never delays `render`. */
+  /** For long documents. It has its own pool, so that it never delays `render`. */
   renderReport(document: PrintedDocument): Promise<Uint8Array>;
   merge(parts: Uint8Array[]): Promise<Uint8Array>;
   close(): Promise<void>;

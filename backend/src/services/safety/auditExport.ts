@@ -3,7 +3,7 @@ import type { AuditRequest, AuditType } from '@hakobicho/domain/contract/safety/
 import type { Period } from '@hakobicho/domain/dates';
 import pMap from 'p-map';
 import { encodeCsvRows, joinCsvParts } from '../../adapters/csv';
-import { REPORT_WORKER_COUNT, toPdfFile } from '../../adapters/pdf';
+import { toPdfFile } from '../../adapters/pdf';
 import type { BusinessContext } from '../../core/context';
 import { AppError, requireFound } from '../../core/errors';
 import { inspections, rollCalls, trips } from '../../models/dutyRecords';
@@ -18,6 +18,8 @@ import { splitPeriod, sumRecordCounts } from './exportParts';
 const MAX_EXPORT_RECORDS = 100_000;
 /** Small, because building a CSV part blocks the event loop. */
 const CSV_PART_SIZE = 300;
+/** One part loads while another is rendered. */
+const PART_CONCURRENCY = 2;
 
 /** `partSize` is a month of 30 drivers, and bounds the memory of one rendering. */
 const LARGE_TABLES: Partial<Record<AuditType, { table: DutyTable; partSize: number }>> = {
@@ -76,7 +78,7 @@ function mapParts<Result>(
     await reportProgress?.(finishedCount / (parts.length + 1));
     return result;
   }
-  return pMap(parts, processPart, { concurrency: REPORT_WORKER_COUNT });
+  return pMap(parts, processPart, { concurrency: PART_CONCURRENCY });
 }
 
 /** Empty for a business with several offices, because a record does not name its own. */

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { formatBadgeCount, useUnreadCount } from '../features/notifications/useUnreadCount';
@@ -23,7 +24,11 @@ export function TabNavigator(): ReactNode {
   const unreadCount = useUnreadCount();
   // Subscribes so that the labels follow a language change.
   useLanguage();
+  const { width } = useWindowDimensions();
   if (!role) return null;
+  const tabs = TABS.filter((tab) => tab.role === role);
+  // Inside the tab's padding, アシスタント would be truncated on a narrow phone.
+  const labelWidth = width / tabs.length;
   const unreadOptions = {
     tabBarBadge: formatBadgeCount(unreadCount),
     tabBarBadgeStyle: toStyle('bg-danger-solid text-[11px] font-bold text-white'),
@@ -38,11 +43,11 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: toStyle('w-16 max-w-16 text-[10.5px] font-bold leading-4'),
+        tabBarLabelStyle: [toStyle('text-[10.5px] font-bold leading-4'), { minWidth: labelWidth }],
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {TABS.filter((tab) => tab.role === role).map(({ name, component, labelKey, icon }) => (
+      {tabs.map(({ name, component, labelKey, icon }) => (
         <Tab.Screen
           key={name}
           name={name}

@@ -28,7 +28,7 @@ export const t = defineMessages('books', {
   'export.journal_csv': ['仕訳帳（CSV）', 'Journal (CSV)'],
   'export.journal_yayoi': ['仕訳（弥生形式）', 'Journal (Yayoi format)'],
 
-  balances: ['年初・年末の残高', 'Opening and closing balances'],
+  balances: ['年初・年末の残高', 'Yearly balances'],
   balancesHint: ['貸借対照表に使います', 'For the balance sheet'],
   balancesIntro: [
     '事業専用の口座やローンがある方だけ、{{year}}年の残高を入力します。残高は税額に影響しません。年末が空欄なら年初と同じにします。',

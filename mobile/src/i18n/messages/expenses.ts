@@ -5,7 +5,7 @@ export const t = defineMessages('expenses', {
   title: ['経費', 'Expenses'],
   add: ['経費を入力', 'Add an expense'],
   edit: ['経費を編集', 'Edit expense'],
-  searchPlaceholder: ['支払先や金額で検索', 'Search by vendor or amount'],
+  searchPlaceholder: ['支払先や金額で検索', 'Vendor or amount'],
   emptyTitle: ['経費がまだありません', 'No expenses yet'],
   emptyHint: [
     'ガソリン代や高速代を入力すると、利益に反映されます。',

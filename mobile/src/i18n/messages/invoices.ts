@@ -5,7 +5,7 @@ export const t = defineMessages('invoices', {
   invoice: ['請求書', 'Invoice'],
   add: ['請求書を作成', 'New invoice'],
   edit: ['請求書を編集', 'Edit invoice'],
-  searchPlaceholder: ['取引先・番号・金額で検索', 'Search by client, number or total'],
+  searchPlaceholder: ['取引先・番号・金額で検索', 'Client, number or total'],
   emptyTitle: ['請求書がまだありません', 'No invoices yet'],
   emptyHint: [
     '取引先と明細を入れるだけで、インボイス対応の請求書ができます。',

@@ -47,7 +47,7 @@ export const t = defineMessages('transfers', {
     'The 10 digits that your bank issued for bulk transfers.',
   ],
 
-  profile: ['振込先と登録番号', 'Bank account and tax number'],
+  profile: ['振込先と登録番号', 'Bank and tax details'],
   profileMissing: ['報酬の振込先が未登録です。', 'You have not entered the account for your pay.'],
   enterProfile: ['振込先を登録する', 'Enter it now'],
   bankAccountOf: ['{{name}}さんの振込先', 'Account of {{name}}'],

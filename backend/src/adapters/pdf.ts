@@ -2,8 +2,8 @@ import type { FileReply } from '@hakobicho/domain/contract/route';
 import type { PrintedDocument } from '@hakobicho/domain/documents/blocks';
 import { createWorkerPool } from '../workers/pool';
 
-/** A second worker takes the API and its workers over 1 GB during a long export. */
-export const REPORT_WORKER_COUNT = 1;
+/** Workers start on demand. An audit export renders one part at a time, which keeps it under 1 GB. */
+export const REPORT_WORKER_COUNT = 2;
 
 const POOL_LIMITS = { maxQueueSize: 200, timeoutMs: 60_000 };
 

@@ -5,6 +5,7 @@ import { requireFound } from '../core/errors';
 import { prepareQuery } from '../database/prepared';
 import type { Scope } from '../database/scope';
 import type { Filter } from './filters';
+import { createPreparedInsert } from './preparedInsert';
 
 type RecordTable = PgTable & Record<'businessId' | 'id' | 'deletedAt', PgColumn>;
 type RowOf<Table extends PgTable> = Table['$inferSelect'];
@@ -97,6 +98,7 @@ export function createRecordRepository<Table extends RecordTable>(
   listOptions: ListOptions<keyof RowOf<Table>>,
 ): RecordRepository<RowOf<Table>, ValuesOf<Table>> {
   const anyTable: PgTable = table;
+  const insertRow = createPreparedInsert(table);
   const filterById = (scope: { businessId: unknown }, id: unknown): SQL | undefined =>
     and(eq(table.businessId, scope.businessId), eq(table.id, id));
   const byId = prepareQuery((db) =>
@@ -123,16 +125,7 @@ export function createRecordRepository<Table extends RecordTable>(
       const row = await find(scope, id);
       return requireFound(row?.deletedAt ? undefined : row);
     },
-    async insert({ db, businessId }, values) {
-      return requireFound(
-        (
-          await db
-            .insert(anyTable)
-            .values({ ...values, businessId })
-            .returning()
-        )[0],
-      );
-    },
+    insert: ({ db, businessId }, values) => insertRow(db, { ...values, businessId }),
     update,
     softDelete: async (scope, id, at) => void (await update(scope, id, { deletedAt: at.toISOString() })),
     hardDelete: async (scope, id) => void (await scope.db.delete(anyTable).where(filterById(scope, id))),

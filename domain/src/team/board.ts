@@ -49,13 +49,11 @@ function listFailedChecks(
     driverUserId === userId && date === getJstDay(now) && !passed;
   return [
     ...rollCalls.filter(hasFailedToday).map((call): BoardStep => ({ ...call, step: `${call.kind}RollCall` })),
-    ...inspections
-      .filter(hasFailedToday)
-      .map((inspection): BoardStep => ({
-        ...inspection,
-        step: 'inspection',
-        at: getInspectionTime(inspection),
-      })),
+    ...inspections.filter(hasFailedToday).map((inspection): BoardStep => ({
+      ...inspection,
+      step: 'inspection',
+      at: getInspectionTime(inspection),
+    })),
   ];
 }
 

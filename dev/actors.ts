@@ -24,8 +24,10 @@ type UserOptions = Partial<Pick<User, 'email' | 'displayName'>>;
 
 export const getServerUrl = ({ port }: Pick<Server, 'port'>): string => `http://127.0.0.1:${port}`;
 
+export const generateEmail = (): string => `${randomUUID()}@example.com`;
+
 export async function createUser(server: Server, options: UserOptions = {}): Promise<UserActor> {
-  const { email = `${randomUUID()}@example.com`, displayName = '山田 太郎' } = options;
+  const { email = generateEmail(), displayName = '山田 太郎' } = options;
   const user = await findOrCreateUser(server.services.db, email, displayName);
   const token = await startSession(server.services, user.id);
   return { ...createApiClient(getServerUrl(server), token), user, token };

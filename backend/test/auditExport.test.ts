@@ -24,7 +24,7 @@ import { startTestServer } from './support/server';
 
 const server = await startTestServer();
 const REQUEST = { type: 'roll_call', from: '2026-11-01', to: '2026-12-31', format: 'csv' };
-const RARE_TEXT = '𠮷田髙﨑㈱ﾔﾏﾓﾄ#strong[x]';
+const RARE_TEXT = '𠮷田髙﨑㈱ﾔﾏﾓﾄ#strong[x]ﾔﾏﾀﾞ';
 
 let owner;
 beforeEach(async () => {

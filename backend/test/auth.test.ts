@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { createUser } from '@hakobicho/dev/actors';
+import { createUser, generateEmail } from '@hakobicho/dev/actors';
 import { authRoutes, CODE_RULES } from '@hakobicho/domain/contract/auth';
 import { addMilliseconds, DAY_MS } from '@hakobicho/domain/dates';
 import { describe, expect, it } from 'vitest';
@@ -8,8 +7,6 @@ import { startTestServer } from './support/server';
 
 const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
 const { guest, mail, services } = server;
-
-const generateEmail = () => `${randomUUID()}@example.com`;
 
 async function registerUser(email = generateEmail()) {
   await guest.call(authRoutes.register, { body: { email, displayName: '山田 太郎' } });

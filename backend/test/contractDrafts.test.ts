@@ -99,11 +99,17 @@ describe('sending', () => {
     expect(server.mail.listMails(counterpartyEmail)).toHaveLength(1);
   });
 
-  it('keeps markup and a header line in the title as plain text in the mail', async () => {
+  it('adds no mail recipient for a header line in the title', async () => {
     const title = '<b>契約</b>\r\nBcc: other@example.com';
     const { counterpartyEmail } = await createSentContract(owner, { title });
     const [mail] = server.mail.listMails(counterpartyEmail);
     expect(mail.recipients).toEqual([counterpartyEmail]);
+  });
+
+  it('keeps markup in the title as plain text in the mail', async () => {
+    const title = '<b>契約</b>\r\nBcc: other@example.com';
+    const { counterpartyEmail } = await createSentContract(owner, { title });
+    const [mail] = server.mail.listMails(counterpartyEmail);
     expect(mail.html).toBeUndefined();
     expect(mail.text).toContain('<b>契約</b>');
   });

@@ -130,7 +130,7 @@ describe('signing', () => {
     for (const prefix of ['題', '第1条（', '文', '名', '者']) expect(pdfText).toContain(prefix + text);
   });
 
-  it('survives an SMTP failure, and the copies can be resent', async () => {
+  it('is stored despite an SMTP failure', async () => {
     const { owner, recipient, ownerRequest, recipientRequest } = await createPendingContract();
     server.mail.isRejecting = true;
     await recipient.call(receivedContractRoutes.sign, { ...recipientRequest, body: SIGNATURE });
@@ -138,6 +138,12 @@ describe('signing', () => {
       status: 'signed',
       copiesMailedAt: null,
     });
+  });
+
+  it('can have its copies resent after an SMTP failure', async () => {
+    const { owner, recipient, ownerRequest, recipientRequest } = await createPendingContract();
+    server.mail.isRejecting = true;
+    await recipient.call(receivedContractRoutes.sign, { ...recipientRequest, body: SIGNATURE });
     server.mail.isRejecting = false;
     await owner.call(contractRoutes.resend, ownerRequest);
     expect(server.mail.listMails(recipient.user.email).at(-1).attachments[0].filename).toBe(
@@ -168,10 +174,15 @@ describe('declining', () => {
     expect(error.details).toEqual([{ field: 'reason', problem: 'required' }]);
   });
 
-  it('tells the operator', async () => {
+  it('notifies the operator', async () => {
     const { owner, recipient, contract, recipientRequest } = await createPendingContract();
     await recipient.call(receivedContractRoutes.decline, { ...recipientRequest, body: DECLINE });
     expect(await listNotificationTypes(owner, contract.id)).toEqual(['contract_declined']);
+  });
+
+  it('mails the reason to the operator', async () => {
+    const { owner, recipient, recipientRequest } = await createPendingContract();
+    await recipient.call(receivedContractRoutes.decline, { ...recipientRequest, body: DECLINE });
     expect(server.mail.listMails(owner.user.email).at(-1).text).toContain(DECLINE.reason);
   });
 });

@@ -56,6 +56,19 @@ describe('the invoice PDF', async () => {
   });
 });
 
+describe('8.2 hours at 1,500 yen', () => {
+  const lines = [{ description: '時間制運賃', qty: 8.2, unitPrice: 1500 }];
+
+  it('is 12,300 in the API', async () => {
+    expect((await createIssuedInvoice(owner, { lines })).subtotal).toBe(12_300);
+  });
+
+  it('is 12,300 in the PDF', async () => {
+    const invoice = await createIssuedInvoice(owner, { lines });
+    expect(await extractPdfText(await fetchPdf(invoice))).toContain('10%対象（税抜）¥12,300');
+  });
+});
+
 describe('the payment receipt', () => {
   it('uses its own honorific', async () => {
     const { id } = await createIssuedInvoice(owner);

@@ -88,6 +88,9 @@ describe('accepting', async () => {
 
   it('fills the job', async () => {
     expect((await getJobDetail(poster, job)).status).toBe('filled');
+  });
+
+  it('removes the job from the board', async () => {
     expect(await listBoardIds(secondApplicant)).not.toContain(job.id);
   });
 
@@ -137,10 +140,15 @@ describe('accepting', async () => {
 });
 
 describe('rejecting', () => {
-  it('affects only that applicant', async () => {
+  it('notifies that applicant', async () => {
     const { job, firstApplication } = await createJobWithApplications();
     await poster.call(applicationRoutes.reject, buildDecisionRequest(firstApplication));
     expect(await listNotificationTypes(firstApplicant, job.id)).toEqual(['job_rejected']);
+  });
+
+  it('leaves the other application pending', async () => {
+    const { job, firstApplication } = await createJobWithApplications();
+    await poster.call(applicationRoutes.reject, buildDecisionRequest(firstApplication));
     expect(await getJobDetail(secondApplicant, job)).toMatchObject({
       status: 'open',
       application: { status: 'pending' },

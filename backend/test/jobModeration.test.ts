@@ -82,12 +82,19 @@ describe('a block', () => {
     expect(await listBoardIds(blocker)).toContain(blockedJob.id);
   });
 
-  it("rejects and hides a blocked applicant's application", async () => {
+  it("hides a blocked applicant's application", async () => {
     const applicant = await createOwner(server);
     const job = await postJob(poster);
     const application = await applyToJob(applicant, job);
     await poster.call(moderationRoutes.block, { body: { jobId: job.id, applicationId: application.id } });
     expect((await poster.call(applicationRoutes.listReceived, { params: { id: job.id } })).items).toEqual([]);
+  });
+
+  it("rejects a blocked applicant's application", async () => {
+    const applicant = await createOwner(server);
+    const job = await postJob(poster);
+    const application = await applyToJob(applicant, job);
+    await poster.call(moderationRoutes.block, { body: { jobId: job.id, applicationId: application.id } });
     expect((await getJobDetail(applicant, job)).application.status).toBe('rejected');
   });
 });

@@ -42,11 +42,16 @@ const readStoredContract = ({ contract }) =>
   contractRepository.get({ db: server.services.db, businessId: owner.businessId }, contract.id);
 
 describe('a link', () => {
-  it('changes nothing and sends no mail when it is opened', async () => {
+  it('changes nothing when it is opened', async () => {
     const link = await createLink();
     const before = await readStoredContract(link);
     for (const path of ['', '/code', '/pdf']) await getPage(link, path);
     expect(await readStoredContract(link)).toEqual(before);
+  });
+
+  it('sends no mail when it is opened', async () => {
+    const link = await createLink();
+    for (const path of ['', '/code', '/pdf']) await getPage(link, path);
     expect(server.mail.listMails(link.contract.counterpartyEmail)).toHaveLength(1);
   });
 

@@ -185,7 +185,7 @@ describe('an exported journal', () => {
   });
 
   it.each(['journal_pdf', 'ledger_pdf'])('prints a long description in full in %s', async (format) => {
-    const vendor = `𠮷田髙﨑㈱${'運送'.repeat(40)}終`;
+    const vendor = `𠮷田髙﨑㈱${'運送'.repeat(40)}終ﾔﾏﾀﾞ`;
     expect(await extractPdfText(await exportBook(format, vendor))).toContain(vendor);
   });
 });

@@ -21,18 +21,18 @@ const api = {
 const owner = await createVanOwner(server);
 const users = [owner, await createVanDriver(server, owner), await createVanOwner(server)];
 
-const command = (name, ...parameters) => fc.tuple(fc.constant(name), ...parameters);
+const defineCommand = (name, ...parameters) => fc.tuple(fc.constant(name), ...parameters);
 const schedule = fc.array(
   fc.oneof(
-    { weight: 4, arbitrary: command('createRecord', fc.constantFrom(...RECORD_TYPES)) },
-    { weight: 3, arbitrary: command('updateLatestTrip') },
-    { weight: 5, arbitrary: command('syncWithFault', fc.constantFrom(...FAULTS)) },
-    { weight: 1, arbitrary: command('failNextWrite') },
-    { weight: 2, arbitrary: command('restartApp') },
-    { weight: 2, arbitrary: command('switchUser') },
+    { weight: 4, arbitrary: defineCommand('createRecord', fc.constantFrom(...RECORD_TYPES)) },
+    { weight: 3, arbitrary: defineCommand('updateLatestTrip') },
+    { weight: 5, arbitrary: defineCommand('syncWithFault', fc.constantFrom(...FAULTS)) },
+    { weight: 1, arbitrary: defineCommand('failNextWrite') },
+    { weight: 2, arbitrary: defineCommand('restartApp') },
+    { weight: 2, arbitrary: defineCommand('switchUser') },
     {
       weight: 2,
-      arbitrary: command('jumpClock', fc.integer({ min: -MINUTES_PER_WEEK, max: MINUTES_PER_WEEK })),
+      arbitrary: defineCommand('jumpClock', fc.integer({ min: -MINUTES_PER_WEEK, max: MINUTES_PER_WEEK })),
     },
   ),
   { maxLength: 30, size: 'max' },
@@ -55,20 +55,42 @@ async function drainServerRecords() {
   }));
 }
 
+/** Every saved record must be on the server once, with its user and time, and the queue must be empty. */
+async function assertScheduleDelivers(commands) {
+  const phone = new SimulatedPhone(api, users);
+  for (const [name, parameter] of commands) await phone[name](parameter);
+  await phone.syncEveryUser();
+
+  expect({ records: await drainServerRecords(), storageKeys: await phone.storage.getAllKeys() }).toEqual({
+    records: phone.listSavedRecords(),
+    storageKeys: [],
+  });
+}
+
+it('stores three records once each after a lost reply', async () => {
+  await assertScheduleDelivers([
+    ['createRecord', 'inspection'],
+    ['createRecord', 'roll_call'],
+    ['createRecord', 'trip'],
+    ['syncWithFault', 'lostReply'],
+  ]);
+});
+
+it('keeps the time of a roll-call over a restart', async () => {
+  await assertScheduleDelivers([['createRecord', 'roll_call'], ['jumpClock', 180], ['restartApp']]);
+});
+
+it('never sends a trip as the next user who signs in', async () => {
+  await assertScheduleDelivers([['createRecord', 'trip'], ['switchUser'], ['syncWithFault', 'none']]);
+});
+
 it(
   'delivers every saved record exactly once, under its user and with its original time',
   { timeout: 60_000 + 1000 * SCHEDULE_COUNT },
   async () => {
-    const property = fc.asyncProperty(schedule, async (commands) => {
-      const phone = new SimulatedPhone(api, users);
-      for (const [name, parameter] of commands) await phone[name](parameter);
-      await phone.syncEveryUser();
-
-      expect({ records: await drainServerRecords(), storageKeys: await phone.storage.getAllKeys() }).toEqual({
-        records: phone.listSavedRecords(),
-        storageKeys: [],
-      });
+    await fc.assert(fc.asyncProperty(schedule, assertScheduleDelivers), {
+      seed: SEED,
+      numRuns: SCHEDULE_COUNT,
     });
-    await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT });
   },
 );

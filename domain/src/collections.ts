@@ -17,3 +17,9 @@ export function sortBy<Item>(items: Item[], getKey: (item: Item) => string): Ite
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ item }) => item);
 }
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

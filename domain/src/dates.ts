@@ -69,6 +69,8 @@ export function getMonthPeriod(month: Month): Period {
   return { from: getDayInMonth(month, 1), to: getDayInMonth(month, 31) };
 }
 
+export const getYearPeriod = (year: number): Period => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
 export function formatJapaneseDay(day: Day): string {
   return `${getYear(day)}年${getMonthNumber(day)}月${getDayNumber(day)}日`;
 }

@@ -13,6 +13,10 @@ export function sumBy<Item>(items: readonly Item[], getAmount: (item: Item) => n
   return items.reduce((total, item) => total + getAmount(item), 0);
 }
 
+export function sumAmounts(items: readonly { amount: number }[]): number {
+  return sumBy(items, ({ amount }) => amount);
+}
+
 /** Decimal arithmetic, because floats floor 8.2 × 1,500 to 12,299. Fractions of a yen are dropped. */
 export function calculatePrice(quantity: number, unitPrice: number): number {
   // Adding zero turns -0 into 0.

@@ -1,11 +1,19 @@
 import { REIWA_OFFSET } from './dates';
 
+const KATAKANA_OFFSET = 0x60;
+
 /** Applies NFKC, maps every dash variant to `-`, and trims. */
 export function normalizeText(input: string): string {
   return input
     .normalize('NFKC')
     .replace(/[\u2010-\u2015\u2212\u30fc]/g, '-')
     .trim();
+}
+
+export function convertToKatakana(input: string): string {
+  return input.replace(/[ぁ-ゖ]/g, (hiragana) =>
+    String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_OFFSET),
+  );
 }
 
 /** Parses `１２，０００円` or `▲500`. Anything else, such as the ambiguous `1,5`, is NaN. */

@@ -9,7 +9,7 @@ export type Plan = (typeof PLANS)[number];
 const PAID_FEATURES = ['assistant_writes', 'receipt_recognition', 'tax_filing', 'import'] as const;
 export type Feature = (typeof PAID_FEATURES)[number] | 'drivers';
 
-/** Whatever is not named here is open to every plan. */
+/** A feature that is not listed here is available on every plan. */
 export const PLAN_TABLE: Record<Plan, { features: readonly Feature[]; driverSeats: number }> = {
   free: { features: [], driverSeats: 0 },
   personal: { features: PAID_FEATURES, driverSeats: 0 },

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { type Db, runInTransaction } from './connection';
 
-/** What every query on a business's records needs. */
+/** The connection and the `businessId` that scope a query to one business. */
 export interface Scope {
   db: Db;
   businessId: string;

@@ -26,7 +26,7 @@ interface Keyed extends Owned {
   id: PgColumn;
 }
 
-/** Ids are unique within a business, so a client-made id can never meet another business's record. */
+/** Ids are unique within a business, so a client-generated id cannot collide with another business's. */
 export function recordPrimaryKey(table: Keyed): PrimaryKeyBuilder {
   return primaryKey({ columns: [table.businessId, table.id] });
 }

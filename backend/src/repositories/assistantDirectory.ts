@@ -11,7 +11,7 @@ export type NamedRecord = {
   field: NameField;
   id: string;
   name: string;
-  /** Tells apart two records of the same name. */
+  /** Disambiguates records that have the same name. */
   detail: string;
   isActive: boolean;
 };

@@ -44,7 +44,7 @@ export async function insertSession(db: Db, session: typeof sessions.$inferInser
   await db.insert(sessions).values(session);
 }
 
-export async function touchSession(db: Db, tokenHash: string, lastUsedAt: Instant): Promise<void> {
+export async function updateSessionLastUsedAt(db: Db, tokenHash: string, lastUsedAt: Instant): Promise<void> {
   await db.update(sessions).set({ lastUsedAt }).where(eq(sessions.tokenHash, tokenHash));
 }
 

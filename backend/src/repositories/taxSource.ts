@@ -1,4 +1,4 @@
-import { getMonthPeriod, type Month, toInstant } from '@hakobicho/domain/dates';
+import { getMonthPeriod, getYearPeriod, type Month, toInstant } from '@hakobicho/domain/dates';
 import type {
   AnnualTotal,
   PostedEntry,
@@ -6,7 +6,6 @@ import type {
   VehicleMileage,
   YearEndInvoice,
 } from '@hakobicho/domain/tax/source';
-import { getYearPeriod } from '@hakobicho/domain/tax/years';
 import { and, between, eq, gte, isNotNull, isNull, lt, ne, or, sql, sum } from 'drizzle-orm';
 import type { Scope } from '../database/scope';
 import { memberships } from '../models/businesses';

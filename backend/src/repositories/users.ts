@@ -8,7 +8,7 @@ export async function findUserByEmail(db: Db, email: string): Promise<User | und
   return (await db.select().from(users).where(eq(users.email, email)))[0];
 }
 
-/** Someone who registers a second time keeps their account and their name. */
+/** An existing user with `email` is returned with their `displayName` unchanged. */
 export async function findOrCreateUser(db: Db, email: string, displayName: string): Promise<User> {
   await db.insert(users).values({ email, displayName }).onConflictDoNothing();
   return requireFound(await findUserByEmail(db, email));

@@ -14,7 +14,7 @@ const fontPaths = [
 ];
 const compiler = NodeCompiler.create({ workspace: resolveBackendPath('assets'), fontArgs: [{ fontPaths }] });
 
-function run(document: PrintedDocument): Uint8Array {
+function compileDocument(document: PrintedDocument): Uint8Array {
   const source = { mainFileContent: template, inputs: { document: JSON.stringify(document) } };
   try {
     // Tags make a long table fifteen times larger.
@@ -25,4 +25,4 @@ function run(document: PrintedDocument): Uint8Array {
   }
 }
 
-workerpool.worker({ run });
+workerpool.worker({ run: compileDocument });

@@ -1,7 +1,7 @@
 import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 import workerpool from 'workerpool';
 
-async function run(parts: Uint8Array[]): Promise<Uint8Array> {
+async function mergePdfs(parts: Uint8Array[]): Promise<Uint8Array> {
   const merged = await PDFDocument.create();
   for (const bytes of parts) {
     const part = await PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fastest });
@@ -10,4 +10,4 @@ async function run(parts: Uint8Array[]): Promise<Uint8Array> {
   return merged.save({ objectsPerTick: Infinity });
 }
 
-workerpool.worker({ run });
+workerpool.worker({ run: mergePdfs });

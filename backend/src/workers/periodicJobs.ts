@@ -23,7 +23,7 @@ const PERIODIC_JOBS: PeriodicJob[] = [
 export function startPeriodicJobs(services: Services): () => Promise<void> {
   const stop = new AbortController();
 
-  async function run(): Promise<void> {
+  async function runJobLoop(): Promise<void> {
     while (!stop.signal.aborted) {
       for (const job of PERIODIC_JOBS) {
         await job(services).catch((error: unknown) => services.log.error({ error }, `${job.name} failed`));
@@ -32,7 +32,7 @@ export function startPeriodicJobs(services: Services): () => Promise<void> {
     }
   }
 
-  const running = run();
+  const running = runJobLoop();
   return () => {
     stop.abort();
     return running;

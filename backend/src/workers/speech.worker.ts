@@ -8,7 +8,7 @@ const MIN_PEAK_AMPLITUDE = 0.01;
 
 let recognizeSpeech: SpeechEngine | undefined;
 
-async function run(job: SpeechJob): Promise<SpeechResult> {
+async function transcribeAudio(job: SpeechJob): Promise<SpeechResult> {
   const samples = await decodeAudio(job.audio);
   if (!samples) return { isDecodable: false };
   if (samples.every((sample) => Math.abs(sample) < MIN_PEAK_AMPLITUDE))
@@ -17,4 +17,4 @@ async function run(job: SpeechJob): Promise<SpeechResult> {
   return { isDecodable: true, text: recognizeSpeech(samples) };
 }
 
-workerpool.worker({ run });
+workerpool.worker({ run: transcribeAudio });

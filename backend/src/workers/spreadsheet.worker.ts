@@ -3,7 +3,7 @@ import type { SpreadsheetResult } from '../adapters/spreadsheet/reader';
 import { readSheets } from '../adapters/spreadsheet/workbook';
 import { AppError } from '../core/errors';
 
-function run(file: Uint8Array): SpreadsheetResult {
+function parseSpreadsheet(file: Uint8Array): SpreadsheetResult {
   try {
     return { sheets: readSheets(file) };
   } catch (error) {
@@ -14,4 +14,4 @@ function run(file: Uint8Array): SpreadsheetResult {
   }
 }
 
-workerpool.worker({ run });
+workerpool.worker({ run: parseSpreadsheet });

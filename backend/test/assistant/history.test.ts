@@ -33,10 +33,15 @@ it('no longer applies a follow-up after an hour', async () => {
   expect(findBlock(await sendRequest(owner, '経費は？'), 'text').conditions).not.toContain('2020');
 });
 
-it('clears the conversation and keeps the saved records', async () => {
+it('clears the conversation', async () => {
   await confirmReply(owner, await sendRequest(owner, '駐車場800円'));
   await owner.call(chatRoutes.clear);
   expect(await listMessages()).toEqual([]);
+});
+
+it('keeps the saved records when the conversation is cleared', async () => {
+  await confirmReply(owner, await sendRequest(owner, '駐車場800円'));
+  await owner.call(chatRoutes.clear);
   expect((await owner.call(expenseRoutes.list)).items).toHaveLength(1);
 });
 

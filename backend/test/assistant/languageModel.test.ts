@@ -34,10 +34,15 @@ function replyWithToolCall(name, input) {
 }
 
 describe('a configured language model', () => {
-  it('is offered every tool with its arguments', async () => {
+  it('is offered every tool', async () => {
     respond = replyWithToolCall('help', { reason: 'greeting' });
     await sendRequest(owner, 'やあ');
     expect(lastRequest.tools.map((tool) => tool.function.name)).toEqual(Object.keys(TOOL_SCHEMAS));
+  });
+
+  it('receives the argument schema of a tool', async () => {
+    respond = replyWithToolCall('help', { reason: 'greeting' });
+    await sendRequest(owner, 'やあ');
     expect(lastRequest.tools[0].function.parameters).toMatchObject({
       required: ['metric', 'from', 'to'],
       properties: { from: { format: 'date' } },

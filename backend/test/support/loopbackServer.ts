@@ -9,3 +9,11 @@ export async function startLoopbackServer(handleRequest) {
   afterAll(() => server.close().closeAllConnections());
   return `http://127.0.0.1:${server.address().port}`;
 }
+
+/** A loopback server whose `handlePath` returns `[status, body]` for the request's path. */
+export function startJsonServer(handlePath) {
+  return startLoopbackServer((request, response) => {
+    const [status, body] = handlePath(new URL(request.url, 'http://127.0.0.1').pathname);
+    response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+  });
+}

@@ -1,3 +1,5 @@
+import { notificationRoutes } from '@hakobicho/domain/contract/notifications/notifications';
+
 export function buildNotification(fields = {}) {
   return {
     type: 'invoice_test',
@@ -6,4 +8,9 @@ export function buildNotification(fields = {}) {
     targetRoute: 'InvoiceDetail',
     ...fields,
   };
+}
+
+/** Newest first. */
+export async function listNotifications(actor) {
+  return (await actor.call(notificationRoutes.list)).items;
 }

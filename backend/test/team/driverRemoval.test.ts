@@ -7,9 +7,10 @@ import { shiftRoutes } from '@hakobicho/domain/contract/team/shifts';
 import { vehicleRoutes } from '@hakobicho/domain/contract/vehicles';
 import { addDays, addMilliseconds, getToday, HOUR_MS } from '@hakobicho/domain/dates';
 import { describe, expect, it } from 'vitest';
+import { listNotifications } from '../support/notifications';
 import { startTestServer } from '../support/server';
 import { buildDriverBodies, createDriverRecords, DRIVER_RECORD_ROUTES } from './privateRecords';
-import { buildShiftBody, createShift, createTeam, listNotifications } from './support';
+import { buildShiftBody, createShift, createTeam } from './support';
 
 const server = await startTestServer();
 const { owner, driver } = await createTeam(server);

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { inquiryRoutes, MAX_INQUIRY_MESSAGES } from '@hakobicho/domain/contract/team/inquiries';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { inquiryRepository } from '../../src/repositories/inquiries';
+import { listNotifications } from '../support/notifications';
 import { startTestServer } from '../support/server';
-import { createTeam, listNotifications } from './support';
+import { createTeam } from './support';
 
 const server = await startTestServer();
 let owner, driver, otherDriver, inquiry, params;

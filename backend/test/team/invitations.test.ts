@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createDriver, createOwner } from '@hakobicho/dev/actors';
+import { createDriver, createOwner, generateEmail } from '@hakobicho/dev/actors';
 import { getMailedJoinLink, sendInvitation } from '@hakobicho/dev/invitations';
 import { driverRoutes } from '@hakobicho/domain/contract/team/drivers';
 import { invitationRoutes, joinRoutes } from '@hakobicho/domain/contract/team/invitations';
@@ -9,7 +9,6 @@ import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
 const createTeamOwner = () => createOwner(server, { plan: 'team' });
-const generateEmail = () => `${randomUUID()}@example.com`;
 const getSeats = async (owner) => (await owner.call(driverRoutes.list)).seats;
 const listInvitations = async (owner) => (await owner.call(invitationRoutes.list)).items;
 const createDrivers = (owner, length) =>

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { shiftRoutes } from '@hakobicho/domain/contract/team/shifts';
 import { getJstDay, getJstTime, toInstant } from '@hakobicho/domain/dates';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { listNotifications } from '../support/notifications';
 import { startTestServer } from '../support/server';
-import { buildShiftBody, createShift, createTeam, listNotifications } from './support';
+import { buildShiftBody, createShift, createTeam } from './support';
 
 const MONDAY = '2027-03-01';
 

@@ -1,5 +1,4 @@
 import { createDriver, createOwner } from '@hakobicho/dev/actors';
-import { notificationRoutes } from '@hakobicho/domain/contract/notifications/notifications';
 import { shiftRoutes } from '@hakobicho/domain/contract/team/shifts';
 import { buildInterval } from '@hakobicho/domain/team/shifts';
 
@@ -19,9 +18,4 @@ export function buildShiftBody(driver, day, startTime = '08:00', endTime = '18:0
 /** Creates an 08:00 to 18:00 shift on `day`. `overrides` are added to the request body. */
 export function createShift(owner, driver, day, overrides = {}) {
   return owner.call(shiftRoutes.create, { body: { ...buildShiftBody(driver, day), ...overrides } });
-}
-
-/** Newest first. */
-export async function listNotifications(actor) {
-  return (await actor.call(notificationRoutes.list)).items;
 }

@@ -17,8 +17,6 @@ import type { Interval } from './tools';
 
 export const getDayPeriod = (day: Day): Period => ({ from: day, to: day });
 
-export const getYearPeriod = (year: number): Period => ({ from: `${year}-01-01`, to: `${year}-12-31` });
-
 /** Weeks start on Monday. */
 export function getWeekPeriod(day: Day): Period {
   const from = addDays(day, -((getWeekday(day) + 6) % 7));

@@ -4,7 +4,6 @@ import { CONTRACT_ERROR_STATUS } from './contracts';
 import { IMPORT_ERROR_STATUS } from './imports';
 import { JOB_ERROR_STATUS } from './jobs';
 import { MONTH_END_ERROR_STATUS } from './monthEnd';
-import { NOTIFICATION_ERROR_STATUS } from './notifications';
 import { RECEIPT_ERROR_STATUS } from './receipts';
 import { SAFETY_ERROR_STATUS } from './safety';
 import { TAX_ERROR_STATUS } from './tax';
@@ -32,7 +31,6 @@ export const ERROR_STATUS = {
   ...SAFETY_ERROR_STATUS,
   ...TEAM_ERROR_STATUS,
   ...BILLING_ERROR_STATUS,
-  ...NOTIFICATION_ERROR_STATUS,
   ...RECEIPT_ERROR_STATUS,
   ...IMPORT_ERROR_STATUS,
   ...MONTH_END_ERROR_STATUS,

@@ -16,7 +16,7 @@ export const expenseInput = z
     /** Tax included. */
     amount: positiveYen,
     category,
-    /** Left out, it is worked out from the amount and the rate. */
+    /** Left out, it is calculated from the amount and the rate. */
     tax: allowBlank(yen),
     /** Left out, it follows from the category and the tax. */
     taxRate: taxRate.optional(),

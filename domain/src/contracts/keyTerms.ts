@@ -1,5 +1,6 @@
 import type { Contract, ContractText, KeyTerm } from '../contract/contracts/contracts';
 import { type Day, formatJapaneseDay } from '../dates';
+import { joinLines } from '../documents/blocks';
 import { MONTH_END } from '../invoicing/terms';
 import { formatNumber } from '../money';
 import type { PayUnit } from '../payUnits';
@@ -16,7 +17,6 @@ const UNIT_LABELS: Record<PayUnit, string> = {
 };
 const MONTH_OFFSET_LABELS = ['当月', '翌月', '翌々月', '3か月後の'];
 
-const joinLines = (...lines: (string | false)[]): string => lines.filter(Boolean).join('\n');
 const formatDayNumber = (day: number): string => (day === MONTH_END ? '末日' : `${day}日`);
 
 function formatFee({ fee, feeUnit, isTaxIncluded, feeFormula }: ContractTerms): string {

@@ -35,3 +35,7 @@ export interface PrintedDocument {
   landscape?: boolean;
   blocks: Block[];
 }
+
+/** Omits empty `lines`. */
+export const joinLines = (...lines: (string | false | null | undefined)[]): string =>
+  lines.filter(Boolean).join('\n');

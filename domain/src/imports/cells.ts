@@ -10,7 +10,7 @@ const HEISEI_OFFSET = 1988;
 const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
 /** Drops a unit and the closing dash of `¥1,000-`, and reads an accountant's `(500)` as negative. */
-export function cleanNumber(cell: string | undefined): string | undefined {
+export function normalizeNumberCell(cell: string | undefined): string | undefined {
   return (
     cell &&
     normalizeText(cell)
@@ -31,7 +31,7 @@ function reorderYearLastDate(text: string): string {
 }
 
 /** Adds what spreadsheets hold to the spellings of `normalizeDay`: times, weekdays, 平成 and serial numbers. */
-export function cleanDay(cell: string | undefined): string | undefined {
+export function normalizeDayCell(cell: string | undefined): string | undefined {
   if (!cell) return undefined;
   const text = normalizeText(cell)
     .replace(/[T\s]+\d{1,2}:\d\d(:[\d.]+)?\s?([AP]M|\+09:?00)?$/i, '')
@@ -44,10 +44,10 @@ export function cleanDay(cell: string | undefined): string | undefined {
 }
 
 /** A month such as `2026年1月分` becomes its last day, since monthly income is booked when the month closes. */
-export function cleanDayOrMonth(cell: string | undefined): string | undefined {
+export function normalizeDayOrMonthCell(cell: string | undefined): string | undefined {
   const monthText = /^(\d{4}[-/]\d\d?|\D{0,2}\d+年\d\d?)(月[分度]?)?$/.exec(normalizeText(cell ?? ''))?.[1];
   const firstDay = monthText && day.safeParse(`${monthText}/1`).data;
-  return firstDay ? getMonthPeriod(getMonth(firstDay)).to : cleanDay(cell);
+  return firstDay ? getMonthPeriod(getMonth(firstDay)).to : normalizeDayCell(cell);
 }
 
 /** Names the cause when a cell that failed as a date is a date of an ambiguous kind. */

@@ -4,7 +4,7 @@ const EMAIL = 'メールアドレス メール Eメール メアド email mail e
 const NOTE = 'メモ 摘要 内容 備考 品名 用途 note memo description';
 const TAX_RATE = '税率 消費税率 税区分 taxrate';
 
-/** The headers that each field goes by, best first. The first one heads the template. */
+/** The header aliases of each field, in order of preference. The template uses the first. */
 const HEADER_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } = {
   vehicles: {
     plate: '車両番号 ナンバー 車番 自動車登録番号 登録番号 車両No plate registration',

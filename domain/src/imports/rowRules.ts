@@ -7,7 +7,13 @@ import { vehicleRoutes } from '../contract/vehicles';
 import type { Honorific } from '../invoicing/honorific';
 import { parseNumber } from '../normalize';
 import { resolveCategory } from './category';
-import { type Cells, cleanDay, cleanDayOrMonth, cleanNumber, parseTaxRate } from './cells';
+import {
+  type Cells,
+  normalizeDayCell,
+  normalizeDayOrMonthCell,
+  normalizeNumberCell,
+  parseTaxRate,
+} from './cells';
 import type { ImportField, ImportKind } from './fields';
 import { parsePaymentTerms } from './paymentTerms';
 
@@ -54,7 +60,7 @@ function parseHonorific(text: string | undefined): string | undefined {
 
 function toFeeDeductions(cell: string | undefined): object[] {
   // Payers' statements often print a deduction as a negative number.
-  const amount = Math.abs(parseNumber(cleanNumber(cell) ?? '0'));
+  const amount = Math.abs(parseNumber(normalizeNumberCell(cell) ?? '0'));
   return amount === 0 ? [] : [{ category: 'fees', amount }];
 }
 
@@ -64,9 +70,9 @@ export const ROW_RULES: { [Kind in ImportKind]: RowRule<Kind> } = {
     toInput: (cells) => ({
       ...cells,
       // Odometers show tenths of a kilometre, which the app does not keep.
-      odometerKm: cleanNumber(cells.odometerKm)?.replace(/\.\d\s*$/, ''),
-      shakenExpiresOn: cleanDay(cells.shakenExpiresOn),
-      insuranceExpiresOn: cleanDay(cells.insuranceExpiresOn),
+      odometerKm: normalizeNumberCell(cells.odometerKm)?.replace(/\.\d\s*$/, ''),
+      shakenExpiresOn: normalizeDayCell(cells.shakenExpiresOn),
+      insuranceExpiresOn: normalizeDayCell(cells.insuranceExpiresOn),
     }),
     getKey: ({ plate }) => plate,
   },
@@ -89,9 +95,9 @@ export const ROW_RULES: { [Kind in ImportKind]: RowRule<Kind> } = {
     schema: incomeInput,
     toInput: (cells) => ({
       ...cells,
-      workDate: cleanDayOrMonth(cells.workDate),
-      paidDate: cleanDay(cells.paidDate),
-      gross: cleanNumber(cells.gross),
+      workDate: normalizeDayOrMonthCell(cells.workDate),
+      paidDate: normalizeDayCell(cells.paidDate),
+      gross: normalizeNumberCell(cells.gross),
       taxRate: parseTaxRate(cells.taxRate),
       deductions: toFeeDeductions(cells.fee),
     }),
@@ -102,9 +108,9 @@ export const ROW_RULES: { [Kind in ImportKind]: RowRule<Kind> } = {
     schema: expenseInput,
     toInput: (cells) => ({
       ...cells,
-      date: cleanDay(cells.date),
-      amount: cleanNumber(cells.amount),
-      tax: cleanNumber(cells.tax),
+      date: normalizeDayCell(cells.date),
+      amount: normalizeNumberCell(cells.amount),
+      tax: normalizeNumberCell(cells.tax),
       taxRate: parseTaxRate(cells.taxRate),
       category: resolveCategory(cells.category, cells.vendor, cells.note),
     }),

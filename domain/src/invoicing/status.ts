@@ -7,7 +7,6 @@ export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 export const UNPAID_STATUSES: InvoiceStatus[] = ['issued', 'partially_paid'];
 
 export const INVOICE_FILTERS = ['unpaid', 'overdue', ...INVOICE_STATUSES] as const;
-export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
 
 export function getPaymentStatus(total: number, paidAmount: number): InvoiceStatus {
   if (paidAmount >= total) return 'paid';

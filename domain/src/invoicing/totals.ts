@@ -36,7 +36,7 @@ export interface Totals {
 
 export const calculateLineAmount = (line: PricedLine): number => calculatePrice(line.qty, line.unitPrice);
 
-/** The qualified-invoice rule: tax is worked out once for each rate, on that rate's sum, and rounded down. */
+/** The qualified-invoice rule: tax is calculated once for each rate, on that rate's sum, and rounded down. */
 export function calculateTotals({ lines, taxIncluded }: Priced<PricedLine>): Totals {
   const rates = TAX_RATES.flatMap((rate) => {
     const atRate = lines.filter((line) => line.taxRate === rate);

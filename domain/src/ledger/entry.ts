@@ -19,9 +19,9 @@ export type Account =
 
 /** One debit with its matching credit, so the books balance by construction. */
 export interface LedgerEntry {
-  /** The dashboard and the assistant go by this day. */
+  /** The day by which the dashboard and the assistant aggregate. */
   documentDate: Day;
-  /** Tax goes by this day. */
+  /** The day that determines the tax year. */
   workDate: Day;
   debit: Account;
   credit: Account;

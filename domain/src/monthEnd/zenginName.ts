@@ -1,9 +1,7 @@
-import { normalizeText } from '../normalize';
+import { convertToKatakana, normalizeText } from '../normalize';
 
 /** The characters that a 全銀 file accepts in a party's name. */
 export const ZENGIN_NAME_PATTERN = /^[0-9A-Z ｱ-ﾟ().-]+$/;
-
-const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
 const ABBREVIATIONS = Object.entries({
   カ: /株式会社|\(株\)|カブシキ[ガカ]イシ[ャヤ]/,
@@ -37,9 +35,8 @@ function abbreviateLegalForm(name: string): string {
 /** Converts `name` to half-width upper case. Characters with no equivalent, such as kanji, stay unchanged. */
 export function toZenginName(name: string): string {
   // NFKC would turn a standalone voicing mark into a space and a combining mark.
-  const katakana = normalizeText(name.replaceAll('゛', '\u3099').replaceAll('゜', '\u309a')).replace(
-    /[ぁ-ゖ]/g,
-    (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
+  const katakana = convertToKatakana(
+    normalizeText(name.replaceAll('゛', '\u3099').replaceAll('゜', '\u309a')),
   );
   const characters = Array.from(abbreviateLegalForm(katakana).toUpperCase().normalize('NFD'));
   return characters

@@ -28,7 +28,7 @@ const REMINDER_RULES = {
 export type ReminderKind = keyof typeof REMINDER_RULES;
 export const REMINDER_KINDS = Object.keys(REMINDER_RULES) as ReminderKind[];
 
-/** Something that falls due. */
+/** A record with a `dueAt`, for which reminders fire. */
 export interface ReminderSubject {
   kind: ReminderKind;
   businessId: string;

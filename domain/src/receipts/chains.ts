@@ -55,7 +55,7 @@ function matchSpelling(key: string, text: string): number | undefined {
   return distance <= maxDistance ? distance : undefined;
 }
 
-/** The chain that `texts` name. An exact match beats a near one, then an earlier text, then a longer spelling. */
+/** The chain that `texts` name. Matches rank by edit distance, then by earlier text, then by longer spelling. */
 export function findChain(texts: string[]): Extracted<Chain> | undefined {
   const matches = texts
     .map((text) => toMatchKey(text.replace(/株式会社|\(株\)/, '')))

@@ -81,7 +81,7 @@ export function extractFields(rows: TextRow[], today: Day): ReceiptFields {
   };
 }
 
-/** A confirmed value beats a doubtful one, and otherwise `first` wins. */
+/** Prefers a confirmed value to a doubtful one, and otherwise `first`. */
 function selectBetter<Value>(
   first?: Extracted<Value>,
   second?: Extracted<Value>,

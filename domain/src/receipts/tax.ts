@@ -69,7 +69,7 @@ function findPlausibleTax(lines: AmountLine[], gross: number): TaxedPart | undef
   return tax ? { value: { tax, taxRate: STANDARD_RATE, reducedAmount: null }, isDoubtful: true } : undefined;
 }
 
-/** On a curled receipt an amount can land beside the wrong label, so any amount that fits exactly will do. */
+/** On a curled receipt an amount can land beside the wrong label, so any exactly matching amount is accepted. */
 function findMislabelledTax(lines: AmountLine[], gross: number): TaxedPart | undefined {
   if (!lines.some(({ role, rate }) => role === 'tax' || role === 'taxBase' || rate !== undefined))
     return undefined;

@@ -26,7 +26,7 @@ function collectLabelVotes(lines: AmountLine[]): { value: number; weight: number
   );
 }
 
-/** How many of the receipt's own sums come to `total`. */
+/** The number of sums on the receipt that equal `total`. */
 function countMatchingSums(lines: AmountLine[], total: number): number {
   const tax = extractTax(lines, total);
   const bases = getValues(lines, 'taxBase').filter((value) => value > 0);

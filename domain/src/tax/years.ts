@@ -1,4 +1,4 @@
-import { type Day, getYear, type Month, type Period, REIWA_OFFSET } from '../dates';
+import { type Day, getYear, type Month, REIWA_OFFSET } from '../dates';
 
 export const TAX_YEARS = [2025, 2026, 2027] as const;
 export type TaxYear = (typeof TAX_YEARS)[number];
@@ -45,8 +45,6 @@ export function parseTaxYear(value: string | number | undefined): TaxYear | unde
 export function getDefaultTaxYear(today: Day): TaxYear {
   return TAX_YEARS.filter((year) => year < getYear(today)).pop() ?? TAX_YEARS[0];
 }
-
-export const getYearPeriod = (year: number): Period => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
 export function listYearMonths(year: number): Month[] {
   return Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);

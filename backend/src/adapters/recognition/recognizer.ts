@@ -18,7 +18,7 @@ export interface LoadJob {
 export interface RecognitionJob extends LoadJob {
   photo: Uint8Array;
   today: Day;
-  /** Epoch time after which nobody waits for the result. */
+  /** Epoch time after which the caller has timed out. */
   deadlineMs: number;
 }
 

@@ -8,6 +8,7 @@ import { safetyManagerRoutes } from '@hakobicho/domain/contract/safety/safetyMan
 import { syncRoutes } from '@hakobicho/domain/contract/safety/sync';
 import { tripRoutes } from '@hakobicho/domain/contract/safety/trips';
 import { getMonthPeriod } from '@hakobicho/domain/dates';
+import { restrictToOwnRecords } from '../../services/driverAccess';
 import { exportAuditFile } from '../../services/safety/auditExport';
 import { getAuditJob, getAuditJobFile, startAuditJob } from '../../services/safety/auditJobs';
 import {
@@ -15,7 +16,7 @@ import {
   driverRegisterService,
   safetyManagerService,
 } from '../../services/safety/compliance';
-import { getRecentRecords, listDuties, restrictToCaller } from '../../services/safety/duties';
+import { getRecentRecords, listDuties } from '../../services/safety/duties';
 import { inspectionService } from '../../services/safety/inspections';
 import { rollCallService } from '../../services/safety/rollCalls';
 import { syncItems } from '../../services/safety/sync';
@@ -31,7 +32,11 @@ export const safetyEndpoints: Endpoint[] = [
   ...defineRecordEndpoints(driverRegisterRoutes, driverRegisterService),
   ...defineRecordEndpoints(accidentRoutes, accidentService),
   defineEndpoint(dutyRoutes.list, (context, { query: { month, driverUserId } }) =>
-    listDuties(context, restrictToCaller(context, { ...getMonthPeriod(month), driverUserId }), context.now()),
+    listDuties(
+      context,
+      restrictToOwnRecords(context, { ...getMonthPeriod(month), driverUserId }),
+      context.now(),
+    ),
   ),
   defineEndpoint(dutyRoutes.recent, getRecentRecords),
   defineEndpoint(syncRoutes.push, async (context, { body }) => ({

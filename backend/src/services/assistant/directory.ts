@@ -18,9 +18,13 @@ function numberDuplicateNames(records: NamedRecord[]): NamedRecord[] {
 
 export async function loadDirectory(scope: Scope): Promise<Directory> {
   const records = await listNamedRecords(scope);
-  const select = (field: NameField): NamedRecord[] =>
+  const selectRecords = (field: NameField): NamedRecord[] =>
     numberDuplicateNames(records.filter((record) => record.field === field));
-  return { client: select('client'), driver: select('driver'), vehicle: select('vehicle') };
+  return {
+    client: selectRecords('client'),
+    driver: selectRecords('driver'),
+    vehicle: selectRecords('vehicle'),
+  };
 }
 
 export function getKnownNames(directory: Directory): KnownNames {

@@ -1,8 +1,8 @@
 import { listIntervalKeys } from '@hakobicho/domain/assistant/periods';
 import type { RecordQuery } from '@hakobicho/domain/assistant/queries';
 import { formatSlashedDay, getMonthNumber, getYear } from '@hakobicho/domain/dates';
+import { formatTaxRate } from '@hakobicho/domain/invoicing/documentParts';
 import { getAmountDue } from '@hakobicho/domain/invoicing/status';
-import { type TaxRate, UNTAXED } from '@hakobicho/domain/money';
 import type { Scope } from '../../database/scope';
 import { listIssuedInvoices, listLedgerRows, listWorkRows } from '../../repositories/assistantExports';
 import { listMembers } from '../../repositories/memberships';
@@ -18,8 +18,6 @@ export interface ExportTable {
 }
 
 type TableLoader = (scope: Scope, query: RecordQuery, limit: number) => Promise<ExportTable>;
-
-const formatTaxRate = (rate: TaxRate): string => (rate === UNTAXED ? '対象外' : `${rate}%`);
 
 export const TABLE_LOADERS = {
   expenses: async (scope, query, limit) => ({

@@ -10,7 +10,7 @@ import {
   deleteSessionsUnusedSince,
   findCaller,
   insertSession,
-  touchSession,
+  updateSessionLastUsedAt,
 } from '../../repositories/sessions';
 
 const MAX_IDLE_MS = 90 * DAY_MS;
@@ -30,8 +30,8 @@ export async function resumeSession(
   const idleMs = caller ? now().getTime() - Date.parse(caller.lastUsedAt) : Infinity;
   if (!caller || idleMs > MAX_IDLE_MS)
     throw new AppError('unauthorized', 'Bearer token is missing, unknown or expired');
-  // Once a day is often enough, and keeps reads from writing.
-  if (idleMs > DAY_MS) await touchSession(db, tokenHash, now().toISOString());
+  // `lastUsedAt` is updated at most once a day, so that most reads cause no write.
+  if (idleMs > DAY_MS) await updateSessionLastUsedAt(db, tokenHash, now().toISOString());
   return caller;
 }
 

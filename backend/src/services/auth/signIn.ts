@@ -8,7 +8,7 @@ import { buildCodeMail, unknownAddressMail } from './signInMails';
 
 const purpose = 'sign_in';
 
-/** Registers when a name is given. Only the mail tells whether the address is known, never the reply. */
+/** Registers when a name is given. The response never reveals whether the address is registered. */
 export async function requestSignInCode(
   context: PublicContext,
   { email, displayName, language }: { email: string; displayName?: string; language: Language },

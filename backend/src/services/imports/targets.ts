@@ -8,16 +8,16 @@ import { clients } from '../../models/clients';
 import { expenses } from '../../models/expenses';
 import { incomes } from '../../models/incomes';
 import { vehicles } from '../../models/vehicles';
+import { listClientNames } from '../../repositories/clients';
 import {
   insertRows,
-  listClientNames,
   listExpenseSummaries,
   listIncomeSummaries,
-  listPlates,
   type MoneySummary,
 } from '../../repositories/imports';
 import type { InvitationRow } from '../../repositories/invitations';
 import { postEntries } from '../../repositories/ledger';
+import { listPlates } from '../../repositories/vehicles';
 import { createInvitations } from '../team/invitations';
 import { checkInvitees } from '../team/seats';
 

@@ -17,7 +17,7 @@ export async function getInvoicePdf(context: BusinessContext, id: string): Promi
   return toPdfFile(`請求書_${number}`, await context.files.read(pdfPath));
 }
 
-/** Asking again gives the kept 領収書. Another honorific gives a new one, marked as reissued. */
+/** A repeat returns the stored 領収書. A different `honorific` renders a new one, marked as reissued. */
 export function getPaymentReceiptPdf(
   outerContext: BusinessContext,
   invoiceId: string,

@@ -90,7 +90,7 @@ export function voidInvoice(outerContext: BusinessContext, id: string, reason: s
   });
 }
 
-/** Lets a newcomer carry on from the numbers that they sent before using the app. */
+/** Lets a business continue the invoice number sequence that it used before the app. */
 export function setNumbering(
   outerContext: BusinessContext,
   numbering: InvoiceNumbering,

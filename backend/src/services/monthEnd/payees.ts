@@ -4,7 +4,7 @@ import type { BusinessContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import { withBusinessLock } from '../../database/scope';
 import { getPayees, type Payee, savePayee } from '../../repositories/payees';
-import { assertOwnRecord } from './driverAccess';
+import { assertOwnRecord } from '../driverAccess';
 import { notifyBankAccountChanged } from './notifications';
 
 export async function getPayee(context: BusinessContext, userId: string): Promise<Payee> {

@@ -15,8 +15,8 @@ import { getBusiness } from '../../repositories/businesses';
 import { type Payee, savePayee } from '../../repositories/payees';
 import { statementRepository } from '../../repositories/statements';
 import { countLinkedWork, releaseWork } from '../../repositories/workLinks';
+import { assertOwnRecord } from '../driverAccess';
 import { createRecordService, type RecordService } from '../records';
-import { assertOwnRecord } from './driverAccess';
 import { getPayee } from './payees';
 
 const FILTER_CONDITIONS: Record<StatementFilter, object> = {

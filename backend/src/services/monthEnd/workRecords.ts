@@ -13,8 +13,8 @@ import {
   listUsedAssignmentIds,
   workRecordRepository,
 } from '../../repositories/workRecords';
+import { assertOwnRecord, restrictToOwnRecords } from '../driverAccess';
 import { createRecordService, type RecordService } from '../records';
-import { assertOwnRecord, restrictToOwnRecords } from './driverAccess';
 
 const service = createRecordService({
   type: 'work_record',

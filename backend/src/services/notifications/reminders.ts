@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@hakobicho/domain/collections';
 import type { Language } from '@hakobicho/domain/contract/auth';
 import type { ScheduledReminder } from '@hakobicho/domain/contract/notifications/notifications';
 import { addMilliseconds, DAY_MS } from '@hakobicho/domain/dates';
@@ -24,10 +25,8 @@ export async function sweepReminders({ db, now }: Services): Promise<void> {
     to: startedAt,
   };
   const subjects = await listReminderSubjects(db, range);
-  for (let offset = 0; offset < subjects.length; offset += SWEEP_BATCH_SIZE) {
-    const reminders = subjects
-      .slice(offset, offset + SWEEP_BATCH_SIZE)
-      .flatMap((subject) => listCurrentReminders(subject, range));
+  for (const batch of splitIntoChunks(subjects, SWEEP_BATCH_SIZE)) {
+    const reminders = batch.flatMap((subject) => listCurrentReminders(subject, range));
     await notifyInBulk(
       db,
       reminders.map((reminder) => ({

@@ -54,7 +54,7 @@ export function notifyFailedInspection(scope: Scope, { id, date, plate, items }:
 
 const CHANGE_VERBS = { edited: { ja: '訂正', en: 'corrected' }, deleted: { ja: '削除', en: 'deleted' } };
 
-/** Tells the admins when a driver alters a legal record. */
+/** Notifies the admins when a driver changes a legal record. */
 export async function notifyDriverChange(
   context: BusinessContext,
   action: keyof typeof CHANGE_VERBS,

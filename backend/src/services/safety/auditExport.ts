@@ -11,8 +11,8 @@ import { countByDay, type DutyFilter, type DutyTable } from '../../repositories/
 import { listMembers } from '../../repositories/memberships';
 import { listOfficeNames } from '../../repositories/safetyCompliance';
 import { readBusiness } from '../businesses';
+import { restrictToOwnRecords } from '../driverAccess';
 import { AUDIT_SOURCES } from './auditSources';
-import { restrictToCaller } from './duties';
 import { splitPeriod, sumRecordCounts } from './exportParts';
 
 const MAX_EXPORT_RECORDS = 100_000;
@@ -42,7 +42,7 @@ export async function planExport(
   context: BusinessContext,
   callerRequest: ExportRequest,
 ): Promise<ExportPlan> {
-  const request = restrictToCaller(context, callerRequest);
+  const request = restrictToOwnRecords(context, callerRequest);
   if (request.driverUserId)
     requireFound((await listMembers(context)).find(({ userId }) => userId === request.driverUserId));
   const large = LARGE_TABLES[request.type];

@@ -20,14 +20,6 @@ import { tripService } from './trips';
 
 const RECENT_DUTY_COUNT = 31;
 
-/** Overrides `driverUserId` when the caller is a driver. */
-export function restrictToCaller<Filter extends DutyFilter>(
-  { role, user }: BusinessContext,
-  filter: Filter,
-): Filter {
-  return role === 'admin' ? filter : { ...filter, driverUserId: user.id };
-}
-
 /** Each duty that began in the period, and each day that has a work record but no duty. */
 export async function listDuties(scope: Scope, filter: DutyFilter, now: Date): Promise<DutySummary[]> {
   // A duty may cross midnight at either end of the period.

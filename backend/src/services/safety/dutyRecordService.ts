@@ -9,8 +9,8 @@ import { withBusinessLock } from '../../database/scope';
 import { listMembers } from '../../repositories/memberships';
 import type { RecordRepository } from '../../repositories/records';
 import { listPlates } from '../../repositories/vehicles';
+import { assertOwnRecord, restrictToOwnRecords } from '../driverAccess';
 import { appendHistory } from '../history';
-import { assertOwnRecord, restrictToOwnRecords } from '../monthEnd/driverAccess';
 import { createRecordService, type RecordService } from '../records';
 import { notifyDriverChange } from './alerts';
 

@@ -17,7 +17,7 @@ import type { RecordService } from '../records';
 import { createDutyRecordService } from './dutyRecordService';
 
 /** Undoes the effect of `trip`, which was just corrected or deleted, if the odometer came from it. */
-async function rewindOdometer(scope: Scope, trip: TripRow): Promise<void> {
+async function revertOdometer(scope: Scope, trip: TripRow): Promise<void> {
   const vehicle = await vehicleRepository.get(scope, trip.vehicleId);
   if (vehicle.odometerKm !== getLastReadingKm(trip)) return;
   const odometerKm = (await findHighestTripKm(scope, vehicle.id)) ?? trip.startKm;
@@ -33,7 +33,7 @@ export const tripRowService = createDutyRecordService({
   isProgress: isTripProgress,
   async onChange(context, { before, after }) {
     const isProgress = before && after && isTripProgress(before, after);
-    if (before && !isProgress) await rewindOdometer(context, before);
+    if (before && !isProgress) await revertOdometer(context, before);
     if (after) await advanceOdometer(context, after.vehicleId, getLastReadingKm(after));
   },
 });

@@ -12,7 +12,7 @@ import { AppError, requireFound } from '../../core/errors';
 import { withBusinessLock } from '../../database/scope';
 import { inquiryRepository } from '../../repositories/inquiries';
 import type { ListQuery } from '../../repositories/records';
-import { assertOwnRecord, restrictToOwnRecords } from '../monthEnd/driverAccess';
+import { assertOwnRecord, restrictToOwnRecords } from '../driverAccess';
 import { notifyInquiryClosed, notifyInquiryMessage } from './inquiryNotifications';
 
 function createMessage({ user, now }: BusinessContext, id: string, body: string): InquiryMessage {

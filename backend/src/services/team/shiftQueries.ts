@@ -20,7 +20,7 @@ import {
 } from '@hakobicho/domain/team/shifts';
 import type { BusinessContext } from '../../core/context';
 import { listSeriesFrom, listShiftsStartingWithin, shiftRepository } from '../../repositories/shifts';
-import { assertOwnRecord, restrictToOwnRecords } from '../monthEnd/driverAccess';
+import { assertOwnRecord, restrictToOwnRecords } from '../driverAccess';
 
 const UPCOMING_SHIFT_LIMIT = 20;
 

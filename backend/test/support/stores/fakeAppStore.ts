@@ -8,8 +8,8 @@ import {
 import { getProductId } from '@hakobicho/domain/billing/products';
 import { DAY_MS } from '@hakobicho/domain/dates';
 import { createAppStore } from '../../../src/adapters/stores/appStore';
+import { startJsonServer } from '../loopbackServer';
 import { createAppleSigner } from './appleCertificates';
-import { startLoopbackServer } from './loopbackServer';
 
 const BUNDLE_ID = 'jp.hakobicho.test';
 const APP_ID = 1234;
@@ -19,7 +19,7 @@ export async function startFakeAppStore() {
   const { privateKey, rootCertificate, signPayload } = await createAppleSigner();
   const subscriptions = new Map();
 
-  const url = await startLoopbackServer((path) => {
+  const url = await startJsonServer((path) => {
     const { status, transaction, renewal, httpStatus = 200 } = subscriptions.get(path.split('/').at(-1));
     const item = {
       status,

@@ -5,7 +5,7 @@ import { addMilliseconds, DAY_MS } from '@hakobicho/domain/dates';
 import { OAuth2Client } from 'google-auth-library';
 import jwt from 'jsonwebtoken';
 import { createGooglePlay } from '../../../src/adapters/stores/googlePlay';
-import { startLoopbackServer } from './loopbackServer';
+import { startJsonServer } from '../loopbackServer';
 
 const NOTICE_SENDER = 'notices@example.com';
 const NOTICE_AUDIENCE = 'hakobicho-test';
@@ -15,7 +15,7 @@ export async function startFakeGooglePlay() {
   const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const purchases = new Map();
 
-  const url = await startLoopbackServer((path) => {
+  const url = await startJsonServer((path) => {
     if (path === '/certs') return [200, { key: publicKey.export({ type: 'spki', format: 'pem' }) }];
     const [token, action] = path.split('/').at(-1).split(':');
     const purchase = purchases.get(token);

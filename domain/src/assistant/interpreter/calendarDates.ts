@@ -5,11 +5,12 @@ import {
   getDayNumber,
   getMonth,
   getYear,
+  getYearPeriod,
   type Month,
   type Period,
   REIWA_OFFSET,
 } from '../../dates';
-import { getDayPeriod, getMonthsEndingAt, getYearPeriod } from '../periods';
+import { getDayPeriod, getMonthsEndingAt } from '../periods';
 
 const YEAR_OFFSETS: Record<string, number> = { 一昨年: -2, 去年: -1, 前年: -1, 今年: 0, 来年: 1 };
 const MONTH_OFFSETS: Record<string, number> = { 先々月: -2, 先月: -1, 前月: -1, 今月: 0, 再来月: 2, 来月: 1 };

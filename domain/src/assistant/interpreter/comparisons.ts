@@ -1,12 +1,5 @@
-import { type Day, getMonth, getMonthPeriod, getYear, type Period } from '../../dates';
-import {
-  countDays,
-  getDayPeriod,
-  getPrecedingPeriod,
-  getWeekPeriod,
-  getYearPeriod,
-  shiftByMonths,
-} from '../periods';
+import { type Day, getMonth, getMonthPeriod, getYear, getYearPeriod, type Period } from '../../dates';
+import { countDays, getDayPeriod, getPrecedingPeriod, getWeekPeriod, shiftByMonths } from '../periods';
 import type { ParsedRequest } from './request';
 
 type PeriodPair = [Period, Period];

@@ -35,7 +35,7 @@ function listRecentPeriods([digits, unit]: (string | undefined)[], today: Day): 
   return [{ from: addDays(today, 1 - (unit === '週' ? count * 7 : count)), to: today }];
 }
 
-/** An earlier rule takes its words away from the later ones. */
+/** The text that a rule matches is masked for the later rules. */
 const DATE_RULES: DateRule[] = [
   {
     pattern: /(?:直近|過去|最近|ここ|この)の? ?(\d{1,3})(ヶ月|年|週|日)間?/g,

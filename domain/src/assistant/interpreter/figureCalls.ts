@@ -28,7 +28,7 @@ export function findMetric({ words, category, names }: ParsedRequest): Metric | 
 const findDimension = ({ words, listed }: ParsedRequest): Dimension | undefined =>
   listed?.dimension ?? findKey(DIMENSION_NOUNS, words);
 
-/** The kind of answer that the request asks for in so many words. */
+/** The kind of answer that the request names explicitly. */
 export function findPresentation(request: ParsedRequest): FigureCall['intent'] | undefined {
   const { words, periods, listed } = request;
   // 増減をグラフで asks for a chart over time.

@@ -34,7 +34,7 @@ export function foldCharacters(text: string): string {
     .replace(/\p{sc=Han}/gu, (kanji) => KANJI_VARIANTS[kanji] ?? kanji);
 }
 
-const toKey = (text: string): string => foldCharacters(text).replace(/[\s・]/g, '');
+const toAliasKey = (text: string): string => foldCharacters(text).replace(/[\s・]/g, '');
 
 function removeQualifiers(name: string): string {
   return name
@@ -45,7 +45,7 @@ function removeQualifiers(name: string): string {
 }
 
 /** The comparable form of a name, without 株式会社 and the like. */
-export const getCoreKey = (name: string): string => toKey(removeQualifiers(name));
+export const getCoreKey = (name: string): string => toAliasKey(removeQualifiers(name));
 
 function listShortForms(field: NameField, name: string): string[] {
   const core = removeQualifiers(name);
@@ -76,10 +76,10 @@ export interface Alias {
 }
 
 export function listAliases(field: NameField, name: string): Alias[] {
-  const fullKeys = new Set([toKey(name.normalize('NFKC')), ...listSpellings(getCoreKey(name))]);
+  const fullKeys = new Set([toAliasKey(name.normalize('NFKC')), ...listSpellings(getCoreKey(name))]);
   // Two kana or letters occur by chance inside ordinary words.
   const shortKeys = listShortForms(field, name)
-    .flatMap((form) => listSpellings(toKey(form)))
+    .flatMap((form) => listSpellings(toAliasKey(form)))
     .filter((key) => key.length > 2 || /^\p{sc=Han}{2}$/u.test(key));
   return [...new Set([...fullKeys, ...shortKeys])]
     .filter((key) => key !== '')

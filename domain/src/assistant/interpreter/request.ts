@@ -48,7 +48,7 @@ const LIST_ITEM = /■(さん|様)? ?(と|や|か(?!ら)|、|,|and|or|vs)|(と|�
 const LIST_SEPARATOR = /[とや、,・+]|\b(?:and|plus|vs)\b/i;
 const RETRACTED_VALUE = /[^\s、はをにの]+(じゃなくて?|ではなくて?)/g;
 
-/** A known name beats an unknown one, and 山田運送 beats the 山田 inside it. */
+/** A known name takes precedence over an unknown one, and 山田運送 over its substring 山田. */
 function isOutranked(mention: FieldMention, rival: FieldMention): boolean {
   const isInside = rival.start <= mention.start && mention.end <= rival.end;
   const isShorter = mention.end - mention.start < rival.end - rival.start;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normalizeText } from '../../normalize';
+import { convertToKatakana, normalizeText } from '../../normalize';
 import { isEtaxText, normalizeEtaxText } from '../../tax/etax/characters';
 import { allowBlank, day, normalizeInput, optionalText, reportOnField, text } from '../fields';
 
@@ -14,13 +14,7 @@ function etaxText(maxLength: number): z.ZodType<string, string> {
   return normalizeInput(normalizeEtaxText, text(maxLength).refine(isEtaxText, 'tax_character'));
 }
 
-const KATAKANA_OFFSET = 0x60;
-
-function toKatakana(input: string): string {
-  return input
-    .normalize('NFKC')
-    .replace(/[ぁ-ゖ]/g, (hiragana) => String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_OFFSET));
-}
+const normalizeKana = (input: string): string => convertToKatakana(input.normalize('NFKC'));
 
 /** What e-Tax needs about the filer. It has no field for a マイナンバー. */
 export const filerInput = z
@@ -29,7 +23,7 @@ export const filerInput = z
     /** 利用者識別番号. */
     etaxUserNumber: digitString(/^\d{16}$/, 'tax_user_number'),
     name: etaxText(30),
-    nameKana: normalizeInput(toKatakana, text(59).regex(/^[ァ-ー ]*$/, 'tax_katakana')),
+    nameKana: normalizeInput(normalizeKana, text(59).regex(/^[ァ-ー ]*$/, 'tax_katakana')),
     birthDate: day,
     postalCode: digitString(/^\d{7}$/, 'tax_postal_code'),
     address: etaxText(100),

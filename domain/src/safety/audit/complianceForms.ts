@@ -2,7 +2,7 @@ import type { Accident } from '../../contract/safety/accidents';
 import type { DriverRegister } from '../../contract/safety/driverRegisters';
 import type { SafetyManager } from '../../contract/safety/safetyManagers';
 import { formatSlashedDay, getJstDay } from '../../dates';
-import type { Block, Cell } from '../../documents/blocks';
+import { type Block, type Cell, joinLines } from '../../documents/blocks';
 import { ACCIDENT_TRIGGER_LABELS, APTITUDE_TEST_LABELS, GUIDANCE_LABELS } from '../complianceLabels';
 import { getRefresherDueDay } from '../safetyManager';
 import {
@@ -14,7 +14,6 @@ import {
   formatOptionalDay,
   formatPresence,
   formatTimestamp,
-  joinLines,
   toCell,
 } from './form';
 

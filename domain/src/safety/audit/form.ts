@@ -1,6 +1,6 @@
 import type { HistoryEntry } from '../../contract/history';
 import { formatSlashedDay, getJstDay, getJstTime, type Day, type Instant, type Period } from '../../dates';
-import type { Block, Cell, PrintedDocument } from '../../documents/blocks';
+import { type Block, type Cell, joinLines, type PrintedDocument } from '../../documents/blocks';
 import { ENTRY_TOLERANCE_MS } from '../recordValues';
 
 export type Change = Pick<HistoryEntry, 'label' | 'before' | 'after' | 'reason' | 'userName' | 'createdAt'>;
@@ -41,8 +41,6 @@ export interface AuditForm<Item> {
 
 export const formatOptionalDay = (day: Day | null): string => (day ? formatSlashedDay(day) : '');
 export const formatPresence = (isPresent: boolean): string => (isPresent ? '有' : '無');
-export const joinLines = (...lines: (string | false | null | undefined)[]): string =>
-  lines.filter(Boolean).join('\n');
 
 export function formatTimestamp(timestamp: Instant | null | undefined): string {
   return timestamp ? `${formatSlashedDay(getJstDay(timestamp))} ${getJstTime(timestamp)}` : '';

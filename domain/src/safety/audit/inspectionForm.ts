@@ -1,11 +1,11 @@
 import { sortBy } from '../../collections';
 import { type Inspection, INSPECTION_KEYS } from '../../contract/safety/inspections';
 import { formatSlashedDay, getJstTime, type Instant, toInstant } from '../../dates';
-import type { Cell } from '../../documents/blocks';
+import { type Cell, joinLines } from '../../documents/blocks';
 import { getInspectionTime } from '../duties';
 import { INSPECTION_ITEMS } from '../inspectionItems';
 import type { RecordValues } from '../recordValues';
-import { type Audited, type AuditField, formatTrailMarks, joinLines, toCell } from './form';
+import { type Audited, type AuditField, formatTrailMarks, toCell } from './form';
 import { defineMonthlyForm, formatRowDay } from './monthlyForm';
 
 type Values = RecordValues<Inspection>;

@@ -1,11 +1,11 @@
 import { sortBy } from '../../collections';
 import type { RollCall } from '../../contract/safety/rollCalls';
 import { getJstTime } from '../../dates';
-import type { Cell } from '../../documents/blocks';
+import { type Cell, joinLines } from '../../documents/blocks';
 import { groupDuties } from '../duties';
 import type { RecordValues } from '../recordValues';
 import { formatReading, hasAlcohol, HEALTH_PROBLEMS } from '../rollCall';
-import { type Audited, formatPresence, formatTimestamp, formatTrailMarks, joinLines, toCell } from './form';
+import { type Audited, formatPresence, formatTimestamp, formatTrailMarks, toCell } from './form';
 import { defineMonthlyForm, formatRowDay } from './monthlyForm';
 
 type Values = RecordValues<RollCall>;

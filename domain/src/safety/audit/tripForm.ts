@@ -1,11 +1,11 @@
 import { sortBy } from '../../collections';
 import type { Trip } from '../../contract/safety/trips';
 import { getJstDay, getJstTime, type Instant } from '../../dates';
-import type { Cell } from '../../documents/blocks';
+import { type Cell, joinLines } from '../../documents/blocks';
 import { formatNumber } from '../../money';
 import type { RecordValues } from '../recordValues';
 import { calculateDistanceKm, calculateWaitMinutes, formatTimeRange } from '../tripEvents';
-import { type Audited, formatPresence, formatTimestamp, formatTrailMarks, joinLines, toCell } from './form';
+import { type Audited, formatPresence, formatTimestamp, formatTrailMarks, toCell } from './form';
 import { defineMonthlyForm, formatRowDay } from './monthlyForm';
 
 type Values = RecordValues<Trip>;

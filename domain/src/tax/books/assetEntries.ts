@@ -1,8 +1,7 @@
-import { type Day, getYear } from '../../dates';
+import { type Day, getYear, getYearPeriod } from '../../dates';
 import { STANDARD_RATE } from '../../money';
 import { applyPercent } from '../rules/arithmetic';
 import { FULL_CREDIT, getTransitionalPercent } from '../rules/purchaseCredit';
-import { getYearPeriod } from '../years';
 import { type AssetYear, getSaleProceeds } from './assetYears';
 import type { JournalEntry } from './journalEntry';
 

@@ -1,7 +1,7 @@
+import { splitIntoChunks } from '../../collections';
 import { formatSlashedDay } from '../../dates';
 import type { Block, Cell, Column, PrintedDocument } from '../../documents/blocks';
-import { formatNumber, sumBy } from '../../money';
-import { splitIntoChunks, sumAmounts } from '../collections';
+import { formatNumber, sumAmounts, sumBy } from '../../money';
 import { formatReiwaYear } from '../years';
 import type { AccountLedger } from './generalLedger';
 import type { JournalRow } from './journalRows';

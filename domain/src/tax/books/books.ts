@@ -1,11 +1,9 @@
 import { sortBy } from '../../collections';
-import { getYear } from '../../dates';
+import { getYear, getYearPeriod } from '../../dates';
 import type { Account } from '../../ledger/entry';
-import { sumBy } from '../../money';
-import { sumAmounts } from '../collections';
+import { sumAmounts, sumBy } from '../../money';
 import type { FilingSettings } from '../filing/settings';
 import type { TaxSource } from '../source';
-import { getYearPeriod } from '../years';
 import { BOOK_ACCOUNTS, type BookAccount, getDebitSign } from './accounts';
 import { buildAssetEntries } from './assetEntries';
 import { type AssetYear, listAssetYears } from './assetYears';

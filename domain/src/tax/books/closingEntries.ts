@@ -1,7 +1,7 @@
 import type { Day } from '../../dates';
 import type { ExpenseCategory } from '../../expenses/categories';
 import { groupBy } from '../../collections';
-import { sumAmounts } from '../collections';
+import { sumAmounts } from '../../money';
 import type { FilingSettings } from '../filing/settings';
 import { applyPercent } from '../rules/arithmetic';
 import { isVehicleCost } from './accounts';

@@ -1,6 +1,6 @@
 import type { Day } from '../../dates';
 import { groupBy } from '../../collections';
-import { sumAmounts } from '../collections';
+import { sumAmounts } from '../../money';
 import { BOOK_ACCOUNTS, type BookAccount, getDebitSign } from './accounts';
 import type { Balances } from './books';
 import type { JournalRow } from './journalRows';

@@ -1,6 +1,5 @@
-import { UNTAXED } from '../../money';
+import { sumAmounts, UNTAXED } from '../../money';
 import { groupBy } from '../../collections';
-import { sumAmounts } from '../collections';
 import type { ConsumptionStatus } from '../filing/consumptionStatus';
 import { FULL_CREDIT, getTransitionalPercent, isSmallPurchase } from '../rules/purchaseCredit';
 import type { PostedEntry } from '../source';

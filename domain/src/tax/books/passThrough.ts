@@ -1,7 +1,6 @@
 import type { Day } from '../../dates';
 import type { ExpenseCategory } from '../../expenses/categories';
-import { STANDARD_RATE } from '../../money';
-import { sumAmounts } from '../collections';
+import { STANDARD_RATE, sumAmounts } from '../../money';
 import type { FilingSettings } from '../filing/settings';
 import { FULL_CREDIT } from '../rules/purchaseCredit';
 import { toBookAccount } from './accounts';

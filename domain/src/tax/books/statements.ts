@@ -1,6 +1,5 @@
-import { sumBy } from '../../money';
+import { sumAmounts, sumBy } from '../../money';
 import { groupBy } from '../../collections';
-import { sumAmounts } from '../collections';
 import {
   ASSET_ACCOUNTS,
   type BookAccount,

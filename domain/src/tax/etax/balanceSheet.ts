@@ -1,7 +1,7 @@
+import { getYearPeriod } from '../../dates';
 import { sumBy } from '../../money';
 import { buildBalanceSheet } from '../books/statements';
 import type { TaxCalculation } from '../filing/calculation';
-import { getYearPeriod } from '../years';
 import { buildDate, buildMonthDay, type XmlTree } from './elements';
 
 /** 貸借対照表 of 青色申告決算書. */

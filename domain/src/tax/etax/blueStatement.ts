@@ -1,3 +1,4 @@
+import { getYearPeriod } from '../../dates';
 import { sumBy } from '../../money';
 import type { TaxCalculation } from '../filing/calculation';
 import { RELATION_NAMES } from '../forms/incomeReturnDetails';
@@ -5,7 +6,6 @@ import { buildBlueStatementSections, listFreeLines } from '../forms/statementBox
 import { buildStatementDetails, type StatementDetails } from '../forms/statementDetails';
 import { BASIC_BLUE_LIMIT } from '../rules/businessDeductions';
 import { calculateYearEndAge } from '../rules/personalDeductions';
-import { getYearPeriod } from '../years';
 import { buildBalanceSheetElement } from './balanceSheet';
 import { toEtaxText } from './characters';
 import {

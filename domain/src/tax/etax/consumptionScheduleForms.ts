@@ -35,12 +35,12 @@ export function summarizeClassSales(input: ConsumptionTaxInput): Record<'main' |
   const grossSales = splitSalesByClass(input);
   const [main, assets] = [removeTax(grossSales.main), removeTax(grossSales.assets)];
   const combinedTotal = Math.max(1, sumRates(main) + sumRates(assets));
-  const summarize = (netSales: RateAmounts): ClassSales => ({
+  const summarizeNetSales = (netSales: RateAmounts): ClassSales => ({
     netSales,
     total: sumRates(netSales),
     percent: (Math.floor((1000 * sumRates(netSales)) / combinedTotal) / 10).toFixed(1),
   });
-  return { main: summarize(main), assets: summarize(assets) };
+  return { main: summarizeNetSales(main), assets: summarizeNetSales(assets) };
 }
 
 function buildPeriod(prefix: string): XmlTree {

@@ -1,7 +1,6 @@
-import { type Day, getDayNumber, getMonthNumber } from '../../dates';
+import { type Day, getDayNumber, getMonthNumber, getYearPeriod } from '../../dates';
 import { toEraYear } from '../forms/eras';
 import type { FormLine, FormSection } from '../forms/form';
-import { getYearPeriod } from '../years';
 import type { EtaxId } from './versions';
 
 /** Child elements in document order. A key that starts with `@` is an attribute, `#` is text, and an array repeats. */

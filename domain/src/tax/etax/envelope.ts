@@ -1,7 +1,7 @@
+import { getYearPeriod } from '../../dates';
 import type { TaxCalculation } from '../filing/calculation';
 import { OCCUPATION } from '../forms/documents';
 import type { FilerDetails } from '../forms/form';
-import { getYearPeriod } from '../years';
 import { toEtaxText } from './characters';
 import {
   buildCode,
@@ -102,16 +102,16 @@ function buildSharedValues(
 
 /** The e-Tax software rejects any other shape, although the schema accepts it. */
 function buildCatalog(forms: EtaxForm[], hasCoverSheet: boolean): XmlTree {
-  const describe = (id: string): XmlTree => ({ 'rdf:description': { '@about': `#${id}` } });
+  const buildDescription = (id: string): XmlTree => ({ 'rdf:description': { '@about': `#${id}` } });
   const report = {
     '@id': 'REPORT',
     SEND_DATA: {},
-    IT_SEC: describe('IT'),
-    FORM_SEC: { 'rdf:Seq': { 'rdf:li': forms.map(({ id }) => describe(`${id}-1`)) } },
+    IT_SEC: buildDescription('IT'),
+    FORM_SEC: { 'rdf:Seq': { 'rdf:li': forms.map(({ id }) => buildDescription(`${id}-1`)) } },
     TENPU_SEC: {},
     XBRL_SEC: {},
     XBRL2_1_SEC: {},
-    SOFUSHO_SEC: hasCoverSheet ? describe('TEA060-1') : {},
+    SOFUSHO_SEC: hasCoverSheet ? buildDescription('TEA060-1') : {},
     ATTACH_SEC: {},
     CSV_SEC: {},
   };

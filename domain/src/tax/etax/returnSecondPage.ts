@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../collections';
+import { splitIntoChunks } from '../../collections';
 import type { TaxCalculation } from '../filing/calculation';
 import {
   listClaimedRelatives,

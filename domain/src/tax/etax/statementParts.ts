@@ -1,5 +1,5 @@
+import { splitIntoChunks } from '../../collections';
 import { sumBy } from '../../money';
-import { splitIntoChunks } from '../collections';
 import type { FilerDetails } from '../forms/form';
 import type { DepreciationRow } from '../forms/statementDetails';
 import { toEtaxText } from './characters';

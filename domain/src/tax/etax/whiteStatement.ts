@@ -1,10 +1,10 @@
+import { getYearPeriod } from '../../dates';
 import { sumBy } from '../../money';
 import type { TaxCalculation } from '../filing/calculation';
 import { RELATION_NAMES } from '../forms/incomeReturnDetails';
 import { buildWhiteStatementSections, listFreeLines } from '../forms/statementBoxes';
 import { buildStatementDetails, type StatementDetails } from '../forms/statementDetails';
 import { calculateYearEndAge } from '../rules/personalDeductions';
-import { getYearPeriod } from '../years';
 import { toEtaxText } from './characters';
 import {
   buildCode,

@@ -1,9 +1,8 @@
 import type { Relative } from '../../contract/tax/answers';
-import { sumBy } from '../../money';
+import { sumAmounts, sumBy } from '../../money';
 import { type Books, buildBooks } from '../books/books';
 import type { JournalEntry } from '../books/journalEntry';
 import { buildProfitAndLoss, type ProfitAndLoss } from '../books/statements';
-import { sumAmounts } from '../collections';
 import { calculateFamilyWorkerDeduction } from '../rules/businessDeductions';
 import {
   calculateConsumptionTax,

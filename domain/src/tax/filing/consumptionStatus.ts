@@ -1,13 +1,12 @@
 import { consumptionAnswer, EXEMPTION_LIMIT } from '../../contract/tax/answers';
 import type { ConsumptionMethod } from '../../contract/tax/preview';
-import type { Day } from '../../dates';
-import { UNTAXED } from '../../money';
+import { type Day, getYearPeriod } from '../../dates';
+import { sumAmounts, UNTAXED } from '../../money';
 import { isRevenueEntry } from '../books/accounts';
-import { sumAmounts } from '../collections';
 import { SIMPLIFIED_SALES_LIMIT } from '../rules/consumptionTax';
 import { removeTax } from '../rules/rateAmounts';
 import type { TaxSource } from '../source';
-import { FILING_CALENDAR, getYearPeriod } from '../years';
+import { FILING_CALENDAR } from '../years';
 
 export interface ConsumptionStatus {
   /** Null for an exempt person. */

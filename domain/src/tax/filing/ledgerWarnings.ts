@@ -1,11 +1,10 @@
 import type { TaxWarning } from '../../contract/tax/preview';
-import { getMonth, getMonthNumber, getYear, type Month } from '../../dates';
-import { formatYen } from '../../money';
+import { getMonth, getMonthNumber, getYear, getYearPeriod, type Month } from '../../dates';
+import { formatYen, sumAmounts } from '../../money';
 import { isExpenseCategory, isRevenueEntry } from '../books/accounts';
 import { MONTHLY_TOTAL_SOURCE } from '../books/monthlyTotals';
-import { sumAmounts } from '../collections';
 import type { PostedEntry, YearEndInvoice } from '../source';
-import { getYearPeriod, listYearMonths } from '../years';
+import { listYearMonths } from '../years';
 import type { TaxCalculation } from './calculation';
 
 export type WarningCheck = (calculation: TaxCalculation) => TaxWarning | false;

@@ -2,9 +2,8 @@ import { groupBy } from '../../collections';
 import { formatSlashedDay } from '../../dates';
 import { mayBeAsset } from '../../expenses/categories';
 import { toNameKey } from '../../imports/rowRules';
-import { formatYen, UNTAXED } from '../../money';
+import { formatYen, sumAmounts, UNTAXED } from '../../money';
 import { isExpenseCategory } from '../books/accounts';
-import { sumAmounts } from '../collections';
 import type { PostedEntry } from '../source';
 import { formatShortList, type WarningCheck } from './ledgerWarnings';
 

@@ -106,13 +106,13 @@ export function carryBalancesForward({
   loan,
   isPassThroughExpensed,
 }: BalancesAnswer): BalancesAnswer {
-  const carryPair = ({ opening, closing }: BalancesAnswer['cash']): object => ({
+  const carryBalanceForward = ({ opening, closing }: BalancesAnswer['cash']): object => ({
     opening: closing ?? opening,
   });
   return balancesAnswer.parse({
-    cash: carryPair(cash),
-    bank: carryPair(bank),
-    loan: carryPair(loan),
+    cash: carryBalanceForward(cash),
+    bank: carryBalanceForward(bank),
+    loan: carryBalanceForward(loan),
     isPassThroughExpensed,
   });
 }

@@ -1,7 +1,7 @@
+import { getYearPeriod } from '../../dates';
 import type { TaxCalculation } from '../filing/calculation';
 import { METHOD_NAMES } from '../filing/defaults';
 import type { ConsumptionTax } from '../rules/consumptionTax';
-import { getYearPeriod } from '../years';
 import { buildConsumptionSections } from './consumptionBoxes';
 import { buildConsumptionSchedules } from './consumptionSchedules';
 import { formatEraDay } from './eras';

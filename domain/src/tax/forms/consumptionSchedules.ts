@@ -1,6 +1,6 @@
+import { sumAmounts } from '../../money';
 import { ASSET_ACCOUNTS } from '../books/accounts';
 import type { JournalEntry } from '../books/journalEntry';
-import { sumAmounts } from '../collections';
 import type { TaxCalculation } from '../filing/calculation';
 import {
   type ConsumptionTax,

@@ -1,4 +1,4 @@
-import { sumAmounts } from '../collections';
+import { sumAmounts } from '../../money';
 import type { TaxCalculation } from '../filing/calculation';
 import { isDependant } from '../rules/personalDeductions';
 import { defineSection, type FormSection, getPayablePart, getRefundPart } from './form';

@@ -1,6 +1,6 @@
+import { sumAmounts } from '../../money';
 import type { ExpenseAccount } from '../books/accounts';
 import type { Balances } from '../books/books';
-import { sumAmounts } from '../collections';
 import type { TaxCalculation } from '../filing/calculation';
 import { defineSection, type FormSection, type LineDefinition } from './form';
 

@@ -1,10 +1,9 @@
 import { getMonth } from '../../dates';
-import { REDUCED_RATE } from '../../money';
+import { REDUCED_RATE, sumAmounts } from '../../money';
 import type { BookAccount } from '../books/accounts';
 import type { AssetYear } from '../books/assetYears';
 import { type CounterpartyTotal, listTopCounterparties } from '../books/statements';
 import { groupBy } from '../../collections';
-import { sumAmounts } from '../collections';
 import type { TaxCalculation } from '../filing/calculation';
 import { applyPercent } from '../rules/arithmetic';
 import { getStraightLineRate, getUsefulYears } from '../rules/depreciation';

@@ -11,15 +11,18 @@ const OLD_CONTRACT_UNIT = 25_000;
 
 const clampDeduction = (amount: number, cap: number): number => Math.max(0, Math.min(amount, cap));
 
-function applyLifeScale(premium: number, unit: number): number {
+function calculateLifePremiumDeduction(premium: number, unit: number): number {
   if (premium <= unit) return premium;
   if (premium <= 2 * unit) return Math.ceil((premium + unit) / 2);
   return Math.min(Math.ceil(premium / 4) + unit, 2 * unit);
 }
 
 function calculateLifeCategory(newPremium = 0, oldPremium = 0, newUnit = NEW_CONTRACT_UNIT): number {
-  const oldDeduction = applyLifeScale(oldPremium, OLD_CONTRACT_UNIT);
-  return Math.max(oldDeduction, Math.min(applyLifeScale(newPremium, newUnit) + oldDeduction, 2 * newUnit));
+  const oldDeduction = calculateLifePremiumDeduction(oldPremium, OLD_CONTRACT_UNIT);
+  return Math.max(
+    oldDeduction,
+    Math.min(calculateLifePremiumDeduction(newPremium, newUnit) + oldDeduction, 2 * newUnit),
+  );
 }
 
 export function calculateLifeInsuranceDeduction(

@@ -19,7 +19,7 @@ export async function answerCompare(context: ToolContext, call: ToolCall<'compar
     sumMetric(context, call.metric, { ...query, ...basePeriod }),
   ]);
 
-  const format = (amount: number): string => formatMetricValue(context, call.metric, amount);
+  const formatAmount = (amount: number): string => formatMetricValue(context, call.metric, amount);
   const [name, baseName, label] = [
     formatPeriodName(context, call),
     formatPeriodName(context, basePeriod),
@@ -35,14 +35,14 @@ export async function answerCompare(context: ToolContext, call: ToolCall<'compar
           `${label} for ${name}: the same as for ${baseName}.`,
         )
       : localize(
-          `${name}の${label}は、${baseName}より ${format(Math.abs(difference))} ${direction}なっています。`,
-          `${label} for ${name}: ${format(Math.abs(difference))} ${direction} than for ${baseName}.`,
+          `${name}の${label}は、${baseName}より ${formatAmount(Math.abs(difference))} ${direction}なっています。`,
+          `${label} for ${name}: ${formatAmount(Math.abs(difference))} ${direction} than for ${baseName}.`,
         );
   const caveat = call.to > today ? localize(`${name}はまだ途中です。`, ` ${name} is not over yet.`) : '';
   const rows = [
-    { cells: [baseName, format(baseValue)] },
-    { cells: [name, format(value)] },
-    { cells: [localize('増減', 'Change'), sign + format(difference)] },
+    { cells: [baseName, formatAmount(baseValue)] },
+    { cells: [name, formatAmount(value)] },
+    { cells: [localize('増減', 'Change'), sign + formatAmount(difference)] },
     ...(baseValue > 0
       ? [{ cells: [localize('増減率', 'Change in percent'), sign + formatPercent(difference / baseValue)] }]
       : []),

@@ -5,7 +5,7 @@ import type { ChatBlock } from '@hakobicho/domain/contract/assistant/blocks';
 import { askForName, buildChoices, buildText, type ToolContext } from '../answer';
 import { DIMENSION_LABELS } from '../labels';
 
-function offerToIgnore({ localize }: ToolContext, condition: string): ChatBlock[] {
+function buildIgnoreChoices({ localize }: ToolContext, condition: string): ChatBlock[] {
   return buildChoices([
     {
       label: localize(`「${condition}」を外して調べる`, `Answer without “${condition}”`),
@@ -23,7 +23,7 @@ export function askAboutQueryGap(context: ToolContext, call: QueryCall): ChatBlo
       `「${condition}」という条件では調べられません。指定できるのは、「12月1日から15日」のような期間と、取引先・ドライバー・車両・科目を1つずつです。`,
       `I cannot apply “${condition}”. You can give one period, such as “Dec 1 to Dec 15”, and one client, driver, vehicle or category.`,
     );
-    return [buildText(question), ...offerToIgnore(context, condition)];
+    return [buildText(question), ...buildIgnoreChoices(context, condition)];
   }
 
   const field = NAME_FIELDS.find((name) => name === gap?.field);
@@ -34,6 +34,6 @@ export function askAboutQueryGap(context: ToolContext, call: QueryCall): ChatBlo
   return [
     ...askForName(context, field),
     ...buildChoices(canSplit ? [localize(`${label}別に見る`, `Break it down by ${label}`)] : []),
-    ...offerToIgnore(context, gap.unresolvedName),
+    ...buildIgnoreChoices(context, gap.unresolvedName),
   ];
 }

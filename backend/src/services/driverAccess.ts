@@ -1,6 +1,5 @@
-import type { BusinessContext } from '../../core/context';
-import { createNotFoundError } from '../../core/errors';
-import type { ListQuery } from '../../repositories/records';
+import type { BusinessContext } from '../core/context';
+import { createNotFoundError } from '../core/errors';
 
 /** Throws `not_found` when the caller is a driver and the record is another driver's. */
 export function assertOwnRecord({ role, user }: BusinessContext, record: { driverUserId: string }): void {
@@ -8,6 +7,9 @@ export function assertOwnRecord({ role, user }: BusinessContext, record: { drive
 }
 
 /** Overrides the `driverUserId` filter when the caller is a driver. */
-export function restrictToOwnRecords({ role, user }: BusinessContext, query: ListQuery): ListQuery {
+export function restrictToOwnRecords<Query extends object>(
+  { role, user }: BusinessContext,
+  query: Query,
+): Query {
   return role === 'admin' ? query : { ...query, driverUserId: user.id };
 }

@@ -13,6 +13,14 @@ import { AppError, createFieldError } from '../core/errors';
 import type { Authorize, AnyContext } from '../middlewares/access';
 import type { Endpoint } from './endpoint';
 
+// Helmet rebuilds its policy at every request, so data routes set the headers that apply to them directly.
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 const failure = z.object({
   success: z.literal(false),
   error: z.object({
@@ -65,9 +73,10 @@ export function registerEndpoints(app: FastifyInstance, authorize: Authorize, en
       method: route.method,
       url: API_PREFIX + route.path,
       bodyLimit: route.maxBytes,
+      helmet: false,
       schema: buildRouteSchema(route),
       async onRequest(request, reply) {
-        reply.header('cache-control', 'no-store');
+        reply.headers(SECURITY_HEADERS);
         request.setDecorator('caller', await authorize(route, request));
       },
       async handler(request, reply) {

@@ -13,6 +13,8 @@ import { requireFeature } from '../services/planGate';
 export type AnyContext = PublicContext | UserContext | BusinessContext;
 export type Authorize = (route: Route, request: FastifyRequest) => Promise<AnyContext>;
 
+const optionalId = id.optional();
+
 /** Applies a route's access rule, before its body is read. */
 export function createAuthorizer(services: Services): Authorize {
   // Counted in memory per instance: a shared counter would add a database write to every request.
@@ -24,7 +26,7 @@ export function createAuthorizer(services: Services): Authorize {
     const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
     if (!token) throw new AppError('unauthorized', 'Bearer token is missing, unknown or expired');
     const tokenHash = computeSha256(token);
-    const businessId = id.optional().safeParse((params as { businessId?: string }).businessId).data ?? null;
+    const businessId = optionalId.safeParse((params as { businessId?: string }).businessId).data ?? null;
     const caller = await resumeSession(services, tokenHash, businessId);
     await consumeOrThrow(limiter, caller.id);
     const user = { id: caller.id, email: caller.email, displayName: caller.displayName };

@@ -12,7 +12,7 @@ import { endDuty, enterAlcoholCheck, startDuty } from '../support/safetySteps';
 const MAX_TAP_COUNT = 10;
 
 /** Opens Home at 07:30 for an owner with two vans who drove the first one yesterday. */
-async function openOnSecondDay(app, server) {
+async function openHomeOnSecondDay(app, server) {
   const owner = await createVanOwner(server);
   await owner.call(vehicleRoutes.create, { body: { plate: '足立 480 り 11-11' } });
   const { user, vehicleId } = owner;
@@ -35,7 +35,7 @@ test('a second day takes at most 10 taps from Home to a started trip', async ({ 
   let tapCount = 0;
   await page.exposeFunction('countTap', () => (tapCount += 1));
   await page.addInitScript(() => addEventListener('pointerdown', () => window.countTap(), true));
-  await openOnSecondDay(app, server);
+  await openHomeOnSecondDay(app, server);
 
   await startDuty(app);
 
@@ -44,7 +44,7 @@ test('a second day takes at most 10 taps from Home to a started trip', async ({ 
 });
 
 test("a second day starts with yesterday's vehicle, place and odometer", async ({ app, server }) => {
-  const owner = await openOnSecondDay(app, server);
+  const owner = await openHomeOnSecondDay(app, server);
   await startDuty(app);
   await expect
     .poll(async () => (await listItems(owner, tripRoutes))[0])
@@ -58,7 +58,7 @@ test("a second day starts with yesterday's vehicle, place and odometer", async (
 });
 
 test('the reading and the detector tick are never pre-filled', async ({ app, page, server }) => {
-  await openOnSecondDay(app, server);
+  await openHomeOnSecondDay(app, server);
   await app.pressButton('業務前点呼 未実施');
   await expect(app.getField('アルコール測定値')).toHaveValue('');
   await expect(page.getByRole('checkbox', { name: 'アルコール検知器を使用した' })).not.toBeChecked();

@@ -18,7 +18,7 @@ async function openSigningPage(browser: AppDriver, fields = {}) {
   return { owner, contract };
 }
 
-async function signOnPage(browser: AppDriver, signerName: string) {
+async function signContract(browser: AppDriver, signerName: string) {
   await browser.getField('署名する方の氏名').fill(signerName);
   await drawSignature(browser.page);
   await browser.pressButton('同意して署名する');
@@ -27,7 +27,7 @@ async function signOnPage(browser: AppDriver, signerName: string) {
 
 test('a counterparty with no account signs from the mailed link', async ({ app, page, createApp }) => {
   const { owner, contract } = await openSigningPage(app);
-  await signOnPage(app, '小林 花');
+  await signContract(app, '小林 花');
   const { bytes } = await app.downloadFile(page.getByRole('link', { name: 'PDFをダウンロード' }));
   expect(await extractPdfText(bytes)).toContain(`小林花確認済みアドレス${contract.counterpartyEmail}`);
 
@@ -59,7 +59,7 @@ test('an empty signature is refused and the name is kept', async ({ app, page })
 test('markup in a title, a clause and a name is shown as text', async ({ app, page }) => {
   const markup = '<img src=x>';
   await openSigningPage(app, { title: `題${markup}`, body: `文${markup}`, counterpartyName: `名${markup}` });
-  await signOnPage(app, markup);
+  await signContract(app, markup);
   for (const text of [`題${markup}`, `文${markup}`, `名${markup}`, `${markup}の署名`]) {
     await expect(app.getText(text)).toBeVisible();
   }

@@ -33,7 +33,7 @@ const PRODUCT = Platform.select({
 });
 
 /** Makes the next purchase request deliver `event` to every listener added through `addListener`. */
-function emitOnRequest(addListener, event) {
+function emitEventOnRequest(addListener, event) {
   iap.requestPurchase.mockImplementation(async () =>
     addListener.mock.calls.forEach(([listener]) => listener(event)),
   );
@@ -45,7 +45,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   iap.fetchProducts.mockResolvedValue([{ ...PRODUCT, id: SKU, type: 'subs', platform: Platform.OS }]);
   iap.getAvailablePurchases.mockResolvedValue([]);
-  emitOnRequest(iap.purchaseUpdatedListener, PURCHASE);
+  emitEventOnRequest(iap.purchaseUpdatedListener, PURCHASE);
 });
 
 it('offers the recurring price and the trial', async () => {
@@ -104,7 +104,7 @@ it('completes when the store returns the purchase without an event', async () =>
 });
 
 it('reports an unpaid purchase as pending', async () => {
-  emitOnRequest(iap.purchaseUpdatedListener, { ...PURCHASE, purchaseState: 'pending' });
+  emitEventOnRequest(iap.purchaseUpdatedListener, { ...PURCHASE, purchaseState: 'pending' });
   expect(await billingService.purchase('team', 'business')).toBe('pending');
 });
 
@@ -112,7 +112,7 @@ it.each([
   [iap.ErrorCode.UserCancelled, 'cancelled'],
   [iap.ErrorCode.DeferredPayment, 'pending'],
 ])('reports the error %s as %s', async (code, expected) => {
-  emitOnRequest(iap.purchaseErrorListener, { code });
+  emitEventOnRequest(iap.purchaseErrorListener, { code });
   expect(await billingService.purchase('team', 'business')).toBe(expected);
 });
 

@@ -3,7 +3,7 @@ import { useAction } from './mutations';
 
 type DialogOptions = Omit<Parameters<typeof requestConfirmation>[0], 'onConfirm'>;
 
-/** `Button` props for a destructive `action` that runs only after the user confirms `dialog`. */
+/** `Button` props that run `action` after the user confirms `dialog`. `isDestructive` defaults to true. */
 export function useConfirmedAction(
   dialog: DialogOptions,
   action: (reason: string) => Promise<unknown>,

@@ -10,7 +10,7 @@ export interface PlanOffer {
 }
 
 export interface StorePurchase {
-  /** What the device believes. The API reads the plan from `proof` alone. */
+  /** The purchase as the device reports it. The API reads the plan from `proof` alone. */
   plan: PaidPlan;
   proof: PurchaseProof;
   /** Call after the API has accepted `proof`. Until then the store delivers the purchase again. */

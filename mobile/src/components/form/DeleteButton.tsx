@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useAction } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { tCommon } from '../../i18n/messages/common';
-import { requestConfirmation } from '../../store/confirmation';
 import { Button } from '../Button';
 
 export interface Deletion {
@@ -15,29 +14,18 @@ export function DeleteButton({
   message,
   onDeleted,
 }: Deletion & { onDeleted: () => void }): ReactNode {
-  const deletion = useAction(async (reason: string) => {
-    await deleteRecord(reason);
-    onDeleted();
-  });
-
-  function confirmDeletion(): void {
-    requestConfirmation({
+  const deletion = useConfirmedAction(
+    {
       title: tCommon('deleteTitle'),
       message: message ?? tCommon('deleteKeepsHistory'),
       hasReasonField: message === undefined,
       confirmLabel: tCommon('delete'),
-      isDestructive: true,
-      onConfirm: deletion.mutate,
-    });
-  }
-
-  return (
-    <Button
-      label={tCommon('delete')}
-      icon="trash-outline"
-      variant="dangerText"
-      isLoading={deletion.isPending}
-      onPress={confirmDeletion}
-    />
+    },
+    async (reason) => {
+      await deleteRecord(reason);
+      onDeleted();
+    },
   );
+
+  return <Button label={tCommon('delete')} icon="trash-outline" variant="dangerText" {...deletion} />;
 }

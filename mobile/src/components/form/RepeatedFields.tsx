@@ -26,7 +26,7 @@ interface Props<Values extends FieldValues, Output, Name extends FieldArrayPath<
   children: (index: number) => ReactNode;
 }
 
-/** A folded card that holds one group of fields for each item of an array. */
+/** A collapsible card that holds one group of fields for each item of an array. */
 export function RepeatedFields<Values extends FieldValues, Output, Name extends FieldArrayPath<Values>>(
   props: Props<Values, Output, Name>,
 ): ReactNode {

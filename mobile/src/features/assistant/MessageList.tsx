@@ -58,7 +58,7 @@ export function MessageList({ chat }: { chat: Chat }): ReactNode {
     if (isSending) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [isSending]);
 
-  /** The list rests at its end, which would hide the figure and the period at the top of a tall answer. */
+  /** The list is scrolled to its end, which would hide the figure and the period at the top of a tall answer. */
   function scrollToStartOnce(messageId: string, messageHeight: number): void {
     if (scrolledMessageIdRef.current === messageId || listHeightRef.current === 0) return;
     scrolledMessageIdRef.current = messageId;

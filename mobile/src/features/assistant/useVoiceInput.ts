@@ -31,7 +31,7 @@ export function useVoiceInput(onTranscript: (text: string) => void): VoiceInput 
 
   const starting = useMutation({
     async mutationFn() {
-      // Asked first, so that nobody grants the microphone and speaks in vain.
+      // Checked before the permission prompt, so that no recording starts that cannot be transcribed.
       const { isAvailable } = await callApi(speechRoutes.status, {});
       if (!isAvailable) throw new ApiError('speech_not_installed');
       const { granted } = await requestRecordingPermissionsAsync();

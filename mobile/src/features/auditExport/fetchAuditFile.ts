@@ -6,7 +6,7 @@ import { ApiError } from '../../api/errors';
 
 const FIRST_POLL_DELAY_MS = 150;
 const MAX_POLL_DELAY_MS = 1000;
-/** The share of the progress bar for building the file. The rest is for downloading it. */
+/** The fraction of the progress bar for building the file. The rest is for downloading it. */
 const BUILD_SHARE = 0.85;
 
 interface AuditFile {

@@ -8,7 +8,7 @@ interface FeatureGate {
   runIfAvailable: (action: () => unknown) => void;
 }
 
-/** Lets a screen ask before the user has done any work. The API still enforces the gate. */
+/** Lets a screen check the plan before any input is entered. The API still enforces the gate. */
 export function useFeatureGate(feature: Feature): FeatureGate {
   const isAvailable = isFeatureInPlan(useMembership()?.plan ?? 'free', feature);
   return {

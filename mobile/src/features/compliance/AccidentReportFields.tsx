@@ -22,7 +22,7 @@ const severityInput = accidentInput.pick({
   triggers: true,
 });
 
-/** Works out from the severity which reports the authorities need, and by when. */
+/** Derives the required reports and their deadlines from the severity. */
 export function AccidentReportFields({
   control,
 }: Pick<SchemaForm<typeof accidentInput>, 'control'>): ReactNode {

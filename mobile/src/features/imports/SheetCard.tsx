@@ -28,7 +28,7 @@ export function SheetCard({ source: { kind, file, layout }, onInspected }: Props
     callApi(importRoutes.inspect, { file, query: { kind, ...selection } }),
   );
 
-  function inspectAgain(selection: Selection): void {
+  function inspectSelection(selection: Selection): void {
     inspection.mutate(selection, {
       onSuccess: (newLayout) => onInspected({ kind, file, layout: newLayout }),
       onError: () => reset(),
@@ -57,7 +57,7 @@ export function SheetCard({ source: { kind, file, layout }, onInspected }: Props
           name="sheetIndex"
           label={t('sheet')}
           options={sheetNames.map((label, value) => ({ value, label }))}
-          onSelect={(value) => inspectAgain({ sheetIndex: value })}
+          onSelect={(value) => inspectSelection({ sheetIndex: value })}
         />
       )}
       <SelectField
@@ -65,7 +65,7 @@ export function SheetCard({ source: { kind, file, layout }, onInspected }: Props
         name="headerRow"
         label={t('headerRow')}
         options={[{ value: 0, label: t('noHeader') }, ...rowOptions]}
-        onSelect={(value) => inspectAgain({ sheetIndex, headerRow: value })}
+        onSelect={(value) => inspectSelection({ sheetIndex, headerRow: value })}
       />
     </Card>
   );

@@ -48,7 +48,7 @@ export function InspectionForm({
   const hasDefect = items.some(({ ok }) => ok === false);
   const completion = useStepCompletion('inspection', params, !hasDefect);
 
-  /** Leaves a defect as it is, so that a stray tap cannot erase a finding. */
+  /** Skips failed items, so that an accidental tap cannot overwrite a defect. */
   function markItemsOk(): void {
     playSelectionHaptic();
     for (const [index, { ok }] of items.entries())

@@ -4,7 +4,8 @@ import { validateForIssue } from '@hakobicho/domain/invoicing/status';
 import { getWorkPeriod } from '@hakobicho/domain/monthEnd/workLines';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { mutateApi, useAction } from '../../api/mutations';
+import { mutateApi } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { useApiQuery } from '../../api/queries';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
@@ -15,7 +16,6 @@ import { Screen } from '../../components/Screen';
 import { translateProblem } from '../../i18n/errors';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/invoices';
-import { requestConfirmation } from '../../store/confirmation';
 import { showToast } from '../../store/toast';
 import { OverlapWarnings } from '../incomes/OverlapWarnings';
 import { InvoiceOverview } from './InvoiceOverview';
@@ -28,32 +28,19 @@ export function DraftInvoiceView({ invoice }: { invoice: Invoice }): ReactNode {
   const problems = validateForIssue(invoice);
   const editAction = { label: tCommon('edit'), onPress: () => navigation.navigate('InvoiceForm', params) };
   const issuerAction = { label: t('openIssuer'), onPress: () => navigation.navigate('Issuer') };
-  const issuing = useAction(async () => {
-    await mutateApi(invoiceRoutes.issue, { params });
-    showToast(t('issued'));
-  });
-
-  function confirmIssue(): void {
-    requestConfirmation({
-      title: t('issueTitle'),
-      message: t('issueMessage'),
-      confirmLabel: t('issue'),
-      onConfirm: () => issuing.mutate(),
-    });
-  }
+  const issuing = useConfirmedAction(
+    { title: t('issueTitle'), message: t('issueMessage'), confirmLabel: t('issue'), isDestructive: false },
+    async () => {
+      await mutateApi(invoiceRoutes.issue, { params });
+      showToast(t('issued'));
+    },
+  );
 
   return (
     <Screen
       title={t('invoice')}
       headerRight={<IconButton icon="create-outline" color="accent" {...editAction} />}
-      footer={
-        <Button
-          label={t('issue')}
-          disabled={problems.length > 0}
-          isLoading={issuing.isPending}
-          onPress={confirmIssue}
-        />
-      }
+      footer={<Button label={t('issue')} disabled={problems.length > 0} {...issuing} />}
     >
       {problems.map(({ problem }) => (
         <Notice key={problem} tone="caution" message={translateProblem(problem)} action={editAction} />

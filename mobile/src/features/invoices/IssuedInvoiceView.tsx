@@ -3,13 +3,13 @@ import { isUnpaid } from '@hakobicho/domain/invoicing/status';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { callApi } from '../../api/client';
-import { mutateApi, useAction } from '../../api/mutations';
+import { mutateApi } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { FileActions } from '../../components/FileActions';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n/messages/invoices';
-import { requestConfirmation } from '../../store/confirmation';
 import { InvoiceOverview } from './InvoiceOverview';
 import { LinesCard } from './LinesCard';
 import { PaymentList } from './PaymentList';
@@ -18,18 +18,10 @@ export function IssuedInvoiceView({ invoice }: { invoice: Invoice }): ReactNode 
   const navigation = useNavigation();
   const params = { id: invoice.id };
   const isVoid = invoice.status === 'void';
-  const voiding = useAction((reason: string) => mutateApi(invoiceRoutes.void, { params, query: { reason } }));
-
-  function confirmVoid(): void {
-    requestConfirmation({
-      title: t('voidTitle'),
-      message: t('voidMessage'),
-      confirmLabel: t('void'),
-      isDestructive: true,
-      hasReasonField: true,
-      onConfirm: voiding.mutate,
-    });
-  }
+  const voiding = useConfirmedAction(
+    { title: t('voidTitle'), message: t('voidMessage'), confirmLabel: t('void'), hasReasonField: true },
+    (reason) => mutateApi(invoiceRoutes.void, { params, query: { reason } }),
+  );
 
   return (
     <Screen
@@ -64,13 +56,7 @@ export function IssuedInvoiceView({ invoice }: { invoice: Invoice }): ReactNode 
         onPress={() => navigation.navigate('InvoiceForm', { copyFromId: invoice.id })}
       />
       {!isVoid && invoice.paidAmount === 0 && (
-        <Button
-          label={t('void')}
-          icon="close-circle-outline"
-          variant="dangerText"
-          isLoading={voiding.isPending}
-          onPress={confirmVoid}
-        />
+        <Button label={t('void')} icon="close-circle-outline" variant="dangerText" {...voiding} />
       )}
     </Screen>
   );

@@ -34,11 +34,6 @@ export function JobFilterBar({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const summary = formatFilters(filters);
 
-  function applyFilters(selected: BoardFilters): void {
-    onChange(selected);
-    setIsSheetOpen(false);
-  }
-
   return (
     <Row className="gap-1">
       <Touchable
@@ -63,7 +58,7 @@ export function JobFilterBar({
         />
       )}
       {isSheetOpen && (
-        <JobFilterSheet filters={filters} onApply={applyFilters} onClose={() => setIsSheetOpen(false)} />
+        <JobFilterSheet filters={filters} onApply={onChange} onClose={() => setIsSheetOpen(false)} />
       )}
     </Row>
   );

@@ -1,13 +1,12 @@
 import { boardFilters, type BoardFilters } from '@hakobicho/domain/contract/jobs/board';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
 import type { Option } from '../../components/Chips';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/Field';
+import { FilterSheet } from '../../components/form/FilterSheet';
 import { SelectField } from '../../components/form/SelectField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { YenField } from '../../components/form/YenField';
-import { Sheet } from '../../components/Sheet';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/jobs';
 import { getPayUnitOptions, getPrefectureOptions, getVehicleTypeOptions } from './options';
@@ -24,10 +23,17 @@ interface Props {
 }
 
 export function JobFilterSheet({ filters, onApply, onClose }: Props): ReactNode {
-  const { control, handleSubmit } = useSchemaForm(boardFilters, filters);
+  const form = useSchemaForm(boardFilters, filters);
+  const { control } = form;
   const vehicleOptions = getVehicleTypeOptions().filter(({ value }) => value !== 'any');
   return (
-    <Sheet title={t('filter')} onClose={onClose}>
+    <FilterSheet
+      title={t('filter')}
+      applyLabel={t('applyFilter')}
+      form={form}
+      onApply={onApply}
+      onClose={onClose}
+    >
       <SelectField
         control={control}
         name="prefecture"
@@ -54,7 +60,6 @@ export function JobFilterSheet({ filters, onApply, onClose }: Props): ReactNode 
         label={t('vehicleType')}
         options={prependAllOption(vehicleOptions)}
       />
-      <Button label={t('applyFilter')} onPress={handleSubmit((values) => onApply(values))} />
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -7,7 +7,8 @@ import { RecordCard } from '../../components/RecordCard';
 import { formatMonth } from '../../i18n/format';
 import { t } from '../../i18n/messages/monthEnd';
 
-const countClosed = (openWork: OpenWork[]): number => openWork.filter(({ isClosed }) => isClosed).length;
+const countClosedPeriods = (openWork: OpenWork[]): number =>
+  openWork.filter(({ isClosed }) => isClosed).length;
 
 /** Renders nothing unless a closed period has work or drafts left. */
 export function MonthEndCard(): ReactNode {
@@ -16,8 +17,8 @@ export function MonthEndCard(): ReactNode {
   if (!overview) return null;
   const { month, clients, drivers, drafts } = overview;
   const tasks = [
-    { key: 'clientCount', value: countClosed(clients) },
-    { key: 'driverCount', value: countClosed(drivers) },
+    { key: 'clientCount', value: countClosedPeriods(clients) },
+    { key: 'driverCount', value: countClosedPeriods(drivers) },
     { key: 'draftCount', value: drafts.length },
   ] as const;
   const taskLabels = tasks.filter(({ value }) => value > 0).map(({ key, value }) => t(key, { value }));

@@ -19,13 +19,13 @@ export function openTarget(target: NotificationTarget): void {
   const isMember = session.account?.memberships.some(({ businessId }) => businessId === target.businessId);
   if (!isMember) return showTargetMissing();
 
-  function switchAndOpen(): void {
+  function switchToTarget(): void {
     useSession.setState({ selectedBusinessId: target.businessId });
     usePendingTarget.setState({ target });
   }
 
   // Switching business closes every screen without running the forms' own discard guards.
   const wouldDiscardForm = selectMembership(session)?.businessId !== target.businessId && hasUnsavedForm();
-  if (wouldDiscardForm) confirmDiscard(switchAndOpen);
-  else switchAndOpen();
+  if (wouldDiscardForm) confirmDiscard(switchToTarget);
+  else switchToTarget();
 }

@@ -9,7 +9,7 @@ const RETRY_INTERVAL_MS = 10_000;
 function startSyncLoop(): () => void {
   let isSyncing = false;
 
-  async function trySync(): Promise<void> {
+  async function attemptSync(): Promise<void> {
     if (isSyncing) return;
     isSyncing = true;
     // A failure leaves the items queued for the next attempt.
@@ -17,12 +17,12 @@ function startSyncLoop(): () => void {
     isSyncing = false;
   }
 
-  void trySync();
-  const timer = setInterval(trySync, RETRY_INTERVAL_MS);
+  void attemptSync();
+  const timer = setInterval(attemptSync, RETRY_INTERVAL_MS);
   const subscriptions = [
-    offlineQueue.store.subscribe(trySync),
-    onlineManager.subscribe(trySync),
-    focusManager.subscribe(trySync),
+    offlineQueue.store.subscribe(attemptSync),
+    onlineManager.subscribe(attemptSync),
+    focusManager.subscribe(attemptSync),
   ];
   return () => {
     clearInterval(timer);

@@ -62,7 +62,7 @@ export function useUnsentRecords(): QueuedRecord[] {
   return useCombinedItems(useStore(offlineQueue.store).items);
 }
 
-/** The local changes to lay over the server's records of `type`, oldest first. */
+/** The local changes to merge into the server's records of `type`, oldest first. */
 export function useQueuedRecords<Type extends SyncType>(type: Type): QueuedRecord<Type>[] {
   const sentItems = useSentItems().items;
   const unsentItems = useStore(offlineQueue.store).items;

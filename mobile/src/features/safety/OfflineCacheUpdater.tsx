@@ -10,7 +10,7 @@ function BusinessCacheUpdater({ businessId }: { businessId: string }): null {
   const records = useHeldRecords();
   const hasSentItems = useSentItems(({ items }) => items.length > 0);
 
-  // The signal can drop between a sync and its refetch, and a trip that was just sent must stay on the phone.
+  // The connection can drop between a sync and its refetch, and a trip that was just sent must stay on the phone.
   useEffect(() => {
     if (hasSentItems)
       queryClient.setQueriesData({ queryKey: [userId, businessId, dutyRoutes.recent.path] }, records);

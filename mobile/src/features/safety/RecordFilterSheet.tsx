@@ -2,12 +2,11 @@ import type { DutyRecord } from '@hakobicho/domain/contract/safety/common';
 import type { Day } from '@hakobicho/domain/dates';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../components/Button';
 import { CheckboxField } from '../../components/form/CheckboxField';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/Field';
+import { FilterSheet } from '../../components/form/FilterSheet';
 import { SelectField } from '../../components/form/SelectField';
-import { Sheet } from '../../components/Sheet';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/safety';
 import { useVehicles } from '../vehicles/useVehicles';
@@ -49,15 +48,18 @@ interface Props {
 }
 
 export function RecordFilterSheet({ filter, hasResultFilter, onApply, onClose }: Props): ReactNode {
-  const { control, handleSubmit } = useForm({ defaultValues: filter });
+  const form = useForm({ defaultValues: filter });
+  const { control } = form;
   const driverOptions = useDriverFilterOptions();
   const vehicleOptions = (useVehicles().data ?? []).map(({ id, plate }) => ({ value: id, label: plate }));
-  const applyFilter = handleSubmit((values) => {
-    onApply(values);
-    onClose();
-  });
   return (
-    <Sheet title={t('filter')} onClose={onClose}>
+    <FilterSheet
+      title={t('filter')}
+      applyLabel={t('applyFilter')}
+      form={form}
+      onApply={onApply}
+      onClose={onClose}
+    >
       <FieldRow>
         <DateField control={control} name="from" label={t('from')} className="flex-1" />
         <DateField control={control} name="to" label={t('to')} className="flex-1" />
@@ -72,7 +74,6 @@ export function RecordFilterSheet({ filter, hasResultFilter, onApply, onClose }:
         options={[{ value: null, label: tCommon('all') }, ...vehicleOptions]}
       />
       {hasResultFilter && <CheckboxField control={control} name="isFailedOnly" label={t('failedOnly')} />}
-      <Button label={t('applyFilter')} onPress={applyFilter} />
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -49,7 +49,7 @@ export function useStepCompletion(
   const { type, following } = STEPS[step];
   const isGuided = params.flow === 'guided' && canContinue;
 
-  function onSuccess({ id, driverUserId, vehicleId, passed }: SavedStep): void {
+  function completeStep({ id, driverUserId, vehicleId, passed }: SavedStep): void {
     playResultHaptic(passed);
     if (isGuided && following) {
       const route = getFormRoute(following, {
@@ -64,5 +64,5 @@ export function useStepCompletion(
     else navigation.dispatch(StackActions.replace(RECORD_TYPES[type].detailScreen, { id }));
   }
 
-  return { submitLabel: isGuided ? t(`submit.${step}`) : undefined, onSuccess };
+  return { submitLabel: isGuided ? t(`submit.${step}`) : undefined, onSuccess: completeStep };
 }

@@ -2,7 +2,8 @@ import { payeeRoutes } from '@hakobicho/domain/contract/monthEnd/payees';
 import { type Statement, statementRoutes } from '@hakobicho/domain/contract/monthEnd/statements';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { mutateApi, useAction } from '../../api/mutations';
+import { mutateApi } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { useApiQuery } from '../../api/queries';
 import { Button } from '../../components/Button';
 import { DeleteButton } from '../../components/form/DeleteButton';
@@ -12,7 +13,6 @@ import { Screen } from '../../components/Screen';
 import { tError } from '../../i18n/errors';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/statements';
-import { requestConfirmation } from '../../store/confirmation';
 import { showToast } from '../../store/toast';
 import { DueDateWarning } from './DueDateWarning';
 import { StatementContent } from './StatementContent';
@@ -24,27 +24,19 @@ export function DraftStatementView({ statement }: { statement: Statement }): Rea
   const profile = useApiQuery(payeeRoutes.profile, { params: payeeParams }).data;
   const isNegative = statement.total < 0;
   const editAction = { label: tCommon('edit'), onPress: () => navigation.navigate('StatementForm', params) };
-  const sending = useAction(async () => {
-    await mutateApi(statementRoutes.send, { params });
-    showToast(t('sent'));
-  });
-
-  function confirmSend(): void {
-    requestConfirmation({
-      title: t('sendTitle'),
-      message: t('sendMessage'),
-      confirmLabel: t('send'),
-      onConfirm: () => sending.mutate(),
-    });
-  }
+  const sending = useConfirmedAction(
+    { title: t('sendTitle'), message: t('sendMessage'), confirmLabel: t('send'), isDestructive: false },
+    async () => {
+      await mutateApi(statementRoutes.send, { params });
+      showToast(t('sent'));
+    },
+  );
 
   return (
     <Screen
       title={t('statement')}
       headerRight={<IconButton icon="create-outline" color="accent" {...editAction} />}
-      footer={
-        <Button label={t('send')} disabled={isNegative} isLoading={sending.isPending} onPress={confirmSend} />
-      }
+      footer={<Button label={t('send')} disabled={isNegative} {...sending} />}
     >
       {isNegative && <Notice tone="danger" message={tError('statement_negative')} action={editAction} />}
       <DueDateWarning {...statement} />

@@ -1,12 +1,12 @@
 import { type Statement, statementRoutes } from '@hakobicho/domain/contract/monthEnd/statements';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { mutateApi, useAction } from '../../api/mutations';
+import { mutateApi } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { t as tInvoices } from '../../i18n/messages/invoices';
 import { t } from '../../i18n/messages/statements';
-import { requestConfirmation } from '../../store/confirmation';
 import { StatementContent } from './StatementContent';
 
 interface ReasonButtonProps extends Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'variant'> {
@@ -16,15 +16,11 @@ interface ReasonButtonProps extends Pick<ComponentProps<typeof Button>, 'label' 
 
 /** Asks for confirmation and a reason for the history before it acts. */
 function ReasonButton({ dialog, onConfirm, ...button }: ReasonButtonProps): ReactNode {
-  const action = useAction(onConfirm);
-  const options = { ...dialog, confirmLabel: button.label, isDestructive: true, hasReasonField: true };
-  return (
-    <Button
-      {...button}
-      isLoading={action.isPending}
-      onPress={() => requestConfirmation({ ...options, onConfirm: action.mutate })}
-    />
+  const action = useConfirmedAction(
+    { ...dialog, confirmLabel: button.label, hasReasonField: true },
+    onConfirm,
   );
+  return <Button {...button} {...action} />;
 }
 
 export function SentStatementView({ statement }: { statement: Statement }): ReactNode {

@@ -57,7 +57,7 @@ function SiteWorkFields({ control, path }: TripFieldsProps & { path: `siteWork.$
   );
 }
 
-/** The legal items that most trips do not have, each folded away. */
+/** The legal items that most trips do not have, each in a collapsible card. */
 export function TripEventFields({ control }: TripFieldsProps): ReactNode {
   const [startAt, incidentSummary] = useWatch({ control, name: ['startAt', 'incidentSummary'] });
   const { errors } = useFormState({ control });

@@ -13,7 +13,7 @@ import { TripEventFields } from './TripEventFields';
 import { EndFields, RouteFields, StartFields } from './TripFields';
 import { useTripDefaults } from './useTripDefaults';
 
-/** Each phase shows first what the driver has come to enter. */
+/** Each phase renders its own fields first. */
 const PHASES = {
   start: { titleKey: 'step.tripStart', sections: ['start', 'route'] },
   events: { titleKey: 'type.trip', sections: ['events', 'route'] },

@@ -31,7 +31,7 @@ export function useTripDefaults(
 
   function getOdometerKm(vehicleId: string | undefined): number | '' {
     const storedKm = vehicles?.find(({ id }) => id === vehicleId)?.odometerKm ?? 0;
-    // A queued trip has not moved the stored odometer yet.
+    // A queued trip has not updated the stored odometer yet.
     const lastTrip = trips.find((other) => other.vehicleId === vehicleId);
     return Math.max(storedKm, lastTrip ? getLastReadingKm(lastTrip) : 0) || '';
   }

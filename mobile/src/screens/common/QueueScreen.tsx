@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useAction } from '../../api/mutations';
+import { useConfirmedAction } from '../../api/useConfirmedAction';
 import { Box, Row } from '../../components/Box';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,7 +17,6 @@ import { formatInstant } from '../../i18n/format';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/queue';
 import { t as tSafety } from '../../i18n/messages/safety';
-import { requestConfirmation } from '../../store/confirmation';
 import { useTheme } from '../../theme/useTheme';
 
 const FORM_SCREENS = {
@@ -28,21 +28,14 @@ const FORM_SCREENS = {
 
 function RejectedRecordActions({ record: { id, type, isDeleted } }: { record: QueuedRecord }): ReactNode {
   const navigation = useNavigation();
-  const discarding = useAction(() => offlineQueue.discardRecord(id));
-
-  function confirmDiscard(): void {
-    requestConfirmation({
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: tCommon('discard'),
-      isDestructive: true,
-      onConfirm: () => discarding.mutate(),
-    });
-  }
+  const discarding = useConfirmedAction(
+    { title: t('discardTitle'), message: t('discardMessage'), confirmLabel: tCommon('discard') },
+    () => offlineQueue.discardRecord(id),
+  );
 
   return (
     <Row>
-      <Button label={tCommon('discard')} variant="secondary" onPress={confirmDiscard} className="flex-1" />
+      <Button label={tCommon('discard')} variant="secondary" className="flex-1" {...discarding} />
       {!isDeleted && (
         <Button
           label={t('correct')}

@@ -45,6 +45,21 @@ test('a deleted expense leaves the list', async ({ app, server }) => {
   await expect(app.getText('経費がまだありません')).toBeVisible();
 });
 
+for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles']) {
+  test.describe(`in the time zone ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('resaving an expense keeps its date', async ({ app, server }) => {
+      const owner = await createOwner(server);
+      const { id } = await owner.call(expenseRoutes.create, { body: EXPENSE });
+      await app.openAs(owner, `/expenses/edit/${id}`);
+      await app.pressButton('保存');
+      await expect(app.getText('保存しました')).toBeVisible();
+      expect((await owner.call(expenseRoutes.get, { params: { id } })).date).toBe('2027-01-01');
+    });
+  });
+}
+
 test.describe('on a phone in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

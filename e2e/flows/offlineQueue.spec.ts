@@ -17,17 +17,10 @@ import {
   enterAlcoholCheck,
   goOffline,
   goOnline,
+  queueRollCall,
   restartOffline,
   startDuty,
 } from '../support/safetySteps';
-
-async function queueRollCall(app, owner) {
-  await app.openAs(owner, '/roll-calls/edit');
-  await goOffline(app);
-  await enterAlcoholCheck(app, '0');
-  await app.pressButton('保存');
-  await expect(app.getText('送信待ち')).toBeVisible();
-}
 
 test('a trip started and ended offline, with a restart between, arrives whole', async ({ app, server }) => {
   const owner = await createVanOwner(server);

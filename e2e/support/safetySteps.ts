@@ -52,3 +52,11 @@ export async function restartOffline(app: AppDriver, path = '/') {
   });
   await app.open(path);
 }
+
+export async function queueRollCall(app: AppDriver, owner) {
+  await app.openAs(owner, '/roll-calls/edit');
+  await goOffline(app);
+  await enterAlcoholCheck(app, '0');
+  await app.pressButton('保存');
+  await expect(app.getText('送信待ち')).toBeVisible();
+}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Box, Row } from './Box';
-import { Card, CARD_CLASSES } from './Card';
+import { PressableCard } from './Card';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
@@ -17,8 +16,8 @@ interface Props {
 
 /** One row of a list. */
 export function RecordCard({ title, subtitle, leading, trailing, footer, onPress }: Props): ReactNode {
-  const content = (
-    <>
+  return (
+    <PressableCard onPress={onPress}>
       <Row>
         {leading}
         <Box className="flex-1">
@@ -43,12 +42,6 @@ export function RecordCard({ title, subtitle, leading, trailing, footer, onPress
           </Text>
         </Row>
       )}
-    </>
-  );
-  if (!onPress) return <Card>{content}</Card>;
-  return (
-    <Touchable onPress={onPress} className={CARD_CLASSES}>
-      {content}
-    </Touchable>
+    </PressableCard>
   );
 }

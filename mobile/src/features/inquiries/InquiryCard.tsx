@@ -2,9 +2,8 @@ import type { InquirySummary } from '@hakobicho/domain/contract/team/inquiries';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Row } from '../../components/Box';
-import { CARD_CLASSES } from '../../components/Card';
+import { PressableCard } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { formatInstant } from '../../i18n/format';
 import { InquiryBadge } from './InquiryBadge';
 
@@ -19,10 +18,7 @@ export function InquiryCard({
   const navigation = useNavigation();
   const { id, subject, lastMessage } = inquiry;
   return (
-    <Touchable
-      onPress={() => navigation.navigate('InquiryDetail', { id })}
-      className={[CARD_CLASSES, 'gap-1.5']}
-    >
+    <PressableCard onPress={() => navigation.navigate('InquiryDetail', { id })} className="gap-1.5">
       <Row className="items-start">
         <Text variant="strong" numberOfLines={2} className="flex-1">
           {subject}
@@ -35,6 +31,6 @@ export function InquiryCard({
       <Text className="text-xs text-muted">
         {[driverName, formatInstant(lastMessage.sentAt)].filter(Boolean).join('・')}
       </Text>
-    </Touchable>
+    </PressableCard>
   );
 }

@@ -3,9 +3,8 @@ import { formatJobArea } from '@hakobicho/domain/jobs/prefectures';
 import { formatYen } from '@hakobicho/domain/money';
 import type { ReactNode } from 'react';
 import { Box, Row } from '../../components/Box';
-import { Card, CARD_CLASSES } from '../../components/Card';
+import { PressableCard } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { formatShortDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/jobs';
 import { JobBadge, type JobBadgeState } from './JobBadge';
@@ -21,8 +20,8 @@ interface Props {
 }
 
 export function JobCard({ job, badge, caption = job.posterName, onPress }: Props): ReactNode {
-  const content = (
-    <>
+  return (
+    <PressableCard onPress={onPress}>
       <Box className="gap-0.5">
         <Row>
           <Text variant="label" className="flex-1 text-accent">
@@ -43,12 +42,6 @@ export function JobCard({ job, badge, caption = job.posterName, onPress }: Props
         </Text>
         <Text variant="heading">{formatPay(job)}</Text>
       </Row>
-    </>
-  );
-  if (!onPress) return <Card>{content}</Card>;
-  return (
-    <Touchable onPress={onPress} className={CARD_CLASSES}>
-      {content}
-    </Touchable>
+    </PressableCard>
   );
 }

@@ -6,10 +6,9 @@ import { calculateDistanceKm, formatTimeRange } from '@hakobicho/domain/safety/t
 import type { ReactNode } from 'react';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Box, Row } from '../../components/Box';
-import { CARD_CLASSES } from '../../components/Card';
+import { PressableCard } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { formatDay, formatShortDay } from '../../i18n/format';
 import { t } from '../../i18n/messages/safety';
 import { QueueBadge } from '../queue/QueueStatus';
@@ -69,9 +68,11 @@ export function DutyRecordCard<Type extends DutyRecordType>({
   const { detail, status, warning } = SUMMARIZERS[type](record);
   const day =
     getYear(record.date) === getYear(getToday()) ? formatShortDay(record.date) : formatDay(record.date);
-  const className = [CARD_CLASSES, 'flex-row items-start', status.tone === 'danger' && 'border-danger'];
-  const content = (
-    <>
+  return (
+    <PressableCard
+      onPress={onPress}
+      className={['flex-row items-start', status.tone === 'danger' && 'border-danger']}
+    >
       <IconTile name={RECORD_TYPES[type].icon} tone={status.tone === 'success' ? 'accent' : status.tone} />
       <Box className="flex-1">
         <Text variant="strong">{`${day} ${detail}`}</Text>
@@ -84,12 +85,6 @@ export function DutyRecordCard<Type extends DutyRecordType>({
           <QueueBadge recordId={record.id} />
         </Row>
       </Box>
-    </>
-  );
-  if (!onPress) return <Box className={className}>{content}</Box>;
-  return (
-    <Touchable onPress={onPress} className={className}>
-      {content}
-    </Touchable>
+    </PressableCard>
   );
 }

@@ -6,12 +6,11 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { Box } from '../../components/Box';
 import { Button } from '../../components/Button';
-import { CARD_CLASSES } from '../../components/Card';
+import { PressableCard } from '../../components/Card';
 import { Icon, IconTile } from '../../components/Icon';
 import { RecordCard } from '../../components/RecordCard';
 import { Spinner } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { tCommon } from '../../i18n/messages/common';
 import { t } from '../../i18n/messages/shifts';
 import { useCurrentMinute } from '../../services/clock';
@@ -23,9 +22,9 @@ const INACTIVE_ICON = <IconTile name="calendar-outline" tone="muted" />;
 function TodayShiftCard({ shift }: { shift: Shift }): ReactNode {
   const navigation = useNavigation();
   return (
-    <Touchable
+    <PressableCard
       onPress={() => navigation.navigate('ShiftDetail', { id: shift.id })}
-      className={[CARD_CLASSES, 'flex-row items-center']}
+      className="flex-row items-center"
     >
       <IconTile name="calendar-outline" />
       <Box className="flex-1">
@@ -42,7 +41,7 @@ function TodayShiftCard({ shift }: { shift: Shift }): ReactNode {
           <Icon name="chevron-forward" size={18} />
         )}
       </Box>
-    </Touchable>
+    </PressableCard>
   );
 }
 

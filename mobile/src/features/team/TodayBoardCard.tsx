@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { CARD_CLASSES } from '../../components/Card';
+import { PressableCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n/messages/board';
 import { useBoard } from './board';
 import { BoardSummary } from './BoardSummary';
@@ -16,12 +15,12 @@ export function TodayBoardCard(): ReactNode {
   const { data, isError } = useBoard({ enabled: hasDrivers });
   if (!hasDrivers) return null;
   return (
-    <Touchable onPress={() => navigation.navigate('TodayBoard')} className={CARD_CLASSES}>
+    <PressableCard onPress={() => navigation.navigate('TodayBoard')}>
       <BoardSummary
         title={t('title')}
         entries={isError ? undefined : data?.entries}
         trailing={<Icon name="chevron-forward" size={18} />}
       />
-    </Touchable>
+    </PressableCard>
   );
 }

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Row } from '../../components/Box';
-import { CARD_CLASSES } from '../../components/Card';
+import { PressableCard } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { MenuGroup } from '../../components/MenuGroup';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { ComplianceMenu } from '../../features/compliance/ComplianceMenu';
 import { RECORD_TYPES } from '../../features/safety/recordTypes';
 import { TodayCard } from '../../features/safety/TodayCard';
@@ -29,14 +28,14 @@ function NewRecordButtons(): ReactNode {
       </Text>
       <Row className="items-stretch gap-2">
         {(['inspection', 'roll_call', 'trip'] as const).map((type) => (
-          <Touchable
+          <PressableCard
             key={type}
             onPress={() => navigation.navigate(RECORD_TYPES[type].formScreen)}
-            className={[CARD_CLASSES, 'flex-1 items-center gap-2 px-1 py-3']}
+            className="flex-1 items-center gap-2 px-1 py-3"
           >
             <IconTile name={RECORD_TYPES[type].icon} />
             <Text className="text-center text-sm font-bold">{t(`type.${type}`)}</Text>
-          </Touchable>
+          </PressableCard>
         ))}
       </Row>
     </>

@@ -1,6 +1,6 @@
 import { termsInput } from '@hakobicho/domain/contract/clients';
 import { payeeRoutes, type PayTerms, payTermsInput } from '@hakobicho/domain/contract/monthEnd/payees';
-import { exceedsPaymentLimit } from '@hakobicho/domain/monthEnd/statement';
+import { exceedsPaymentLimit } from '@hakobicho/domain/contracts/terms';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';

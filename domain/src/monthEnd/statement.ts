@@ -95,11 +95,6 @@ export function getLatestDueDate(statement: DatedLines): Day {
   return getDayInMonth(addMonths(getMonth(firstDay), 2), dayNumber - 1);
 }
 
-/** Whether `terms` put the due date after `getLatestDueDate`. */
-export function exceedsPaymentLimit({ closingDay, paymentMonths, paymentDay }: Terms): boolean {
-  return paymentMonths > 1 || (paymentMonths === 1 && paymentDay > closingDay);
-}
-
 export function getStatementPeriod({ periodStart, periodEnd }: Statement): Period {
   return { from: periodStart, to: periodEnd };
 }

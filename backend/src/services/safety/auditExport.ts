@@ -18,8 +18,8 @@ import { splitPeriod, sumRecordCounts } from './exportParts';
 const MAX_EXPORT_RECORDS = 100_000;
 /** Small, because building a CSV part blocks the event loop. */
 const CSV_PART_SIZE = 300;
-/** One part loads while another is rendered. */
-const PART_CONCURRENCY = 2;
+/** A second PDF part would start a second report worker, and take the export over 1 GB. */
+const PART_CONCURRENCY = { csv: 2, pdf: 1 };
 
 /** `partSize` is a month of 30 drivers, and bounds the memory of one rendering. */
 const LARGE_TABLES: Partial<Record<AuditType, { table: DutyTable; partSize: number }>> = {
@@ -78,7 +78,7 @@ function mapParts<Result>(
     await reportProgress?.(finishedCount / (parts.length + 1));
     return result;
   }
-  return pMap(parts, processPart, { concurrency: PART_CONCURRENCY });
+  return pMap(parts, processPart, { concurrency: PART_CONCURRENCY[request.format] });
 }
 
 /** Empty for a business with several offices, because a record does not name its own. */

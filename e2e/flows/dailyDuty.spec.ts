@@ -31,6 +31,16 @@ async function openHomeOnSecondDay(app, server) {
   return owner;
 }
 
+/** Clicks the button named `label` as soon as it is mounted. Runs in the page. */
+function clickButtonOnMount(label) {
+  new MutationObserver((_, observer) => {
+    const button = document.querySelector<HTMLElement>(`[aria-label="${label}"]`);
+    if (!button) return;
+    observer.disconnect();
+    button.click();
+  }).observe(document.body, { childList: true, subtree: true });
+}
+
 test('a second day takes at most 10 taps from Home to a started trip', async ({ app, page, server }) => {
   let tapCount = 0;
   await page.exposeFunction('countTap', () => (tapCount += 1));
@@ -55,6 +65,19 @@ test("a second day starts with yesterday's vehicle, place and odometer", async (
       endAt: null,
       isRollCallMissing: false,
     });
+});
+
+test("a double tap on the roll-call's save button does not start the trip", async ({ app, page, server }) => {
+  const owner = await createVanOwner(server);
+  await app.openAs(owner, '/roll-calls/edit?kind=pre&flow=guided');
+  await enterAlcoholCheck(app, '0');
+  await page.evaluate(clickButtonOnMount, '保存して出発する');
+
+  await app.pressButton('保存して出発へ');
+
+  await expect.poll(() => listItems(owner, rollCallRoutes)).toHaveLength(1);
+  await expect(app.getButton('保存して出発する')).toBeEnabled();
+  expect(await listItems(owner, tripRoutes)).toEqual([]);
 });
 
 test('the reading and the detector tick are never pre-filled', async ({ app, page, server }) => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { tCommon } from '../../i18n/messages/common';
 import { showToast } from '../../store/toast';
@@ -17,6 +17,8 @@ interface Props<Values extends FieldValues, Output, Result> extends HeaderProps 
   /** Navigate here, not in `onSubmit`: the discard guard is off by then. Defaults to a toast and going back. */
   onSuccess?: (result: Result) => void;
   submitLabel?: string;
+  /** Disables the submit button for this long after the form mounts. */
+  submitDelayMs?: number;
   successMessage?: string;
   /** Shown above the submit button. */
   summary?: ReactNode;
@@ -32,6 +34,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
     onSubmit,
     onSuccess,
     submitLabel = tCommon('save'),
+    submitDelayMs = 0,
     successMessage,
     summary,
     deletion,
@@ -42,6 +45,13 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
   const { dirtyFields } = useFormState({ control: form.control });
   // `isDirty` is also true when a field that has no default value is merely registered.
   const disableGuard = useDiscardGuard(Object.keys(dirtyFields).length > 0);
+  const [isSubmitDisabled, setIsSubmitDisabled] = useState(submitDelayMs > 0);
+
+  useEffect(() => {
+    if (!isSubmitDisabled) return;
+    const timer = setTimeout(() => setIsSubmitDisabled(false), submitDelayMs);
+    return () => clearTimeout(timer);
+  }, [isSubmitDisabled, submitDelayMs]);
 
   function closeScreen(toastMessage: string): void {
     disableGuard();
@@ -63,7 +73,12 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
         <>
           {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
           {summary}
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+          <Button
+            label={submitLabel}
+            disabled={isSubmitDisabled}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >

@@ -7,6 +7,9 @@ import { showToast } from '../../store/toast';
 import type { DutyFormParams } from '../../types/navigation';
 import { RECORD_TYPES } from './recordTypes';
 
+/** Every step's submit button has the same position, so a double tap would otherwise submit the next step. */
+const DOUBLE_TAP_TIMEOUT_MS = 500;
+
 interface StepDefinition {
   type: DutyRecordType;
   formParams?: object;
@@ -44,7 +47,7 @@ export function useStepCompletion(
   step: DutyStep,
   params: DutyFormParams,
   canContinue = true,
-): { submitLabel: string | undefined; onSuccess: (saved: SavedStep) => void } {
+): { submitLabel: string | undefined; submitDelayMs: number; onSuccess: (saved: SavedStep) => void } {
   const navigation = useNavigation();
   const { type, following } = STEPS[step];
   const isGuided = params.flow === 'guided' && canContinue;
@@ -64,5 +67,9 @@ export function useStepCompletion(
     else navigation.dispatch(StackActions.replace(RECORD_TYPES[type].detailScreen, { id }));
   }
 
-  return { submitLabel: isGuided ? t(`submit.${step}`) : undefined, onSuccess: completeStep };
+  return {
+    submitLabel: isGuided ? t(`submit.${step}`) : undefined,
+    submitDelayMs: isGuided ? DOUBLE_TAP_TIMEOUT_MS : 0,
+    onSuccess: completeStep,
+  };
 }

@@ -107,4 +107,12 @@
   pagebreak(weak: true)
 }
 
+// Shaped as one cluster, ﾀﾞ shares its glyph's text mapping with ﾀ, and some viewers copy the wrong kana.
+// The rule slows layout, so it applies only to documents that need it.
+#let voicing-mark = regex("[ﾞﾟ]")
+#show: body => if not sys.inputs.document.contains(voicing-mark) { body } else {
+  show voicing-mark: box
+  body
+}
+
 #doc.blocks.map(draw).join()

@@ -2,6 +2,7 @@ import { type Day, getDayNumber, getToday, type Month } from '@hakobicho/domain/
 import { createContext, type ReactNode, use } from 'react';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { formatDay, getWeekdayNames } from '../i18n/format';
+import { tCommon } from '../i18n/messages/common';
 import type { Tone } from '../theme/colors';
 import { Box, Row } from './Box';
 import { MonthSwitcher } from './MonthSwitcher';
@@ -29,7 +30,7 @@ function CalendarDay({ date }: { date?: DateData }): ReactNode {
   return (
     <Touchable
       aria-label={mark ? `${formatDay(day)} ${mark.label}` : formatDay(day)}
-      accessibilityState={{ selected: isSelected }}
+      accessibilityHint={isSelected ? tCommon('selected') : undefined}
       onPress={() => calendar.onDayPress(day)}
       className={[
         'w-full min-w-0 items-center rounded-xl',

@@ -24,6 +24,7 @@ export const tCommon = defineMessages('common', {
   saved: ['保存しました', 'Saved'],
   search: ['検索', 'Search'],
   select: ['選択してください', 'Select'],
+  selected: ['選択中', 'Selected'],
   retry: ['再試行', 'Try again'],
   reason: ['理由（任意）', 'Reason (optional)'],
   editReason: ['変更の理由（履歴に残ります）', 'Reason for the change (kept in the history)'],

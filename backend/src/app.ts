@@ -5,7 +5,7 @@ import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import type { ZodType } from 'zod';
+import { compile, type ZodType } from 'zod';
 import { registerAccountExport } from './api/pages/accountExport';
 import { registerContractPages } from './api/pages/contracts';
 import { registerInvitationPages } from './api/pages/invitations';
@@ -31,11 +31,10 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   limitJsonValueCount(app);
   app.setValidatorCompiler(validatorCompiler);
   // Parsing strips the fields that the contract does not name.
-  app.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler<ZodType>(({ schema }) => {
+    const compiledSchema = compile(schema);
+    return (data) => JSON.stringify(compiledSchema.parse(data));
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
 

@@ -76,6 +76,12 @@ describe('a session token', () => {
     expect(await actor.callForError(authRoutes.me)).toMatchObject({ status: 401 });
   });
 
+  it('identifies its own user among concurrent requests of others', async () => {
+    const actors = await Promise.all(Array.from({ length: 20 }, () => createUser(server)));
+    const accounts = await Promise.all(actors.map((actor) => actor.call(authRoutes.me)));
+    expect(accounts.map(({ id }) => id)).toEqual(actors.map(({ user }) => user.id));
+  });
+
   it('expires after 90 idle days', async () => {
     const actor = await createUser(server);
     server.setTime(addMilliseconds(new Date(), 91 * DAY_MS));

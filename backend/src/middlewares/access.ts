@@ -21,7 +21,7 @@ export function createAuthorizer(services: Services): Authorize {
   const limiter = new RateLimiterMemory({ points: services.settings.RATE_LIMIT_PER_MINUTE, duration: 60 });
 
   return async (route, { headers, ip, params }) => {
-    if (route.access === 'public') return { ...services, ip, authorization: headers.authorization };
+    if (route.access === 'public') return { ip, authorization: headers.authorization, ...services };
 
     const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
     if (!token) throw new AppError('unauthorized', 'Bearer token is missing, unknown or expired');
@@ -30,7 +30,7 @@ export function createAuthorizer(services: Services): Authorize {
     const caller = await resumeSession(services, tokenHash, businessId);
     await consumeOrThrow(limiter, caller.id);
     const user = { id: caller.id, email: caller.email, displayName: caller.displayName };
-    if (route.access === 'user') return { ...services, ip, user, tokenHash };
+    if (route.access === 'user') return { ip, user, tokenHash, ...services };
 
     const { role, status, removedAt, planExpiresAt, trialEndsAt } = caller;
     const isAuthorized = status === 'active' || (status === 'removed' && route.formerMembers);
@@ -39,6 +39,6 @@ export function createAuthorizer(services: Services): Authorize {
       throw new AppError('forbidden', `Route requires role admin, got ${role}`);
     const plan = getEffectivePlan({ plan: caller.plan, planExpiresAt, trialEndsAt }, services.now());
     if (route.feature) requireFeature({ plan }, route.feature);
-    return { ...services, ip, user, tokenHash, businessId, role, plan, removedAt };
+    return { ip, user, tokenHash, businessId, role, plan, removedAt, ...services };
   };
 }

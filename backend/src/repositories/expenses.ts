@@ -1,3 +1,4 @@
+import { EXPENSE_FIELDS } from '@hakobicho/domain/contract/expenses';
 import { expenses } from '../models/expenses';
 import { atLeast, atMost, contains, equals } from './filters';
 import { createRecordRepository } from './records';
@@ -5,6 +6,7 @@ import { createRecordRepository } from './records';
 export const expenseRepository = createRecordRepository(expenses, {
   orderBy: [expenses.date, expenses.createdAt],
   direction: 'desc',
+  fields: EXPENSE_FIELDS,
   filters: {
     search: contains(expenses.vendor, expenses.note, expenses.amount),
     category: equals(expenses.category),

@@ -5,6 +5,7 @@ import { requireFound } from '../core/errors';
 import { prepareQuery } from '../database/prepared';
 import type { Scope } from '../database/scope';
 import type { Filter } from './filters';
+import { selectAsJson } from './jsonRow';
 import { createPreparedInsert } from './preparedInsert';
 
 type RecordTable = PgTable & Record<'businessId' | 'id' | 'deletedAt', PgColumn>;
@@ -52,13 +53,13 @@ export function createPagedList<
       (select ${position} from ${table} where ${eq(table.businessId, scopePlaceholder.businessId)} and ${eq(table.id, id)})`;
   const conditions = Object.entries({ ...filters, cursor });
   const columns = Object.entries<PgColumn>(getTableColumns(table)).filter(
-    ([name]) => !fields || fields.includes(name as Field),
+    ([name]) => !fields || name === 'id' || fields.includes(name as Field),
   );
 
   const prepareStatement = (used: [string, Filter][]) =>
     prepareQuery((db) =>
       db
-        .select({ ...Object.fromEntries(columns), id: table.id as PgColumn })
+        .select({ row: selectAsJson(columns) })
         .from(table as PgTable)
         .where(
           and(
@@ -77,7 +78,10 @@ export function createPagedList<
     const statement = statements.get(key) ?? prepareStatement(used);
     statements.set(key, statement);
     const rows = await statement(db).execute({ ...query, businessId, limit: query.limit + 1 });
-    return toPage(rows, query.limit) as Page<Pick<RowOf<Table>, Field>>;
+    return toPage(
+      rows.map(({ row }) => row as { id: string }),
+      query.limit,
+    ) as Page<Pick<RowOf<Table>, Field>>;
   };
 }
 

@@ -1,44 +1,7 @@
 import type { Instant } from '@hakobicho/domain/dates';
-import { and, eq, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, lt, ne } from 'drizzle-orm';
 import type { Db } from '../database/connection';
-import { prepareQuery } from '../database/prepared';
-import { sessions, users } from '../models/accounts';
-import { businesses, memberships } from '../models/businesses';
-
-const callerQuery = prepareQuery((db) =>
-  db
-    .select({
-      lastUsedAt: sessions.lastUsedAt,
-      id: users.id,
-      email: users.email,
-      displayName: users.displayName,
-      role: memberships.role,
-      status: memberships.status,
-      removedAt: memberships.removedAt,
-      plan: businesses.plan,
-      planExpiresAt: businesses.planExpiresAt,
-      trialEndsAt: businesses.trialEndsAt,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(
-      memberships,
-      and(eq(memberships.userId, users.id), eq(memberships.businessId, sql.placeholder('businessId'))),
-    )
-    .leftJoin(businesses, eq(businesses.id, memberships.businessId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
-);
-
-export type Caller = Awaited<ReturnType<ReturnType<typeof callerQuery>['execute']>>[number];
-
-/** Token, membership and plan in one query, since every request needs them. */
-export async function findCaller(
-  db: Db,
-  tokenHash: string,
-  businessId: string | null,
-): Promise<Caller | undefined> {
-  return (await callerQuery(db).execute({ tokenHash, businessId }))[0];
-}
+import { sessions } from '../models/accounts';
 
 export async function insertSession(db: Db, session: typeof sessions.$inferInsert): Promise<void> {
   await db.insert(sessions).values(session);

@@ -64,6 +64,7 @@ const expense = z.object({
   receiptPath: z.string().nullable(),
 });
 export type Expense = z.output<typeof expense>;
+export const EXPENSE_FIELDS = expense.keyof().options;
 
 /** The search keys that 電子帳簿保存法 asks for, beside the vendor. */
 export const expenseRanges = z.object({

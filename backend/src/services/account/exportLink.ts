@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Services, UserContext } from '../../core/context';
 import { computeHmac } from '../../core/secrets';
 import type { RateLimit } from '../../database/rateLimits';
-import { findCaller } from '../../repositories/sessions';
+import { findCaller } from '../../repositories/callers';
 
 export const EXPORT_PATH = '/account-export';
 

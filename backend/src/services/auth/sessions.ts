@@ -2,13 +2,12 @@ import { DAY_MS, addMilliseconds } from '@hakobicho/domain/dates';
 import type { Services, UserContext } from '../../core/context';
 import { AppError } from '../../core/errors';
 import { generateToken, computeSha256 } from '../../core/secrets';
+import { type Caller, findCaller } from '../../repositories/callers';
 import { deleteExpiredCodes } from '../../repositories/mailedCodes';
 import {
-  type Caller,
   deleteOtherSessions,
   deleteSession,
   deleteSessionsUnusedSince,
-  findCaller,
   insertSession,
   updateSessionLastUsedAt,
 } from '../../repositories/sessions';

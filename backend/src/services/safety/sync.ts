@@ -75,26 +75,46 @@ function toSyncError({ log }: BusinessContext, error: unknown): SyncError {
   return { code: 'internal', details: [] };
 }
 
+/** Applies every item or none. It saves two round trips per item over a savepoint for each. */
+async function applyAsBatch(
+  context: BusinessContext,
+  entry: Entry,
+  items: SyncItem[],
+): Promise<SyncResult[]> {
+  await runInSavepoint(context, async () => {
+    for (const item of items) await APPLY_BY_TYPE[item.type](context, entry, item);
+  });
+  return items.map(({ id }) => ({ id, status: 'saved' }));
+}
+
+async function applySeparately(
+  context: BusinessContext,
+  entry: Entry,
+  items: SyncItem[],
+): Promise<SyncResult[]> {
+  const rejectedRecordIds = new Set<string>();
+
+  async function applyItem(item: SyncItem): Promise<SyncResult> {
+    const { id, recordId = id } = item;
+    if (rejectedRecordIds.has(recordId)) return { id, status: 'blocked' };
+    try {
+      await applyAsBatch(context, entry, [item]);
+      return { id, status: 'saved' };
+    } catch (error) {
+      rejectedRecordIds.add(recordId);
+      return { id, status: 'rejected', error: toSyncError(context, error) };
+    }
+  }
+
+  const results: SyncResult[] = [];
+  for (const item of items) results.push(await applyItem(item));
+  return results;
+}
+
 /** Applies `items` in order. A rejected item blocks only the later items for the same record. */
 export function syncItems(outerContext: BusinessContext, items: SyncItem[]): Promise<SyncResult[]> {
   return withBusinessLock(outerContext, async (context) => {
     const entry = await loadEntry(context);
-    const rejectedRecordIds = new Set<string>();
-
-    async function applyItem(item: SyncItem): Promise<SyncResult> {
-      const { id, recordId = id } = item;
-      if (rejectedRecordIds.has(recordId)) return { id, status: 'blocked' };
-      try {
-        await runInSavepoint(context, () => APPLY_BY_TYPE[item.type](context, entry, item));
-        return { id, status: 'saved' };
-      } catch (error) {
-        rejectedRecordIds.add(recordId);
-        return { id, status: 'rejected', error: toSyncError(context, error) };
-      }
-    }
-
-    const results: SyncResult[] = [];
-    for (const item of items) results.push(await applyItem(item));
-    return results;
+    return applyAsBatch(context, entry, items).catch(() => applySeparately(context, entry, items));
   });
 }

@@ -45,9 +45,18 @@ function printMail({ recipients, subject, text, attachments }: CaughtMail): void
   if (joinPath) console.log(`In the browser, open http://localhost:${appPort}${joinPath}`);
 }
 
+// Metro's terminal progress bar calls Promise.withResolvers, which Node 20 lacks.
+const PROMISE_POLYFILL = `Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  return resolvers;
+};`;
+
 /** Resolves when Expo exits. It inherits the terminal, so its QR code and keys work. */
 async function runExpo(): Promise<void> {
-  const expo = spawn(process.execPath, [resolvePackagePath('expo', 'bin/cli'), 'start', '--port', appPort], {
+  const polyfillUrl = `data:text/javascript,${encodeURIComponent(PROMISE_POLYFILL)}`;
+  const nodeArguments = ['--import', polyfillUrl, resolvePackagePath('expo', 'bin/cli')];
+  const expo = spawn(process.execPath, [...nodeArguments, 'start', '--port', appPort], {
     cwd: import.meta.dirname,
     stdio: 'inherit',
     env: {
@@ -60,6 +69,7 @@ async function runExpo(): Promise<void> {
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   await once(expo, 'exit');
+  process.exitCode = expo.exitCode ?? 0;
 }
 
 try {

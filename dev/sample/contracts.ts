@@ -58,6 +58,7 @@ export async function seedContracts({
   const servicesId = await createDraft('services', startDay, driverParty, {
     location: '東京都品川区、大田区及びその周辺',
     fee: 160,
+    isTaxIncluded: false,
     feeUnit: 'parcel',
     endDate: addDays(startDay, 364),
     isAutoRenewed: true,

@@ -47,10 +47,12 @@ export async function restartOffline(app: AppDriver, path = '/') {
   await goOnline(app);
   await page.route(`${webUrl}/**`, async (route) => {
     if (route.request().isNavigationRequest()) return route.continue();
-    await page.context().setOffline(true);
+    // Not for fonts: a late one would cut the connection again after `goOnline`.
+    if (route.request().resourceType() === 'script') await page.context().setOffline(true);
     await route.fulfill({ response: await route.fetch() });
   });
   await app.open(path);
+  await expect(app.getText('オフラインです')).toBeVisible();
 }
 
 export async function queueRollCall(app: AppDriver, owner) {
